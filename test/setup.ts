@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  await jest.requireMock('@react-native-async-storage/async-storage').clear();
+});
