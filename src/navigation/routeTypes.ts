@@ -1,0 +1,75 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { LatLng } from '../platform/mapTypes';
+
+export type TabParamList = {
+  Map: { focus?: LatLng } | undefined;
+  Events: undefined;
+  Stats: { areaId?: string } | undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  VerifyCode: { identifier: string };
+  CommunityRules: undefined;
+  CampaignPicker: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  LogCleanup: { position?: LatLng; mode?: 'route' } | undefined;
+  CleanupDetail: { contributionId: string };
+  EditCleanup: { contributionId: string };
+  PendingItems: undefined;
+  RecordRoute: undefined;
+
+  /** `reportId` opens a refused report of the upload queue for correction. */
+  ReportTrash: { position?: LatLng; reportId?: string } | undefined;
+  ReportDetail: { reportId: string };
+  ReportCleanup: { reportId: string };
+
+  Groups: undefined;
+  GroupDetail: { groupId: string };
+  GroupMembers: { groupId: string };
+  GroupForm: { groupId?: string } | undefined;
+
+  EventDetail: { eventId: string };
+  EventForm: { eventId?: string; groupId?: string; position?: LatLng } | undefined;
+  EventAttendees: { eventId: string };
+
+  EventJoinCode: { eventId: string };
+  EventRoster: { eventId: string };
+  EventRecap: { eventId: string };
+
+  Inbox: undefined;
+
+  Leaderboard: { subject?: 'individuals' | 'groups' } | undefined;
+
+  Rewards: undefined;
+  PointsHistory: undefined;
+  Redemption: { redemptionId: string };
+  StaffRedeem: undefined;
+
+  EditProfile: undefined;
+  History: { kind?: 'cleanups' | 'reports' | 'events' } | undefined;
+  Milestones: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  DataCredits: undefined;
+  DeleteAccount: undefined;
+
+  BlockedUsers: undefined;
+};
+
+export type RouteName = keyof RootStackParamList;
+
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
