@@ -29,6 +29,11 @@ export interface MapPadding {
   left: number;
 }
 
+export const NO_MAP_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** Distance in points from a press within which a feature counts as pressed. */
+export const MAP_HIT_SLOP = 6;
+
 /** A center (an omitted `zoom` keeps the current one) or bounds to fit, inside `padding`. */
 export type MapCameraTarget =
   | { center: LatLng; zoom?: number; padding?: MapPadding }
@@ -73,7 +78,7 @@ export interface MapCameraHandle {
 
 export interface MapViewProps {
   ref?: Ref<MapCameraHandle>;
-  /** `asset://` URLs in the style refer to the files in `native-assets/`. */
+  /** Must not change while mounted. `asset://` URLs refer to the files in `native-assets/`. */
   mapStyle: MapStyle;
   /** Images for `icon-image`, by name. */
   images: Record<string, ImageRequireSource>;
