@@ -42,7 +42,7 @@ export interface NotificationText {
   body: string;
 }
 
-/** No method prompts for a permission. */
+/** The caller requests the permission first. */
 export interface LocationAdapter {
   /** Resolves with a recent fix. Rejects with a `LocationError`, at the latest after `timeoutMs`. */
   getCurrentFix(timeoutMs: number): Promise<LocationFix>;
@@ -66,7 +66,7 @@ export type PhotoErrorCode = 'permission_denied' | 'camera_unavailable' | 'unrea
 export interface PhotosAdapter {
   /** Resolves with temporary URIs, or with none on cancel. Rejects with a `PhotoError`. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
-  /** Stores an upright JPEG no larger than `MAX_PHOTO_DIMENSION`. Rejects with a `PhotoError`. */
+  /** Stores an upright JPEG of at most 1,600 px a side. Rejects with a `PhotoError`. */
   storePhoto(sourceUri: string, fileName: string): Promise<void>;
   /** Returns a URI for `Image`. It is valid for this run only and must not be persisted. */
   getPhotoUri(fileName: string): string;
