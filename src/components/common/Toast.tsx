@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactElement, useEffect } from 'react';
+import { Platform, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { darkTheme } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = { plain: Check, points: Sparkles, error: CircleAlert };
+const INITIAL_OFFSET = -120;
+
+export interface ToastContent {
+  title: string;
+  message?: string;
+  variant?: keyof typeof ICONS;
+}
+
+/** Touches pass through a toast, so the header controls under it stay usable. */
+export function Toast({ title, message, variant = 'plain' }: ToastContent): ReactElement {
+  const styles = useStyles();
+  const { top: topInset } = useSafeAreaInsets();
+  const offset = useSharedValue(INITIAL_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useAnnouncement(message ? `${title}. ${message}` : title);
+  useEffect(() => {
+    offset.set(withSpring(0, { duration: 350, dampingRatio: 0.8 }));
+  }, [offset]);
+
+  const toast = (
+    <View style={[styles.container, { top: topInset + spacing.xs }]}>
+      <Animated.View style={slideStyle}>
+        <Row role="status" style={styles.toast}>
+          <View style={[styles.icon, styles[variant]]}>
+            <Icon icon={ICONS[variant]} color="onPrimary" />
+          </View>
+          <Stack grow gap="none">
+            <AppText variant="subheading" color="onInverse">
+              {title}
+            </AppText>
+            {message ? (
+              <AppText variant="caption" color="onInverseMuted">
+                {message}
+              </AppText>
+            ) : null}
+          </Stack>
+        </Row>
+      </Animated.View>
+    </View>
+  );
+
+  // iOS presents modal screens above the root view, where they would cover the toast.
+  if (Platform.OS !== 'ios') return toast;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+  toast: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.inverse,
+    boxShadow: shadows.floating,
+  },
+  icon: { padding: 6, borderRadius: radii.full },
+  plain: { backgroundColor: colors.primary },
+  points: { padding: spacing.md, backgroundColor: colors.gold },
+  error: { backgroundColor: darkTheme.tones.error.text },
+}));
