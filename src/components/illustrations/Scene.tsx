@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path, Rect, Svg } from 'react-native-svg';
+
+import { useTheme } from '../../context/ThemeContext';
+import { useIllustrationPalette } from './palette';
+import { Cloud, Sparkle } from './shapes';
+
+const SCENE_WIDTH = 400;
+const SKY_HEIGHT = 400;
+const GROUND_HEIGHT = 44;
+
+interface SceneProps {
+  ground?: 'pavement' | 'grass';
+  /** The height of the sun above the ground line. Clouds and stars are placed relative to it. */
+  sunHeight: number;
+  children: ReactNode;
+}
+
+/**
+ * The sky and ground of an illustration that fills its parent, cropping the sky first.
+ * Children draw with x from 0 to 400 and the ground line at y = 0.
+ */
+export function Scene({ ground = 'pavement', sunHeight, children }: SceneProps): ReactElement {
+  const palette = useIllustrationPalette();
+  const isNight = useTheme().scheme === 'dark';
+
+  return (
+    <View aria-hidden style={styles.scene}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 ${-SKY_HEIGHT} ${SCENE_WIDTH} ${SKY_HEIGHT + GROUND_HEIGHT}`}
+        preserveAspectRatio="xMidYMax slice"
+        style={StyleSheet.absoluteFill}
+      >
+        <Rect y={-SKY_HEIGHT} width={SCENE_WIDTH} height={SKY_HEIGHT + 1} fill={palette.sky} />
+        <Circle cx={292} cy={-sunHeight} r={25} fill={palette.sun} />
+        {isNight && <Circle cx={304} cy={-sunHeight - 8} r={21} fill={palette.sky} />}
+        <Cloud x={112} y={-sunHeight - 8} />
+        <Cloud x={326} y={-sunHeight + 24} scale={0.8} />
+        <Sparkle x={226} y={-sunHeight - 32} scale={0.8} fill={palette.paper} />
+        <Sparkle x={36} y={-sunHeight + 14} fill={palette.paper} />
+        <Path
+          d="M0 0V-62H28V-78H58V-56H84V-70H118V-60H150V-84H158V-96H164V-112H167V-96H173V-84H181V-66H214V-80H246V-58H282V-68H330V-54H352V-76H384V-64H400V0z"
+          transform={`scale(1 ${sunHeight / 105})`}
+          fill={palette.skyline}
+        />
+        <Rect width={SCENE_WIDTH} height={GROUND_HEIGHT} fill={palette[ground]} />
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1, overflow: 'hidden' } });
