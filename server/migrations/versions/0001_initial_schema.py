@@ -1,0 +1,303 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from geoalchemy2 import Geometry
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    for extension in ("postgis", "pg_trgm", "btree_gist", "unaccent"):
+        op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "region",
+            Geometry(
+                geometry_type="MULTIPOLYGON",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.Column("west", sa.Double(), sa.Computed("ST_XMin(region)", persisted=True), nullable=False),
+        sa.Column("south", sa.Double(), sa.Computed("ST_YMin(region)", persisted=True), nullable=False),
+        sa.Column("east", sa.Double(), sa.Computed("ST_XMax(region)", persisted=True), nullable=False),
+        sa.Column("north", sa.Double(), sa.Computed("ST_YMax(region)", persisted=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rewards_enabled", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+        sa.UniqueConstraint("name", name=op.f("uq_campaigns_name")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "areas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("neighborhood", "zip", "borough", name="areakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "boundary",
+            Geometry(
+                geometry_type="MULTIPOLYGON",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_areas_borough_id")),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_areas_campaign_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
+    )
+    op.create_index(op.f("ix_areas_campaign_id"), "areas", ["campaign_id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("avatar_url", sa.Text(), nullable=True),
+        sa.Column("active_campaign_id", sa.Uuid(), nullable=True),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("total_bags", sa.Integer(), nullable=False),
+        sa.Column("total_pounds", sa.Numeric(precision=12, scale=1), nullable=False),
+        sa.Column(
+            "location_share",
+            sa.Enum("off", "logging", "nearby", name="locationshare", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["active_campaign_id"], ["campaigns.id"], name=op.f("fk_users_active_campaign_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("identifier", name=op.f("uq_users_identifier")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("block", "school", "org", "other", name="grouptype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("home_area_id", sa.Uuid(), nullable=False),
+        sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_groups_campaign_id")),
+        sa.ForeignKeyConstraint(["home_area_id"], ["areas.id"], name=op.f("fk_groups_home_area_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "size",
+            sa.Enum("small", "medium", "large", name="reportsize", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_by", sa.Uuid(), nullable=True),
+        sa.Column("claim_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cleaned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("location_label", sa.Text(), nullable=True),
+        sa.Column("neighborhood_id", sa.Uuid(), nullable=True),
+        sa.Column("zip_id", sa.Uuid(), nullable=True),
+        sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_reports_borough_id")),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_reports_campaign_id")),
+        sa.ForeignKeyConstraint(["claimed_by"], ["users.id"], name=op.f("fk_reports_claimed_by")),
+        sa.ForeignKeyConstraint(["neighborhood_id"], ["areas.id"], name=op.f("fk_reports_neighborhood_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["zip_id"], ["areas.id"], name=op.f("fk_reports_zip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_user_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("join_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("location_label", sa.Text(), nullable=True),
+        sa.Column("neighborhood_id", sa.Uuid(), nullable=True),
+        sa.Column("zip_id", sa.Uuid(), nullable=True),
+        sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_events_start_before_end")),
+        sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_events_borough_id")),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_events_campaign_id")),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_events_group_id")),
+        sa.ForeignKeyConstraint(["neighborhood_id"], ["areas.id"], name=op.f("fk_events_neighborhood_id")),
+        sa.ForeignKeyConstraint(["zip_id"], ["areas.id"], name=op.f("fk_events_zip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_campaign_id_ends_at"), "events", ["campaign_id", "ends_at"], unique=False)
+    op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("member", "organizer", name="membershiprole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "contributions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("pin", "route", name="contributionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("pounds", sa.Numeric(precision=4, scale=1), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "hidden", "deleted", name="contributionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("logged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("location_label", sa.Text(), nullable=True),
+        sa.Column("neighborhood_id", sa.Uuid(), nullable=True),
+        sa.Column("zip_id", sa.Uuid(), nullable=True),
+        sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("bags BETWEEN 0 AND 50", name=op.f("ck_contributions_bags_range")),
+        sa.CheckConstraint("pounds BETWEEN 0 AND 500", name=op.f("ck_contributions_pounds_range")),
+        sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_contributions_borough_id")),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_contributions_campaign_id")),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_contributions_event_id")),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_contributions_group_id")),
+        sa.ForeignKeyConstraint(
+            ["neighborhood_id"], ["areas.id"], name=op.f("fk_contributions_neighborhood_id")
+        ),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_contributions_report_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contributions_user_id")),
+        sa.ForeignKeyConstraint(["zip_id"], ["areas.id"], name=op.f("fk_contributions_zip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contributions")),
+    )
+    op.create_table(
+        "rsvps",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("going", "waitlisted", "cancelled", name="rsvpstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("guest_count", sa.Integer(), nullable=False),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "check_in_method",
+            sa.Enum("gps", "code", "organizer", name="checkinmethod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_rsvps_event_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_table("rsvps")
+    op.drop_table("contributions")
+    op.drop_table("memberships")
+    op.drop_table("events")
+    op.drop_table("user_blocks")
+    op.drop_table("reports")
+    op.drop_table("groups")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("areas")
+    op.drop_table("sign_in_codes")
+    op.drop_table("campaigns")

@@ -1,0 +1,72 @@
+"""Bearer tokens. A token names a session row, which expires when it has not been used for 90 days."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select, update
+
+from stoopsweep.auth.models import AuthSession
+from stoopsweep.core.context import Context
+from stoopsweep.core.error_codes import ErrorCode
+from stoopsweep.core.errors import ForbiddenError, UnauthorizedError
+from stoopsweep.users.models import User
+
+JWT_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+LAST_USED_UPDATE_INTERVAL = timedelta(days=1)
+
+
+async def issue_token(context: Context, *, user: User) -> str:
+    if user.suspended_at is not None:
+        raise ForbiddenError(f"User {user.id} is suspended", code=ErrorCode.ACCOUNT_SUSPENDED)
+    auth_session = AuthSession(user_id=user.id, last_used_at=context.now)
+    context.session.add(auth_session)
+    await context.session.flush()
+    claims = {"sub": str(user.id), "sid": str(auth_session.id)}
+    return jwt.encode(claims, _load_signing_key(context), JWT_ALGORITHM)
+
+
+async def authenticate_token(context: Context, *, token: str) -> User:
+    session_id = _decode_session_id(context, token)
+    result = await context.session.execute(
+        select(User, AuthSession.last_used_at).join(AuthSession).where(AuthSession.id == session_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthorizedError("Bearer token is revoked")
+    user, last_used_at = row
+    idle_duration = context.now - last_used_at
+    if idle_duration >= SESSION_IDLE_TIMEOUT:
+        raise UnauthorizedError("Bearer token is expired")
+    if idle_duration >= LAST_USED_UPDATE_INTERVAL:
+        await context.session.execute(
+            update(AuthSession).where(AuthSession.id == session_id).values(last_used_at=context.now)
+        )
+    return user
+
+
+async def revoke_token(context: Context, *, token: str) -> None:
+    session_id = _decode_session_id(context, token)
+    await context.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+async def revoke_user_tokens(context: Context, *, user_id: UUID) -> None:
+    await context.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+
+
+def _load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def _decode_session_id(context: Context, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            _load_signing_key(context),
+            [JWT_ALGORITHM],
+            options={"require": ["sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("Bearer token is invalid") from error
+    return UUID(claims["sid"])

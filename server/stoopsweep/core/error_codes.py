@@ -1,0 +1,47 @@
+from enum import StrEnum, auto
+
+
+class ErrorCode(StrEnum):
+    """Machine-readable cause of an error. The app maps each code to the user's wording."""
+
+    INVALID_INPUT = auto()
+    UNAUTHORIZED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    ID_CONFLICT = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+    # Accounts
+    INVALID_EMAIL = auto()
+    INVALID_PHONE = auto()
+    SMS_UNAVAILABLE = auto()
+    SIGN_IN_CODE_INCORRECT = auto()
+    SIGN_IN_CODE_EXPIRED = auto()
+    SIGN_IN_CODE_LOCKED = auto()
+    ACCOUNT_SUSPENDED = auto()
+    DISPLAY_NAME_IS_IDENTIFIER = auto()
+
+    # Campaigns and locations
+    CAMPAIGN_ENDED = auto()
+    OUTSIDE_REGION = auto()
+
+    # Media
+
+    # Contributions
+
+    # Routes
+
+    # Reports
+
+    # Groups
+
+    # Events
+
+    # Attendance
+
+    # Rewards
+
+    # Moderation

@@ -1,0 +1,13 @@
+"""Every background job. A job can run more than once, so each is idempotent or harmless to repeat."""
+
+from datetime import timedelta
+
+from stoopsweep.auth.tasks import delete_expired_credentials
+from stoopsweep.core.worker import Job
+from stoopsweep.users.tasks import send_account_message
+
+# The value is the interval of a periodic job, or None for a job that a service enqueues.
+JOB_INTERVALS: dict[Job, timedelta | None] = {
+    delete_expired_credentials: timedelta(hours=1),
+    send_account_message: None,
+}

@@ -1,0 +1,9 @@
+from stoopsweep.auth.router import router as auth_router
+from stoopsweep.campaigns.router import router as campaigns_router
+from stoopsweep.live.router import router as live_router
+
+ROUTERS = [
+    auth_router,
+    campaigns_router,
+    live_router,
+]

@@ -1,0 +1,68 @@
+import jwt
+from sqlalchemy import select
+
+from stoopsweep.auth.models import AuthSession, SignInCode
+from stoopsweep.auth.tasks import delete_expired_credentials
+from stoopsweep.core.worker import run_job
+from tests.auth.steps import request_code, sign_in
+from tests.support.clients import ApiClient
+from tests.support.database import fetch_scalars
+
+
+async def test_request_without_token_is_unauthorized(anonymous_client):
+    response = await anonymous_client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+
+
+async def test_token_signed_with_another_key_is_unauthorized(app, client):
+    claims = jwt.decode(client.token, options={"verify_signature": False})
+    token = jwt.encode(claims, jwt.Key.load("another-deployment-secret-key-of-32-bytes", "HS256"))
+
+    assert (await ApiClient(app, token=token).get("/me")).status_code == 401
+
+
+async def test_sign_out_revokes_token(client):
+    await client.post("/auth/sign-out")
+
+    assert (await client.get("/me")).status_code == 401
+
+
+async def test_sign_out_keeps_other_device_signed_in(app, client, anonymous_client, email_sender):
+    second_token = (await sign_in(anonymous_client, email_sender, client.user.identifier))["token"]
+
+    await client.post("/auth/sign-out")
+
+    assert (await ApiClient(app, token=second_token).get("/me")).status_code == 200
+
+
+async def test_session_expires_after_ninety_idle_days(client, clock):
+    clock.advance_time(days=90)
+
+    assert (await client.get("/me")).status_code == 401
+
+
+async def test_active_user_stays_signed_in(client, clock):
+    clock.advance_time(days=80)
+    await client.get("/me")
+    clock.advance_time(days=80)
+
+    assert (await client.get("/me")).status_code == 200
+
+
+async def test_cleanup_job_deletes_only_idle_sessions(client, create_client, runtime, clock):
+    clock.advance_time(days=90)
+    active_client = await create_client()
+
+    await run_job(runtime, delete_expired_credentials, {})
+
+    assert await fetch_scalars(runtime, select(AuthSession.user_id)) == [active_client.user.id]
+
+
+async def test_cleanup_job_deletes_expired_codes(anonymous_client, email_sender, runtime, clock):
+    await request_code(anonymous_client, email_sender)
+    clock.advance_time(minutes=10)
+
+    await run_job(runtime, delete_expired_credentials, {})
+
+    assert await fetch_scalars(runtime, select(SignInCode)) == []

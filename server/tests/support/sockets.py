@@ -1,0 +1,48 @@
+"""Fixtures for real WebSocket connections to the application."""
+
+import asyncio
+import json
+import socket
+from contextlib import AsyncExitStack
+
+import pytest
+import uvicorn
+from websockets.asyncio.client import connect
+
+RECEIVE_TIMEOUT_SECONDS = 20
+
+
+async def receive_message(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), RECEIVE_TIMEOUT_SECONDS))
+
+
+@pytest.fixture
+async def open_socket(app):
+    """Return a function that connects to /live and sends a subscription."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    listener = socket.create_server(("127.0.0.1", 0))
+    url = f"ws://127.0.0.1:{listener.getsockname()[1]}/live"
+    server_task = asyncio.create_task(server.serve([listener]))
+
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_connection(*, token, campaign_id):
+            websocket = await exit_stack.enter_async_context(connect(url, proxy=None))
+            await websocket.send(json.dumps({"token": token, "campaignId": str(campaign_id)}))
+            return websocket
+
+        yield open_connection
+    server.should_exit = True
+    await server_task
+
+
+@pytest.fixture
+def subscribe_client(open_socket):
+    """Return a function that opens a client's socket and consumes its `ready` message."""
+
+    async def open_ready_socket(client):
+        websocket = await open_socket(token=client.token, campaign_id=client.user.active_campaign_id)
+        await receive_message(websocket)
+        return websocket
+
+    return open_ready_socket

@@ -1,0 +1,211 @@
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = ["account", "campaigns"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getServerConfig: build.query<
+        GetServerConfigApiResponse,
+        GetServerConfigApiArg
+      >({
+        query: () => ({ url: `/config` }),
+        providesTags: ["account"],
+      }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/request`,
+          method: "POST",
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.signInCodeVerification,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["account"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["account"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.userUpdate,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      listCampaigns: build.query<ListCampaignsApiResponse, ListCampaignsApiArg>(
+        {
+          query: () => ({ url: `/campaigns` }),
+          providesTags: ["campaigns"],
+        },
+      ),
+      getCampaign: build.query<GetCampaignApiResponse, GetCampaignApiArg>({
+        query: (queryArg) => ({
+          url: `/campaigns/${encodeURIComponent(String(queryArg.campaignId))}`,
+        }),
+        providesTags: ["campaigns"],
+      }),
+      joinCampaign: build.mutation<JoinCampaignApiResponse, JoinCampaignApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/campaigns/${encodeURIComponent(String(queryArg.campaignId))}/join`,
+            method: "POST",
+          }),
+          invalidatesTags: ["campaigns"],
+        },
+      ),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type GetServerConfigApiResponse =
+  /** status 200 Successful Response */ ServerConfig;
+export type GetServerConfigApiArg = void;
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type VerifySignInCodeApiResponse =
+  /** status 200 Successful Response */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  signInCodeVerification: SignInCodeVerification;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type ListCampaignsApiResponse =
+  /** status 200 Successful Response */ CampaignPage;
+export type ListCampaignsApiArg = void;
+export type GetCampaignApiResponse =
+  /** status 200 Successful Response */ CampaignRead;
+export type GetCampaignApiArg = {
+  campaignId: string;
+};
+export type JoinCampaignApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type JoinCampaignApiArg = {
+  campaignId: string;
+};
+export type ServerConfig = {
+  smsEnabled: boolean;
+  contactEmail: string;
+  publicUrl: string;
+};
+export type ErrorCode =
+  | "invalid_input"
+  | "unauthorized"
+  | "forbidden"
+  | "not_found"
+  | "id_conflict"
+  | "payload_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable"
+  | "invalid_email"
+  | "invalid_phone"
+  | "sms_unavailable"
+  | "sign_in_code_incorrect"
+  | "sign_in_code_expired"
+  | "sign_in_code_locked"
+  | "account_suspended"
+  | "display_name_is_identifier"
+  | "campaign_ended"
+  | "outside_region";
+export type ErrorBody = {
+  code: ErrorCode;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type SignInCodeRequest = {
+  /** E-mail address or phone number */
+  identifier: string;
+};
+export type LocationShare = "off" | "logging" | "nearby";
+export type UserRead = {
+  id: string;
+  identifier: string;
+  displayName: string | null;
+  avatarUrl: string | null;
+  activeCampaignId: string | null;
+  points: number;
+  totalBags: number;
+  totalPounds: number;
+  locationShare: LocationShare;
+  createdAt: string;
+};
+export type SignInResult = {
+  token: string;
+  user: UserRead;
+};
+export type SignInCodeVerification = {
+  /** E-mail address or phone number */
+  identifier: string;
+  code: string;
+};
+export type UserUpdate = {
+  displayName?: string | null;
+  locationShare?: LocationShare | null;
+};
+export type Bounds = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+};
+export type CampaignStatus = "draft" | "active" | "ended";
+export type CampaignRead = {
+  id: string;
+  name: string;
+  description: string;
+  region: Bounds;
+  timeZone: string;
+  startsAt: string | null;
+  endsAt: string | null;
+  rewardsEnabled: boolean;
+  status: CampaignStatus;
+};
+export type CampaignPage = {
+  items: CampaignRead[];
+  nextCursor: string | null;
+};
+export const {
+  useGetServerConfigQuery,
+  useLazyGetServerConfigQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignOutMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+  useListCampaignsQuery,
+  useLazyListCampaignsQuery,
+  useGetCampaignQuery,
+  useLazyGetCampaignQuery,
+  useJoinCampaignMutation,
+} = injectedRtkApi;
