@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import type { LatLng, MapCameraHandle, MapCameraTarget, MapPadding } from '../../platform/mapTypes';
+import { spacing } from '../../styles/tokens';
+import { BaseMap } from './BaseMap';
+import { computeBounds, computeCircleVertices } from './mapGeometry';
+import { buildPinOverlay, buildRadiusOverlay, buildRouteOverlay } from './overlays';
+import { PIN_SIZE, type PinKind } from './pinImages';
+
+const PIN_ZOOM = 15.6;
+
+interface MapPreviewProps {
+  position: LatLng;
+  pinKind: PinKind;
+  /** Radius of a circle around `position`. The camera fits it. */
+  radiusM?: number;
+  /** Segments of a route. The camera fits them. Keep the array's identity stable. */
+  route?: LatLng[][];
+  /** The edges of the map that other views cover. */
+  padding?: Partial<MapPadding>;
+  'aria-label': string;
+  /** Sets the size. Default: fills the parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function computeCamera(position: LatLng, outline: LatLng[], padding: MapPadding): MapCameraTarget {
+  const { top, right, bottom, left } = padding;
+  if (outline.length === 0) {
+    // The extra top padding centers the pin's image rather than its tip.
+    const pinPadding = { ...padding, top: top + PIN_SIZE.height - spacing.lg };
+    return { center: position, zoom: PIN_ZOOM, padding: pinPadding };
+  }
+  return {
+    bounds: computeBounds([position, ...outline]),
+    padding: {
+      top: top + spacing.md,
+      right: right + spacing.xxxl,
+      bottom: bottom + spacing.xl,
+      left: left + spacing.xxxl,
+    },
+  };
+}
+
+/** A non-interactive map of one pin, for cards and detail pages. Too heavy for list rows. */
+export function MapPreview({
+  position: { lat, lng },
+  pinKind,
+  radiusM,
+  route,
+  padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
+  'aria-label': label,
+  style = styles.fill,
+}: MapPreviewProps): ReactElement {
+  const theme = useTheme();
+  const cameraRef = useRef<MapCameraHandle>(null);
+
+  const camera = useMemo(() => {
+    const routePoints = route?.flat() ?? [];
+    const circleVertices = radiusM ? computeCircleVertices({ lat, lng }, radiusM) : [];
+    // A route's pin can be at its northernmost point.
+    const pinClearance = routePoints.length > 0 ? PIN_SIZE.height - spacing.md : 0;
+    return computeCamera({ lat, lng }, [...routePoints, ...circleVertices], {
+      top: top + pinClearance,
+      right,
+      bottom,
+      left,
+    });
+  }, [lat, lng, radiusM, route, top, right, bottom, left]);
+
+  const overlays = useMemo(
+    () => [
+      buildRadiusOverlay('preview-radius', { lat, lng }, radiusM, theme),
+      buildRouteOverlay('preview-route', route ?? [], theme),
+      buildPinOverlay('preview-pin', { lat, lng }, pinKind),
+    ],
+    [lat, lng, pinKind, radiusM, route, theme],
+  );
+
+  useEffect(() => {
+    cameraRef.current?.moveCamera(camera, 0);
+  }, [camera]);
+
+  return (
+    <View style={[styles.container, style]}>
+      <BaseMap
+        ref={cameraRef}
+        aria-label={label}
+        testID="map-preview"
+        initialCamera={camera}
+        overlays={overlays}
+        isInteractive={false}
+        creditPosition={{ bottom: bottom + spacing.xs, left: left + spacing.sm }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+  fill: { flex: 1 },
+});
