@@ -1,0 +1,22 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { SharingAdapter } from '../types';
+
+/** Characters with a meaning in a path or a file URI. */
+const RESERVED_CHARACTER_PATTERN = /[/\\:*?"<>|#%]/g;
+
+export const nativeSharing: SharingAdapter = {
+  async shareText({ message, url }) {
+    // Android ignores the `url` option, so the link is part of the message.
+    await Share.share({ message: url ? `${message}\n${url}` : message });
+  },
+
+  async shareFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName.replace(RESERVED_CHARACTER_PATTERN, '-'));
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
