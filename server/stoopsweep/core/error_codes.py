@@ -39,8 +39,21 @@ class ErrorCode(StrEnum):
     # Groups
 
     # Events
+    EVENT_MEMBERS_ONLY = auto()
+    EVENT_CANCELLED = auto()
+    EVENT_ENDED = auto()
+    EVENT_IN_PAST = auto()
+    EVENT_DATE_LOCKED = auto()
+    EVENT_FULL = auto()
 
     # Attendance
+    CHECK_IN_TOO_EARLY = auto()
+    CHECK_IN_TOO_FAR = auto()
+    CHECK_IN_POOR_ACCURACY = auto()
+    CHECK_IN_CODE_INCORRECT = auto()
+    CHECK_IN_CODE_LOCKED = auto()
+    ALREADY_CHECKED_IN = auto()
+    ROSTER_CLOSED = auto()
 
     # Rewards
 

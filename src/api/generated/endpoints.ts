@@ -134,7 +134,20 @@ export type ErrorCode =
   | "account_suspended"
   | "display_name_is_identifier"
   | "campaign_ended"
-  | "outside_region";
+  | "outside_region"
+  | "event_members_only"
+  | "event_cancelled"
+  | "event_ended"
+  | "event_in_past"
+  | "event_date_locked"
+  | "event_full"
+  | "check_in_too_early"
+  | "check_in_too_far"
+  | "check_in_poor_accuracy"
+  | "check_in_code_incorrect"
+  | "check_in_code_locked"
+  | "already_checked_in"
+  | "roster_closed";
 export type ErrorBody = {
   code: ErrorCode;
   message: string;
