@@ -107,9 +107,9 @@ function MountedSheet(props: SheetProps): ReactElement {
   return (
     <ModalOverlay aria-label={ariaLabel ?? title} onRequestClose={requestClose}>
       <View aria-hidden={!visible} style={[styles.fill, !visible && styles.closing]}>
-        <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <View style={styles.container}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
             <BottomSheet
               ref={sheetRef}
               accessible={false}
@@ -120,6 +120,8 @@ function MountedSheet(props: SheetProps): ReactElement {
               snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
               enableDynamicSizing={!fullHeight}
               enablePanDownToClose={dismissible}
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               handleComponent={SheetHandle}
               backgroundComponent={SheetBackground}
               onClose={requestClose}
@@ -155,7 +157,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  container: { flex: 1, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -1,8 +1,7 @@
-/** Stroke paths in a 24 x 24 view box: the body, the two tied handles and two creases. */
+/** Stroke paths in a 24 x 24 view box: the body, the two tied handles and a crease. */
 export const TRASH_BAG_PATHS = [
   'M10.6 7.6C7.4 9 5.2 11.4 4.8 14.5c-.2 1.6.1 2.9-.5 4.7-.4 1.4.5 2.5 1.9 2.4 3.9-.3 7.7-.3 11.6 0 1.4.1 2.3-1 1.9-2.4-.6-1.8-.3-3.1-.5-4.7-.4-3.1-2.6-5.5-5.8-6.9z',
   'M11 7.4C8.6 6.9 7.1 5.2 6.8 2.8c2.6.1 4.5 1.7 5.2 4.2',
   'M13 7.4c2.4-.4 4.1-1.7 4.8-3.9-2.6-.3-4.9 1-5.8 3.5',
-  'M10.2 11.6c-.9 1.1-1.4 2.3-1.5 3.7',
-  'M13.6 11.6c1 1.6 1.5 3.6 1.4 5.8',
+  'M13.4 11.4c1.5 1.3 2.3 3.2 2.3 5.6',
 ] as const;
