@@ -4,10 +4,12 @@ from datetime import timedelta
 
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.worker import Job
+from stoopsweep.media.tasks import purge_media
 from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
 JOB_INTERVALS: dict[Job, timedelta | None] = {
     delete_expired_credentials: timedelta(hours=1),
     send_account_message: None,
+    purge_media: timedelta(hours=1),
 }

@@ -42,6 +42,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_campaigns_name")),
     )
     op.create_table(
+        "scope_totals",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("participant_count", sa.Integer(), nullable=False),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("pounds", sa.Numeric(precision=12, scale=1), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", name=op.f("pk_scope_totals")),
+    )
+    op.create_table(
+        "scope_weeks",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("pounds", sa.Numeric(precision=12, scale=1), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "week_start", name=op.f("pk_scope_weeks")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("identifier", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -132,6 +150,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
     op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "contribution",
+                "report_bonus",
+                "correction",
+                "redemption",
+                "refund",
+                name="ledgerentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_ledger_entries_nonzero_amount")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_source_id_kind"),
+        "ledger_entries",
+        ["source_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("kind IN ('redemption', 'refund')"),
+    )
+    op.create_index(op.f("ix_ledger_entries_user_id_id"), "ledger_entries", ["user_id", "id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "contribution",
+                "report",
+                "before_cleanup",
+                "avatar",
+                name="mediapurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("is_item_hidden", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(item_id IS NULL) = (purpose IS NULL)", name=op.f("ck_media_item_has_purpose")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_media_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("url", name=op.f("uq_media_url")),
+    )
+    op.create_index(op.f("ix_media_item_id"), "media", ["item_id"], unique=False)
+    op.create_index(
+        "ix_media_purgeable",
+        "media",
+        ["uploaded_at"],
+        unique=False,
+        postgresql_where=sa.text("item_id IS NULL OR deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -163,6 +252,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_table(
+        "scope_participants",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_scope_participants_user_id")),
+        sa.PrimaryKeyConstraint("scope_id", "user_id", name=op.f("pk_scope_participants")),
+    )
+    op.create_table(
         "user_blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -172,6 +269,25 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id")),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
     )
+    op.create_table(
+        "user_scores",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("pounds", sa.Numeric(precision=12, scale=1), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_scores_user_id")),
+        sa.PrimaryKeyConstraint("scope_id", "period_key", "user_id", name=op.f("pk_user_scores")),
+    )
+    op.create_index(
+        op.f("ix_user_scores_scope_id_period_key_points_user_id"),
+        "user_scores",
+        ["scope_id", "period_key", "points", "user_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_user_scores_user_id"), "user_scores", ["user_id"], unique=False)
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -219,6 +335,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_campaign_id_ends_at"), "events", ["campaign_id", "ends_at"], unique=False)
     op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
     op.create_table(
+        "group_scores",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("pounds", sa.Numeric(precision=12, scale=1), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_group_scores_group_id")),
+        sa.PrimaryKeyConstraint("scope_id", "period_key", "group_id", name=op.f("pk_group_scores")),
+    )
+    op.create_index(
+        op.f("ix_group_scores_scope_id_period_key_points_group_id"),
+        "group_scores",
+        ["scope_id", "period_key", "points", "group_id"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -251,12 +385,20 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Double(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("bonus_points", sa.Integer(), nullable=False),
+        sa.Column(
+            "points_cap",
+            sa.Enum("contribution", "daily", name="pointscap", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column(
             "status",
             sa.Enum("active", "hidden", "deleted", name="contributionstatus", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("logged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("logged_date", sa.Date(), nullable=False),
+        sa.Column("cap_date", sa.Date(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -264,7 +406,13 @@ def upgrade() -> None:
         sa.Column("neighborhood_id", sa.Uuid(), nullable=True),
         sa.Column("zip_id", sa.Uuid(), nullable=True),
         sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "kind = 'route' OR bags > 0 OR pounds > 0", name=op.f("ck_contributions_pin_has_amount")
+        ),
         sa.CheckConstraint("bags BETWEEN 0 AND 50", name=op.f("ck_contributions_bags_range")),
+        sa.CheckConstraint(
+            "bonus_points BETWEEN 0 AND points", name=op.f("ck_contributions_bonus_within_points")
+        ),
         sa.CheckConstraint("pounds BETWEEN 0 AND 500", name=op.f("ck_contributions_pounds_range")),
         sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_contributions_borough_id")),
         sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_contributions_campaign_id")),
@@ -277,6 +425,36 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contributions_user_id")),
         sa.ForeignKeyConstraint(["zip_id"], ["areas.id"], name=op.f("fk_contributions_zip_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contributions")),
+    )
+    op.create_index(
+        op.f("ix_contributions_event_id_logged_at_id"),
+        "contributions",
+        ["event_id", "logged_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("event_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_contributions_missing_area",
+        "contributions",
+        ["campaign_id"],
+        unique=False,
+        postgresql_where=sa.text("neighborhood_id IS NULL OR zip_id IS NULL OR borough_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_contributions_report_id"),
+        "contributions",
+        ["report_id"],
+        unique=True,
+        postgresql_where=sa.text("report_id IS NOT NULL AND status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_contributions_user_id_cap_date"), "contributions", ["user_id", "cap_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_contributions_user_id_logged_at_id"),
+        "contributions",
+        ["user_id", "logged_at", "id"],
+        unique=False,
     )
     op.create_table(
         "rsvps",
@@ -316,12 +494,19 @@ def downgrade() -> None:
     op.drop_table("rsvps")
     op.drop_table("contributions")
     op.drop_table("memberships")
+    op.drop_table("group_scores")
     op.drop_table("events")
+    op.drop_table("user_scores")
     op.drop_table("user_blocks")
+    op.drop_table("scope_participants")
     op.drop_table("reports")
+    op.drop_table("media")
+    op.drop_table("ledger_entries")
     op.drop_table("groups")
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("areas")
     op.drop_table("sign_in_codes")
+    op.drop_table("scope_weeks")
+    op.drop_table("scope_totals")
     op.drop_table("campaigns")

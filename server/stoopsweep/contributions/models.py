@@ -1,13 +1,14 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
 from stoopsweep.geo.models import LocatedMixin
+from stoopsweep.points.formula import PointsCap
 
 
 class ContributionKind(StrEnum):
@@ -27,6 +28,22 @@ class Contribution(LocatedMixin, Base):
     __table_args__ = (
         CheckConstraint("bags BETWEEN 0 AND 50", name="bags_range"),
         CheckConstraint("pounds BETWEEN 0 AND 500", name="pounds_range"),
+        CheckConstraint("bonus_points BETWEEN 0 AND points", name="bonus_within_points"),
+        CheckConstraint("kind = 'route' OR bags > 0 OR pounds > 0", name="pin_has_amount"),
+        Index(None, "user_id", "logged_at", "id"),
+        Index(None, "user_id", "cap_date"),
+        Index(None, "event_id", "logged_at", "id", postgresql_where=text("event_id IS NOT NULL")),
+        Index(
+            None,
+            "report_id",
+            unique=True,
+            postgresql_where=text("report_id IS NOT NULL AND status = 'active'"),
+        ),
+        Index(
+            "ix_contributions_missing_area",
+            "campaign_id",
+            postgresql_where=text("neighborhood_id IS NULL OR zip_id IS NULL OR borough_id IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -40,8 +57,15 @@ class Contribution(LocatedMixin, Base):
     pounds: Mapped[Decimal] = mapped_column(Numeric(4, 1))
     distance_m: Mapped[float | None]
     note: Mapped[str | None]
+    # After both caps, including `bonus_points`. Counts only while the status is active.
     points: Mapped[int]
+    bonus_points: Mapped[int] = mapped_column(default=0)
+    points_cap: Mapped[PointsCap | None]
     status: Mapped[ContributionStatus] = mapped_column(default=ContributionStatus.ACTIVE)
     # Time of Save on the device, clamped between account creation and arrival.
     logged_at: Mapped[datetime]
+    # Date of `logged_at` in the campaign's time zone, which determines the week and the month.
+    logged_date: Mapped[date]
+    # The day whose cap the points count against.
+    cap_date: Mapped[date]
     created_at: Mapped[datetime]

@@ -29,8 +29,13 @@ class ErrorCode(StrEnum):
     OUTSIDE_REGION = auto()
 
     # Media
+    PHOTO_UNREADABLE = auto()
+    PHOTO_TRUNCATED = auto()
+    PHOTO_TOO_MANY_PIXELS = auto()
+    PHOTO_NOT_FOUND = auto()
 
     # Contributions
+    AMOUNT_REQUIRED = auto()
 
     # Routes
 

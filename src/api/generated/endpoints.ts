@@ -1,5 +1,5 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["account", "campaigns"] as const;
+export const addTagTypes = ["account", "campaigns", "media"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -72,6 +72,14 @@ const injectedRtkApi = api
           invalidatesTags: ["campaigns"],
         },
       ),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.bodyUploadMedia,
+        }),
+        invalidatesTags: ["media"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -110,6 +118,11 @@ export type JoinCampaignApiResponse =
 export type JoinCampaignApiArg = {
   campaignId: string;
 };
+export type UploadMediaApiResponse =
+  /** status 201 Successful Response */ MediaRead;
+export type UploadMediaApiArg = {
+  bodyUploadMedia: BodyUploadMedia;
+};
 export type ServerConfig = {
   smsEnabled: boolean;
   contactEmail: string;
@@ -135,6 +148,11 @@ export type ErrorCode =
   | "display_name_is_identifier"
   | "campaign_ended"
   | "outside_region"
+  | "photo_unreadable"
+  | "photo_truncated"
+  | "photo_too_many_pixels"
+  | "photo_not_found"
+  | "amount_required"
   | "event_members_only"
   | "event_cancelled"
   | "event_ended"
@@ -207,6 +225,15 @@ export type CampaignPage = {
   items: CampaignRead[];
   nextCursor: string | null;
 };
+export type MediaRead = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type BodyUploadMedia = {
+  id: string;
+  file: Blob;
+};
 export const {
   useGetServerConfigQuery,
   useLazyGetServerConfigQuery,
@@ -221,4 +248,5 @@ export const {
   useGetCampaignQuery,
   useLazyGetCampaignQuery,
   useJoinCampaignMutation,
+  useUploadMediaMutation,
 } = injectedRtkApi;
