@@ -5,8 +5,6 @@ import type {
   ScheduledNotification,
 } from '../../src/platform/types';
 
-export type SimulatedPermissionName = PermissionName | 'photoLibrary';
-
 /** `slow` delays the first fix, `stale` reports a ten-minute-old fix and `none` reports an error. */
 export type GpsSignal = 'good' | 'slow' | 'stale' | 'none';
 
@@ -17,7 +15,7 @@ export interface PreviewControls {
   gpsSignal: GpsSignal;
   /** Added to fix timestamps. Accelerated playback advances it to keep a walking speed. */
   gpsClockOffsetMs: number;
-  permissions: Record<SimulatedPermissionName, PermissionStatus>;
+  permissions: Record<PermissionName, PermissionStatus>;
   isOnline: boolean;
 }
 

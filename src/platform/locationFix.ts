@@ -2,7 +2,7 @@ import { LocationError } from './errors';
 import type { LocationAdapter, LocationErrorCode, LocationFix, Unsubscribe } from './types';
 
 /** A fix older than this may be far from the device's position. */
-export const MAX_FIX_AGE_MS = 60_000;
+const MAX_FIX_AGE_MS = 60_000;
 const MAX_PRECISE_ACCURACY_M = 100;
 /** How long `waitForFix` waits for a precise fix after the first approximate one. */
 const REFINEMENT_TIMEOUT_MS = 3000;

@@ -4,7 +4,8 @@ import type { MapViewProps } from './mapTypes';
 
 export type Unsubscribe = () => void;
 
-export type PermissionName = 'location' | 'backgroundLocation' | 'camera' | 'notifications';
+export type PermissionName =
+  'location' | 'backgroundLocation' | 'camera' | 'photoLibrary' | 'notifications';
 
 /**
  * - `requestable`: the system prompt can be shown.

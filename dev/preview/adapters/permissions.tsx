@@ -11,6 +11,7 @@ const PROMPT_TITLES: Record<PermissionName, string> = {
   location: 'Allow Stoopsweep to use your location?',
   backgroundLocation: 'Allow Stoopsweep to use your location while the phone is locked?',
   camera: 'Allow Stoopsweep to use the camera?',
+  photoLibrary: 'Allow Stoopsweep to open your photos?',
   notifications: 'Allow Stoopsweep to send you notifications?',
 };
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { PermissionStatus } from '../../../src/platform/types';
+import type { PermissionName, PermissionStatus } from '../../../src/platform/types';
 import { controlsStore, updateControls } from '../controls';
-import type { SimulatedPermissionName } from '../previewTypes';
 import { useStoreValue } from '../valueStore';
 import { ChoiceRow } from './ChoiceRow';
 
-const PERMISSION_ROWS: { name: SimulatedPermissionName; label: string }[] = [
+const PERMISSION_ROWS: { name: PermissionName; label: string }[] = [
   { name: 'location', label: 'Location' },
   { name: 'backgroundLocation', label: 'Location when locked' },
   { name: 'camera', label: 'Camera' },

@@ -12,7 +12,9 @@ import {
 
 import type { PermissionName, PermissionsAdapter, PermissionStatus } from '../types';
 
-function getSystemPermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
+function getSystemPermissions(
+  name: Exclude<PermissionName, 'notifications' | 'photoLibrary'>,
+): Permission[] {
   const { ANDROID, IOS } = PERMISSIONS;
   if (Platform.OS === 'android') {
     // A foreground service started from a visible screen needs no ACCESS_BACKGROUND_LOCATION.
@@ -29,11 +31,14 @@ function getSystemPermissions(name: Exclude<PermissionName, 'notifications'>): P
 }
 
 async function checkSystemStatuses(name: PermissionName): Promise<SystemStatus[]> {
+  // The system photo pickers run outside the app and need no permission.
+  if (name === 'photoLibrary') return ['granted'];
   if (name === 'notifications') return [(await checkNotifications()).status];
   return Object.values(await checkMultiple(getSystemPermissions(name)));
 }
 
 async function requestSystemStatuses(name: PermissionName): Promise<SystemStatus[]> {
+  if (name === 'photoLibrary') return checkSystemStatuses(name);
   if (name === 'notifications') return [(await requestNotifications(['alert', 'sound'])).status];
   return Object.values(await requestMultiple(getSystemPermissions(name)));
 }
