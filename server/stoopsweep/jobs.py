@@ -5,11 +5,14 @@ from datetime import timedelta
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.worker import Job
 from stoopsweep.media.tasks import purge_media
+from stoopsweep.notifications.tasks import delete_old_notifications, deliver_notifications
 from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
 JOB_INTERVALS: dict[Job, timedelta | None] = {
     delete_expired_credentials: timedelta(hours=1),
+    delete_old_notifications: timedelta(hours=1),
+    deliver_notifications: timedelta(minutes=1),
     send_account_message: None,
     purge_media: timedelta(hours=1),
 }

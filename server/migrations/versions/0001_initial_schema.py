@@ -221,6 +221,100 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
     op.create_table(
+        "muted_notification_kinds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "event_created",
+                "event_changed",
+                "event_cancelled",
+                "waitlist_promoted",
+                "join_requested",
+                "join_approved",
+                "join_declined",
+                "organizer_assigned",
+                "report_cleaned",
+                "claim_expiring",
+                "redemption_refunded",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_notification_kinds_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_muted_notification_kinds")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "event_created",
+                "event_changed",
+                "event_cancelled",
+                "waitlist_promoted",
+                "join_requested",
+                "join_approved",
+                "join_declined",
+                "organizer_assigned",
+                "report_cleaned",
+                "claim_expiring",
+                "redemption_refunded",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("mentioned_user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_delivery_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["mentioned_user_id"], ["users.id"], name=op.f("fk_notifications_mentioned_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_mentioned_user_id"),
+        "notifications",
+        ["mentioned_user_id"],
+        unique=False,
+        postgresql_where=sa.text("mentioned_user_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_outbox",
+        "notifications",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("is_delivery_pending"),
+    )
+    op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_sequence_number"),
+        "notifications",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -500,6 +594,8 @@ def downgrade() -> None:
     op.drop_table("user_blocks")
     op.drop_table("scope_participants")
     op.drop_table("reports")
+    op.drop_table("notifications")
+    op.drop_table("muted_notification_kinds")
     op.drop_table("media")
     op.drop_table("ledger_entries")
     op.drop_table("groups")

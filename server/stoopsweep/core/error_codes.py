@@ -42,6 +42,12 @@ class ErrorCode(StrEnum):
     # Reports
 
     # Groups
+    ORGANIZER_REQUIRED = auto()
+    MEMBERSHIP_REQUIRED = auto()
+    LAST_ORGANIZER = auto()
+    GROUP_NAME_TAKEN = auto()
+    GROUP_LIMIT_REACHED = auto()
+    JOIN_REQUEST_NOT_FOUND = auto()
 
     # Events
     EVENT_MEMBERS_ONLY = auto()

@@ -1,0 +1,90 @@
+"""Who belongs to a group and who may see its content, as checks and as SQL conditions."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, select
+from sqlalchemy.orm import aliased
+
+from stoopsweep.core.context import Context
+from stoopsweep.core.error_codes import ErrorCode
+from stoopsweep.core.errors import ForbiddenError, NotFoundError
+from stoopsweep.groups.models import Group, Membership, MembershipRole
+
+GroupIdColumn = SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+
+# Aliases keep the subqueries independent of a caller that joins the same tables.
+_group = aliased(Group)
+_membership = aliased(Membership)
+
+
+async def get_group(context: Context, *, group_id: UUID) -> Group:
+    group = await context.session.get(Group, group_id)
+    if group is None or group.hidden_at is not None:
+        raise NotFoundError(f"Group {group_id} does not exist")
+    return group
+
+
+async def get_membership_role(context: Context, *, group_id: UUID, user_id: UUID) -> MembershipRole | None:
+    """Return None for a non-member, and for a group that is hidden or does not exist."""
+    return await context.session.scalar(
+        select(Membership.role)
+        .join(Group)
+        .where(Membership.group_id == group_id, Membership.user_id == user_id, Group.hidden_at.is_(None))
+    )
+
+
+async def require_organizer(context: Context, *, group_id: UUID, user_id: UUID) -> Group:
+    group = await get_group(context, group_id=group_id)
+    if await get_membership_role(context, group_id=group_id, user_id=user_id) is not MembershipRole.ORGANIZER:
+        raise ForbiddenError(
+            f"User is not an organizer of group {group_id}", code=ErrorCode.ORGANIZER_REQUIRED
+        )
+    return group
+
+
+async def require_group_access(context: Context, *, group_id: UUID, viewer_id: UUID) -> Group:
+    """Return the group if the viewer may see its members and events."""
+    group = await get_group(context, group_id=group_id)
+    if group.requires_approval and not await get_membership_role(
+        context, group_id=group_id, user_id=viewer_id
+    ):
+        raise ForbiddenError(f"User is not a member of group {group_id}", code=ErrorCode.MEMBERSHIP_REQUIRED)
+    return group
+
+
+def select_member_ids(group_id: UUID, *, role: MembershipRole | None = None) -> Select[UUID]:
+    statement = select(Membership.user_id).where(Membership.group_id == group_id)
+    return statement if role is None else statement.where(Membership.role == role)
+
+
+def build_membership_filter(
+    group_id: GroupIdColumn, *, user_id: UUID, role: MembershipRole | None = None
+) -> ColumnElement[bool]:
+    """Return a SQL condition that is true when the user belongs to the group in `group_id`."""
+    condition = exists().where(_membership.group_id == group_id, _membership.user_id == user_id)
+    if role is not None:
+        condition = condition.where(_membership.role == role)
+    return condition.correlate_except(_membership)
+
+
+def build_group_access_filter(*, viewer_id: UUID) -> ColumnElement[bool]:
+    """Return a SQL condition on a joined `Group`: the viewer may see its members and events."""
+    return Group.hidden_at.is_(None) & (
+        ~Group.requires_approval | build_membership_filter(Group.id, user_id=viewer_id)
+    )
+
+
+def build_restricted_group_filter(group_id: GroupIdColumn, *, viewer_id: UUID) -> ColumnElement[bool]:
+    """Return a SQL condition: the group in `group_id` requires approval and the viewer is no member.
+
+    The condition is false when `group_id` is null.
+    """
+    return (
+        exists()
+        .where(
+            _group.id == group_id,
+            _group.requires_approval,
+            ~build_membership_filter(_group.id, user_id=viewer_id),
+        )
+        .correlate_except(_group)
+    )
