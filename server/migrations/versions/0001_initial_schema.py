@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geometry
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -40,6 +41,18 @@ def upgrade() -> None:
         sa.Column("rewards_enabled", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
         sa.UniqueConstraint("name", name=op.f("uq_campaigns_name")),
+    )
+    op.create_table(
+        "map_cells",
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("zoom", sa.SmallInteger(), nullable=False),
+        sa.Column("y", sa.Integer(), nullable=False),
+        sa.Column("x", sa.Integer(), nullable=False),
+        sa.Column("contribution_count", sa.Integer(), nullable=False),
+        sa.Column("lat_sum", sa.Double(), nullable=False),
+        sa.Column("lng_sum", sa.Double(), nullable=False),
+        sa.Column("id_xor", postgresql.BIT(length=128), nullable=False),
+        sa.PrimaryKeyConstraint("campaign_id", "zoom", "y", "x", name=op.f("pk_map_cells")),
     )
     op.create_table(
         "scope_totals",
@@ -605,4 +618,5 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_table("scope_weeks")
     op.drop_table("scope_totals")
+    op.drop_table("map_cells")
     op.drop_table("campaigns")

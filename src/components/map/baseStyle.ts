@@ -152,7 +152,7 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
     return {
       ...buildLabelLayer(kind, palette.label, [minzoom, 24], {
         'symbol-placement': 'line',
-        'symbol-spacing': 320,
+        'symbol-spacing': 220,
         'text-max-angle': 25,
         'text-padding': 6,
         'text-size': ['interpolate', ['linear'], ['zoom'], 13, 10, 18, 13.5],
@@ -162,6 +162,7 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
   }
 
   return [
+    buildLabelLayer('tract', palette.label, [15, 24], { 'text-padding': 40, 'text-size': 11.5 }),
     buildLabelLayer('small_park', palette.parkLabel, [15.5, 24], { 'text-size': 11 }),
     buildStreetLabelLayer('local', 14),
     buildStreetLabelLayer('highway', 13),
@@ -175,6 +176,7 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
     buildLabelLayer('park', palette.parkLabel, [11, 24], { 'text-padding': 8, 'text-size': 11.5 }),
     buildLabelLayer('neighborhood', palette.areaLabel, [11, 16], {
       'text-letter-spacing': 0.08,
+      'text-max-width': 10,
       'text-padding': 10,
       'text-size': ['interpolate', ['linear'], ['zoom'], 11, 9.5, 15, 13],
       'text-transform': 'uppercase',
