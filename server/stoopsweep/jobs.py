@@ -4,12 +4,14 @@ from datetime import timedelta
 
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.worker import Job
+from stoopsweep.geo.tasks import assign_pending_item_areas
 from stoopsweep.media.tasks import purge_media
 from stoopsweep.notifications.tasks import delete_old_notifications, deliver_notifications
 from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
 JOB_INTERVALS: dict[Job, timedelta | None] = {
+    assign_pending_item_areas: timedelta(minutes=10),
     delete_expired_credentials: timedelta(hours=1),
     delete_old_notifications: timedelta(hours=1),
     deliver_notifications: timedelta(minutes=1),

@@ -1,11 +1,13 @@
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
+from stoopsweep.geo.router import router as geo_router
 from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
 
 ROUTERS = [
     auth_router,
     campaigns_router,
+    geo_router,
     live_router,
     media_router,
 ]

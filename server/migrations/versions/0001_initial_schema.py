@@ -43,6 +43,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_campaigns_name")),
     )
     op.create_table(
+        "geodata_revisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_geodata_revisions")),
+    )
+    op.create_table(
+        "intersections",
+        sa.Column("street_id", sa.Integer(), nullable=False),
+        sa.Column("cross_street_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("street_id", "cross_street_id", "lat", "lng", name=op.f("pk_intersections")),
+    )
+    op.create_table(
         "map_cells",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("zoom", sa.SmallInteger(), nullable=False),
@@ -53,6 +66,62 @@ def upgrade() -> None:
         sa.Column("lng_sum", sa.Double(), nullable=False),
         sa.Column("id_xor", postgresql.BIT(length=128), nullable=False),
         sa.PrimaryKeyConstraint("campaign_id", "zoom", "y", "x", name=op.f("pk_map_cells")),
+    )
+    op.create_table(
+        "map_features",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "street",
+                "path",
+                "water",
+                "land",
+                "station",
+                "park",
+                "borough",
+                "neighborhood",
+                "zip",
+                "tract",
+                name="featurekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("street_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "geometry",
+            Geometry(
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_features")),
+    )
+    op.create_index(
+        "ix_map_features_parks",
+        "map_features",
+        ["geometry"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("kind = 'park'"),
+    )
+    op.create_index(
+        "ix_map_features_streets",
+        "map_features",
+        ["geometry"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("street_id IS NOT NULL"),
     )
     op.create_table(
         "scope_totals",
@@ -81,6 +150,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "streets",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("borough_name", sa.Text(), nullable=True),
+        sa.Column("weight", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("house_keys", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("house_numbers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("house_lats", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("house_lngs", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_streets")),
+    )
+    op.create_table(
         "areas",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -89,8 +172,10 @@ def upgrade() -> None:
             sa.Enum("neighborhood", "zip", "borough", name="areakind", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.Column(
             "boundary",
             Geometry(
@@ -104,11 +189,33 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "outline",
+            sa.Text(),
+            sa.Computed("ST_AsGeoJSON(ST_Simplify(boundary, 0.0003, true), 4)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "lat",
+            sa.Double(),
+            sa.Computed("ST_Y(ST_PointOnSurface(boundary))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "lng",
+            sa.Double(),
+            sa.Computed("ST_X(ST_PointOnSurface(boundary))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("west", sa.Double(), sa.Computed("ST_XMin(boundary)", persisted=True), nullable=False),
+        sa.Column("south", sa.Double(), sa.Computed("ST_YMin(boundary)", persisted=True), nullable=False),
+        sa.Column("east", sa.Double(), sa.Computed("ST_XMax(boundary)", persisted=True), nullable=False),
+        sa.Column("north", sa.Double(), sa.Computed("ST_YMax(boundary)", persisted=True), nullable=False),
         sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_areas_borough_id")),
         sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_areas_campaign_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
+        sa.UniqueConstraint("campaign_id", "kind", "code", name=op.f("uq_areas_campaign_id_kind_code")),
     )
-    op.create_index(op.f("ix_areas_campaign_id"), "areas", ["campaign_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -132,6 +239,38 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("identifier", name=op.f("uq_users_identifier")),
+    )
+    op.create_table(
+        "area_parts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("area_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("neighborhood", "zip", "borough", name="areakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "geometry",
+            Geometry(
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_area_parts_area_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_area_parts")),
+    )
+    op.create_index(
+        op.f("ix_area_parts_campaign_id_kind_geometry"),
+        "area_parts",
+        ["campaign_id", "kind", "geometry"],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "auth_sessions",
@@ -613,10 +752,15 @@ def downgrade() -> None:
     op.drop_table("ledger_entries")
     op.drop_table("groups")
     op.drop_table("auth_sessions")
+    op.drop_table("area_parts")
     op.drop_table("users")
     op.drop_table("areas")
+    op.drop_table("streets")
     op.drop_table("sign_in_codes")
     op.drop_table("scope_weeks")
     op.drop_table("scope_totals")
+    op.drop_table("map_features")
     op.drop_table("map_cells")
+    op.drop_table("intersections")
+    op.drop_table("geodata_revisions")
     op.drop_table("campaigns")

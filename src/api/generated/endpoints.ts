@@ -1,5 +1,5 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["account", "campaigns", "media"] as const;
+export const addTagTypes = ["account", "campaigns", "geo", "media"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -72,6 +72,65 @@ const injectedRtkApi = api
           invalidatesTags: ["campaigns"],
         },
       ),
+      listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
+        query: (queryArg) => ({
+          url: `/areas`,
+          params: {
+            kind: queryArg.kind,
+            query: queryArg.query,
+            campaignId: queryArg.campaignId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["geo"],
+      }),
+      listAreaOutlines: build.query<
+        ListAreaOutlinesApiResponse,
+        ListAreaOutlinesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/areas/outlines`,
+          params: {
+            kind: queryArg.kind,
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["geo"],
+      }),
+      getArea: build.query<GetAreaApiResponse, GetAreaApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${encodeURIComponent(String(queryArg.areaId))}`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["geo"],
+      }),
+      searchAddresses: build.query<
+        SearchAddressesApiResponse,
+        SearchAddressesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/geocode`,
+          params: {
+            query: queryArg.query,
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["geo"],
+      }),
+      reverseGeocode: build.mutation<
+        ReverseGeocodeApiResponse,
+        ReverseGeocodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/geocode/reverse`,
+          method: "POST",
+          body: queryArg.reverseGeocodeRequest,
+        }),
+        invalidatesTags: ["geo"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -117,6 +176,37 @@ export type JoinCampaignApiResponse =
   /** status 200 Successful Response */ UserRead;
 export type JoinCampaignApiArg = {
   campaignId: string;
+};
+export type ListAreasApiResponse =
+  /** status 200 Successful Response */ AreaPage;
+export type ListAreasApiArg = {
+  kind?: AreaKind | null;
+  query?: string;
+  campaignId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListAreaOutlinesApiResponse =
+  /** status 200 Successful Response */ AreaOutlinePage;
+export type ListAreaOutlinesApiArg = {
+  kind: AreaKind;
+  campaignId: string;
+};
+export type GetAreaApiResponse = /** status 200 Successful Response */ AreaRead;
+export type GetAreaApiArg = {
+  areaId: string;
+  campaignId: string;
+};
+export type SearchAddressesApiResponse =
+  /** status 200 Successful Response */ GeocodePage;
+export type SearchAddressesApiArg = {
+  query: string;
+  campaignId: string;
+};
+export type ReverseGeocodeApiResponse =
+  /** status 200 Successful Response */ ReverseGeocodeRead;
+export type ReverseGeocodeApiArg = {
+  reverseGeocodeRequest: ReverseGeocodeRequest;
 };
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
@@ -231,6 +321,70 @@ export type CampaignPage = {
   items: CampaignRead[];
   nextCursor: string | null;
 };
+export type AreaKind = "neighborhood" | "zip" | "borough";
+export type AreaRead = {
+  id: string;
+  kind: AreaKind;
+  name: string;
+  boroughName: string | null;
+  lat: number;
+  lng: number;
+  bounds: Bounds;
+};
+export type AreaPage = {
+  items: AreaRead[];
+  nextCursor: string | null;
+};
+export type AreaOutline = {
+  id: string;
+  name: string;
+  coordinates: number[][][][];
+};
+export type AreaOutlinePage = {
+  items: AreaOutline[];
+  nextCursor: string | null;
+};
+export type GeocodeKind =
+  | "address"
+  | "intersection"
+  | "street"
+  | "park"
+  | "station"
+  | "neighborhood"
+  | "zip"
+  | "borough";
+export type GeocodeResult = {
+  kind: GeocodeKind;
+  label: string;
+  detail: string | null;
+  lat: number;
+  lng: number;
+};
+export type GeocodePage = {
+  items: GeocodeResult[];
+  nextCursor: string | null;
+};
+export type AreaIds = {
+  neighborhood: string | null;
+  zip: string | null;
+  borough: string | null;
+};
+export type AreaNames = {
+  neighborhood: string | null;
+  zip: string | null;
+  borough: string | null;
+};
+export type ReverseGeocodeRead = {
+  isInsideRegion: boolean;
+  label: string | null;
+  areaIds: AreaIds;
+  areaNames: AreaNames;
+};
+export type ReverseGeocodeRequest = {
+  campaignId: string;
+  lat: number;
+  lng: number;
+};
 export type MediaRead = {
   id: string;
   url: string;
@@ -254,5 +408,14 @@ export const {
   useGetCampaignQuery,
   useLazyGetCampaignQuery,
   useJoinCampaignMutation,
+  useListAreasQuery,
+  useLazyListAreasQuery,
+  useListAreaOutlinesQuery,
+  useLazyListAreaOutlinesQuery,
+  useGetAreaQuery,
+  useLazyGetAreaQuery,
+  useSearchAddressesQuery,
+  useLazySearchAddressesQuery,
+  useReverseGeocodeMutation,
   useUploadMediaMutation,
 } = injectedRtkApi;
