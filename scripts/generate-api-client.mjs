@@ -30,4 +30,6 @@ await generateEndpoints({
   tag: true,
   encodePathParams: true,
   useUnknown: true,
+  // A read that uses POST only to keep the position out of URLs and access logs.
+  endpointOverrides: [{ pattern: 'reverseGeocode', type: 'query' }],
 });

@@ -120,7 +120,7 @@ const injectedRtkApi = api
         }),
         providesTags: ["geo"],
       }),
-      reverseGeocode: build.mutation<
+      reverseGeocode: build.query<
         ReverseGeocodeApiResponse,
         ReverseGeocodeApiArg
       >({
@@ -129,7 +129,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.reverseGeocodeRequest,
         }),
-        invalidatesTags: ["geo"],
+        providesTags: ["geo"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
@@ -416,6 +416,7 @@ export const {
   useLazyGetAreaQuery,
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
-  useReverseGeocodeMutation,
+  useReverseGeocodeQuery,
+  useLazyReverseGeocodeQuery,
   useUploadMediaMutation,
 } = injectedRtkApi;
