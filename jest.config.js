@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   'react-redux',

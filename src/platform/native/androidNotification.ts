@@ -2,6 +2,9 @@ import notifee, { type AndroidChannel, type NotificationAndroid } from '@notifee
 
 import { lightTheme } from '../../styles/theme';
 
+/** The foreground service's notification. */
+export const RECORDING_NOTIFICATION_ID = 'route-recording';
+
 /** Creates `channel` if necessary and returns the options that every notification shares. */
 export async function prepareAndroidOptions(channel: AndroidChannel): Promise<NotificationAndroid> {
   await notifee.createChannel(channel);

@@ -3,9 +3,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 
 import type { NotificationText } from '../types';
-import { prepareAndroidOptions } from './androidNotification';
-
-export const RECORDING_NOTIFICATION_ID = 'route-recording';
+import { prepareAndroidOptions, RECORDING_NOTIFICATION_ID } from './androidNotification';
 
 export function registerBackgroundLocation(): void {
   // The service runs until `stopForegroundService`, so its task never resolves.

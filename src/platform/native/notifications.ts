@@ -10,8 +10,7 @@ import { Platform } from 'react-native';
 
 import { createEmitter } from '../createEmitter';
 import type { LocalNotification, NotificationData, NotificationsAdapter } from '../types';
-import { prepareAndroidOptions } from './androidNotification';
-import { RECORDING_NOTIFICATION_ID } from './backgroundLocation';
+import { prepareAndroidOptions, RECORDING_NOTIFICATION_ID } from './androidNotification';
 
 /** On Android, notifee parses the title and the body as HTML. */
 function encodeText(text: string): string {
