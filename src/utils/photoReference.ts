@@ -2,3 +2,8 @@
 export function isLocalPhoto(photo: string): boolean {
   return !photo.includes('/');
 }
+
+/** The server stores a thumbnail beside each photo. Returns a thumbnail's URL unchanged. */
+export function getThumbnailUrl(photoUrl: string): string {
+  return photoUrl.replace(/(-thumbnail)?\.jpg$/, '-thumbnail.jpg');
+}

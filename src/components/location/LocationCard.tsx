@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePlaceLabel } from '../../hooks/usePlaceLabel';
+import type { LatLng } from '../../platform/mapTypes';
+import { spacing } from '../../styles/tokens';
+import { formatFeet } from '../../utils/formatDistance';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Row } from '../common/Row';
+import { MapPreview } from '../map/MapPreview';
+import type { PinKind } from '../map/pinImages';
+import { PlaceLabelText } from './PlaceLabelText';
+
+export const LOCATION_CARD_HEIGHT = 188;
+const MAP_HEIGHT = 122;
+
+interface LocationCardProps {
+  position: LatLng;
+  pinKind: PinKind;
+  /** Replaces the reverse-geocoded street. */
+  label?: string;
+  /** Set when `position` comes from GPS. */
+  accuracyM?: number;
+  onPress: () => void;
+}
+
+export function LocationCard({
+  position,
+  pinKind,
+  label,
+  accuracyM,
+  onPress,
+}: LocationCardProps): ReactElement {
+  const place = usePlaceLabel(position);
+  const isGps = accuracyM !== undefined;
+  const title = label ?? place.title ?? (isGps ? 'Your location' : 'Dropped pin');
+
+  return (
+    <Card padded={false} onPress={onPress} style={styles.card}>
+      <MapPreview
+        aria-label="Change location"
+        position={position}
+        pinKind={pinKind}
+        style={styles.map}
+      />
+      <Row gap="sm" style={styles.details}>
+        <PlaceLabelText {...place} title={title} />
+        {isGps ? (
+          <Badge label={`Within ${formatFeet(accuracyM)}`} />
+        ) : (
+          <AppText aria-hidden variant="captionStrong" color="contribution">
+            Change
+          </AppText>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: LOCATION_CARD_HEIGHT },
+  map: { height: MAP_HEIGHT },
+  details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { PlaceLabel } from '../../hooks/usePlaceLabel';
+import { AppText } from '../common/AppText';
+import { Stack } from '../common/Stack';
+
+export function PlaceLabelText({ title, subtitle, isOutsideRegion }: PlaceLabel): ReactElement {
+  return (
+    <Stack grow gap="none" aria-live="polite">
+      <AppText variant="label" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color={isOutsideRegion ? 'error' : 'muted'} numberOfLines={2}>
+        {subtitle}
+      </AppText>
+    </Stack>
+  );
+}

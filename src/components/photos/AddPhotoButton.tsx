@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { radii, spacing } from '../../styles/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+interface AddPhotoButtonProps {
+  label: string;
+  caption?: string;
+  loading: boolean;
+  disabled: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AddPhotoButton({
+  label,
+  caption,
+  loading,
+  disabled,
+  onPress,
+  style,
+}: AddPhotoButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = disabled ? 'muted' : 'contribution';
+
+  return (
+    <AppPressable
+      aria-label={`Add ${label.toLowerCase()}`}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={onPress}
+      style={[styles.button, disabled && styles.disabled, style]}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      ) : (
+        <Icon icon={Camera} size={24} color={color} />
+      )}
+      <AppText variant="captionStrong" color={color} align="center">
+        {label}
+      </AppText>
+      {caption ? (
+        <AppText variant="caption" color="muted" align="center">
+          {caption}
+        </AppText>
+      ) : null}
+    </AppPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.sm,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: tones.contribution.text,
+    borderRadius: radii.card,
+  },
+  disabled: { borderColor: colors.border },
+}));
