@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from stoopsweep.activity.tasks import delete_stale_presences
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.worker import Job
 from stoopsweep.geo.tasks import assign_pending_item_areas
@@ -14,6 +15,7 @@ JOB_INTERVALS: dict[Job, timedelta | None] = {
     assign_pending_item_areas: timedelta(minutes=10),
     delete_expired_credentials: timedelta(hours=1),
     delete_old_notifications: timedelta(hours=1),
+    delete_stale_presences: timedelta(minutes=5),
     deliver_notifications: timedelta(minutes=1),
     send_account_message: None,
     purge_media: timedelta(hours=1),

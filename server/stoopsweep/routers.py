@@ -1,3 +1,4 @@
+from stoopsweep.activity.router import router as activity_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.geo.router import router as geo_router
@@ -5,6 +6,7 @@ from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
 
 ROUTERS = [
+    activity_router,
     auth_router,
     campaigns_router,
     geo_router,

@@ -467,6 +467,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "presences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("neighborhood_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_presences_campaign_id")),
+        sa.ForeignKeyConstraint(["neighborhood_id"], ["areas.id"], name=op.f("fk_presences_neighborhood_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_presences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presences")),
+    )
+    op.create_index(
+        op.f("ix_presences_campaign_id_reported_at"),
+        "presences",
+        ["campaign_id", "reported_at"],
+        unique=False,
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -496,6 +513,20 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
         sa.ForeignKeyConstraint(["zip_id"], ["areas.id"], name=op.f("fk_reports_zip_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        "ix_reports_recent",
+        "reports",
+        ["campaign_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NULL AND cleaned_at IS NULL"),
+    )
+    op.create_index(
+        "ix_reports_unresolved",
+        "reports",
+        ["campaign_id", sa.literal_column("greatest(expires_at, claim_expires_at)")],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NULL AND cleaned_at IS NULL"),
     )
     op.create_table(
         "scope_participants",
@@ -580,6 +611,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_campaign_id_ends_at"), "events", ["campaign_id", "ends_at"], unique=False)
     op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
+    op.create_index("ix_events_recent", "events", ["campaign_id", "created_at", "id"], unique=False)
     op.create_table(
         "group_scores",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -629,6 +661,7 @@ def upgrade() -> None:
         sa.Column("bags", sa.Integer(), nullable=False),
         sa.Column("pounds", sa.Numeric(precision=4, scale=1), nullable=False),
         sa.Column("distance_m", sa.Double(), nullable=True),
+        sa.Column("map_line", postgresql.JSON(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("points", sa.Integer(), nullable=False),
         sa.Column("bonus_points", sa.Integer(), nullable=False),
@@ -680,11 +713,33 @@ def upgrade() -> None:
         postgresql_where=sa.text("event_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_contributions_map_line",
+        "contributions",
+        ["campaign_id", "logged_at", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND map_line IS NOT NULL"),
+    )
+    op.create_index(
         "ix_contributions_missing_area",
         "contributions",
         ["campaign_id"],
         unique=False,
         postgresql_where=sa.text("neighborhood_id IS NULL OR zip_id IS NULL OR borough_id IS NULL"),
+    )
+    op.create_index(
+        "ix_contributions_position",
+        "contributions",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="spgist",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_contributions_recent",
+        "contributions",
+        ["campaign_id", "logged_at", "id", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
         op.f("ix_contributions_report_id"),
@@ -746,6 +801,7 @@ def downgrade() -> None:
     op.drop_table("user_blocks")
     op.drop_table("scope_participants")
     op.drop_table("reports")
+    op.drop_table("presences")
     op.drop_table("notifications")
     op.drop_table("muted_notification_kinds")
     op.drop_table("media")

@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
+from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
@@ -56,6 +57,8 @@ class Contribution(LocatedMixin, Base):
     bags: Mapped[int]
     pounds: Mapped[Decimal] = mapped_column(Numeric(4, 1))
     distance_m: Mapped[float | None]
+    # A route as the shared map draws it: trimmed, simplified GeoJSON MultiLineString coordinates.
+    map_line: Mapped[list[list[list[float]]] | None] = mapped_column(JSON(none_as_null=True), deferred=True)
     note: Mapped[str | None]
     # After both caps, including `bonus_points`. Counts only while the status is active.
     points: Mapped[int]

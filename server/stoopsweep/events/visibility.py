@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import BindParameter, ColumnElement, and_, exists, or_
 
 from stoopsweep.events.models import Event
 from stoopsweep.groups.models import Group, Membership
@@ -17,7 +17,7 @@ def build_not_hidden_filter() -> ColumnElement[bool]:
     return and_(Event.hidden_at.is_(None), Group.hidden_at.is_(None))
 
 
-def build_event_visibility_filter(*, viewer_id: UUID) -> ColumnElement[bool]:
+def build_event_visibility_filter(*, viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Match the events of the viewer's groups, and those of open groups unless their creator is blocked.
 
     The statement must join `Group`.
@@ -33,6 +33,6 @@ def build_event_visibility_filter(*, viewer_id: UUID) -> ColumnElement[bool]:
     return and_(build_not_hidden_filter(), or_(is_public, is_member))
 
 
-def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
+def build_upcoming_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """Match the events that have not ended and start within `DISCOVERY_PERIOD`, cancelled or not."""
     return and_(Event.ends_at >= now, Event.starts_at <= now + DISCOVERY_PERIOD)

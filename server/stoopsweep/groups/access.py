@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, select
+from sqlalchemy import BindParameter, ColumnElement, Select, SQLColumnExpression, exists, select
 from sqlalchemy.orm import aliased
 
 from stoopsweep.core.context import Context
@@ -58,7 +58,7 @@ def select_member_ids(group_id: UUID, *, role: MembershipRole | None = None) -> 
 
 
 def build_membership_filter(
-    group_id: GroupIdColumn, *, user_id: UUID, role: MembershipRole | None = None
+    group_id: GroupIdColumn, *, user_id: UUID | BindParameter[UUID], role: MembershipRole | None = None
 ) -> ColumnElement[bool]:
     """Return a SQL condition that is true when the user belongs to the group in `group_id`."""
     condition = exists().where(_membership.group_id == group_id, _membership.user_id == user_id)
@@ -74,7 +74,9 @@ def build_group_access_filter(*, viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def build_restricted_group_filter(group_id: GroupIdColumn, *, viewer_id: UUID) -> ColumnElement[bool]:
+def build_restricted_group_filter(
+    group_id: GroupIdColumn, *, viewer_id: UUID | BindParameter[UUID]
+) -> ColumnElement[bool]:
     """Return a SQL condition: the group in `group_id` requires approval and the viewer is no member.
 
     The condition is false when `group_id` is null.

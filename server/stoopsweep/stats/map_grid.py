@@ -21,6 +21,13 @@ class GridCell(NamedTuple):
     x: int
 
 
+class CellBounds(NamedTuple):
+    west: float
+    south: float
+    east: float
+    north: float
+
+
 @dataclass(frozen=True)
 class CellRange:
     """The rectangle of cells between two corners, both included."""
@@ -31,6 +38,17 @@ class CellRange:
     @property
     def cell_count(self) -> int:
         return (self.north_east.y - self.south_west.y + 1) * (self.north_east.x - self.south_west.x + 1)
+
+    @property
+    def bounds(self) -> CellBounds:
+        rows_per_degree = get_rows_per_degree(self.south_west.zoom)
+        columns_per_degree = get_columns_per_degree(self.south_west.zoom)
+        return CellBounds(
+            west=self.south_west.x / columns_per_degree,
+            south=self.south_west.y / rows_per_degree,
+            east=(self.north_east.x + 1) / columns_per_degree,
+            north=(self.north_east.y + 1) / rows_per_degree,
+        )
 
 
 def get_rows_per_degree(zoom: int) -> int:

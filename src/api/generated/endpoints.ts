@@ -1,11 +1,98 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["account", "campaigns", "geo", "media"] as const;
+export const addTagTypes = [
+  "activity",
+  "account",
+  "campaigns",
+  "geo",
+  "media",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getMapActivity: build.query<
+        GetMapActivityApiResponse,
+        GetMapActivityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/map`,
+          params: {
+            west: queryArg.west,
+            south: queryArg.south,
+            east: queryArg.east,
+            north: queryArg.north,
+            campaignId: queryArg.campaignId,
+            includeCleanups: queryArg.includeCleanups,
+            includeReports: queryArg.includeReports,
+            includeEvents: queryArg.includeEvents,
+            zoom: queryArg.zoom,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["activity"],
+      }),
+      listStackedItems: build.query<
+        ListStackedItemsApiResponse,
+        ListStackedItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/map/items`,
+          params: {
+            campaignId: queryArg.campaignId,
+            includeCleanups: queryArg.includeCleanups,
+            includeReports: queryArg.includeReports,
+            includeEvents: queryArg.includeEvents,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            gridZoom: queryArg.gridZoom,
+            cells: queryArg.cells,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["activity"],
+      }),
+      listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+        query: (queryArg) => ({
+          url: `/feed`,
+          params: {
+            campaignId: queryArg.campaignId,
+            includeCleanups: queryArg.includeCleanups,
+            includeReports: queryArg.includeReports,
+            includeEvents: queryArg.includeEvents,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["activity"],
+      }),
+      listPresences: build.query<ListPresencesApiResponse, ListPresencesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/presences`,
+            params: {
+              west: queryArg.west,
+              south: queryArg.south,
+              east: queryArg.east,
+              north: queryArg.north,
+              campaignId: queryArg.campaignId,
+            },
+          }),
+          providesTags: ["activity"],
+        },
+      ),
+      reportPresence: build.mutation<
+        ReportPresenceApiResponse,
+        ReportPresenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/presence`,
+          method: "PUT",
+          body: queryArg.presenceReport,
+        }),
+        invalidatesTags: ["activity"],
+      }),
       getServerConfig: build.query<
         GetServerConfigApiResponse,
         GetServerConfigApiArg
@@ -143,6 +230,58 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type GetMapActivityApiResponse =
+  /** status 200 Successful Response */ MapActivity;
+export type GetMapActivityApiArg = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  campaignId: string;
+  includeCleanups?: boolean;
+  includeReports?: boolean;
+  includeEvents?: boolean;
+  zoom: number;
+  /** Applies to cleanups and reports. */
+  period?: MapPeriod;
+};
+export type ListStackedItemsApiResponse =
+  /** status 200 Successful Response */ ActivityPage;
+export type ListStackedItemsApiArg = {
+  campaignId: string;
+  includeCleanups?: boolean;
+  includeReports?: boolean;
+  includeEvents?: boolean;
+  cursor?: string | null;
+  limit?: number;
+  gridZoom: number;
+  /** Up to 9 comma-separated `cell` values of one map response. */
+  cells: string;
+  period?: MapPeriod;
+};
+export type ListFeedApiResponse =
+  /** status 200 Successful Response */ ActivityPage;
+export type ListFeedApiArg = {
+  campaignId: string;
+  includeCleanups?: boolean;
+  includeReports?: boolean;
+  includeEvents?: boolean;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPresencesApiResponse =
+  /** status 200 Successful Response */ PresencePage;
+export type ListPresencesApiArg = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  campaignId: string;
+};
+export type ReportPresenceApiResponse = unknown;
+export type ReportPresenceApiArg = {
+  presenceReport: PresenceReport;
+};
 export type GetServerConfigApiResponse =
   /** status 200 Successful Response */ ServerConfig;
 export type GetServerConfigApiArg = void;
@@ -213,10 +352,27 @@ export type UploadMediaApiResponse =
 export type UploadMediaApiArg = {
   bodyUploadMedia: BodyUploadMedia;
 };
-export type ServerConfig = {
-  smsEnabled: boolean;
-  contactEmail: string;
-  publicUrl: string;
+export type MapMarker = {
+  cell: string;
+  lat: number;
+  lng: number;
+  cleanupCount: number;
+  reportCount: number;
+  claimedReportCount: number;
+  eventCount: number;
+  /** Set when the cell holds exactly one item. */
+  itemId: string | null;
+};
+export type MapRoute = {
+  id: string;
+  /** GeoJSON MultiLineString coordinates. */
+  segments: number[][][];
+};
+export type MapActivity = {
+  /** Lower than the requested zoom where the markers would be too many. */
+  gridZoom: number;
+  markers: MapMarker[];
+  routes: MapRoute[];
 };
 export type ErrorCode =
   | "invalid_input"
@@ -268,6 +424,83 @@ export type ErrorBody = {
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type MapPeriod = "24h" | "7d" | "all";
+export type CleanupActivity = {
+  id: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  neighborhoodName: string | null;
+  occurredAt: string;
+  kind: "cleanup";
+  /** Null for a deleted account or a private group's cleanup. */
+  authorName: string | null;
+  bags: number;
+  pounds: number;
+  distanceM: number | null;
+};
+export type EventActivity = {
+  id: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  neighborhoodName: string | null;
+  occurredAt: string;
+  kind: "event";
+  title: string;
+  groupName: string;
+  /** Has the offset of the campaign's time zone. */
+  startsAt: string;
+};
+export type ReportSize = "small" | "medium" | "large";
+export type ReportActivity = {
+  id: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  neighborhoodName: string | null;
+  occurredAt: string;
+  kind: "report";
+  size: ReportSize;
+  isClaimed: boolean;
+};
+export type ActivityPage = {
+  items: (
+    | ({
+        kind: "cleanup";
+      } & CleanupActivity)
+    | ({
+        kind: "event";
+      } & EventActivity)
+    | ({
+        kind: "report";
+      } & ReportActivity)
+  )[];
+  nextCursor: string | null;
+};
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type PresenceRead = {
+  user: UserSummary;
+  neighborhoodName: string;
+};
+export type PresencePage = {
+  items: PresenceRead[];
+  nextCursor: string | null;
+};
+export type PresenceReport = {
+  campaignId: string;
+  lat: number;
+  lng: number;
+};
+export type ServerConfig = {
+  smsEnabled: boolean;
+  contactEmail: string;
+  publicUrl: string;
 };
 export type SignInCodeRequest = {
   /** E-mail address or phone number */
@@ -395,6 +628,15 @@ export type BodyUploadMedia = {
   file: Blob;
 };
 export const {
+  useGetMapActivityQuery,
+  useLazyGetMapActivityQuery,
+  useListStackedItemsQuery,
+  useLazyListStackedItemsQuery,
+  useListFeedQuery,
+  useLazyListFeedQuery,
+  useListPresencesQuery,
+  useLazyListPresencesQuery,
+  useReportPresenceMutation,
   useGetServerConfigQuery,
   useLazyGetServerConfigQuery,
   useRequestSignInCodeMutation,

@@ -1,0 +1,196 @@
+"""The SQL statements of the map's viewport: markers, one per occupied grid cell, and route lines."""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, BIT
+
+from stoopsweep.activity.schemas import ActivityKind
+from stoopsweep.activity.sources import (
+    ACTIVITY_SOURCES,
+    CAMPAIGN_ID,
+    IS_ACTIVE_CONTRIBUTION,
+    NOW,
+    VIEWER_ID,
+    AnySelect,
+)
+from stoopsweep.contributions.models import Contribution
+from stoopsweep.geo.models import LocatedMixin
+from stoopsweep.reports.visibility import build_active_claim_filter
+from stoopsweep.stats.map_cell_models import UUID_BIT_COUNT, MapCell
+from stoopsweep.stats.map_grid import CellRange, get_columns_per_degree, get_rows_per_degree
+from stoopsweep.users.models import User, UserBlock
+
+MAX_FEATURE_COUNT = 500
+MAX_ROUTE_COUNT = 20
+MAX_MARKER_COUNT = MAX_FEATURE_COUNT - MAX_ROUTE_COUNT
+
+COUNT_COLUMN_NAMES = ("cleanup_count", "report_count", "claimed_report_count", "event_count")
+
+
+def build_cell_range_parameters(cell_range: CellRange) -> dict[str, object]:
+    first, last = cell_range.south_west, cell_range.north_east
+    return {
+        **cell_range.bounds._asdict(),
+        "zoom": first.zoom,
+        "rows_per_degree": get_rows_per_degree(first.zoom),
+        "columns_per_degree": get_columns_per_degree(first.zoom),
+        "y_values": list(range(first.y, last.y + 1)),
+        "min_x": first.x,
+        "max_x": last.x,
+    }
+
+
+def build_cell_indexes(model: type[LocatedMixin]) -> tuple[ColumnElement[int], ColumnElement[int]]:
+    y = func.floor(model.lat * bindparam("rows_per_degree", type_=Double))
+    x = func.floor(model.lng * bindparam("columns_per_degree", type_=Double))
+    return cast(y, Integer).label("y"), cast(x, Integer).label("x")
+
+
+def build_cell_key(y: ColumnElement[int], x: ColumnElement[int]) -> ColumnElement[str]:
+    return func.concat(y, literal_column("'_'"), x)
+
+
+@cache
+def get_marker_statement(kinds: tuple[ActivityKind, ...], *, is_all_time: bool) -> AnySelect:
+    """Return a statement whose rows have the fields of `MapMarker`.
+
+    Only the all-time cleanups grow without bound, so only they are read from the rollup.
+    """
+    branches: list[AnySelect] = []
+    for kind in kinds:
+        if kind is ActivityKind.CLEANUP and is_all_time:
+            branches += [_select_rollup_cells(), _select_blocked_cells()]
+        else:
+            branches.append(_select_item_cells(kind))
+    cells = union_all(*branches).subquery().c
+    item_count = func.sum(cells.cleanup_count + cells.report_count + cells.event_count)
+    return (
+        select(
+            build_cell_key(cells.y, cells.x).label("cell"),
+            _round_coordinate(func.sum(cells.lat_sum) / cast(item_count, Double)).label("lat"),
+            _round_coordinate(func.sum(cells.lng_sum) / cast(item_count, Double)).label("lng"),
+            *(func.sum(cells[name]).label(name) for name in COUNT_COLUMN_NAMES),
+            case((item_count == 1, _convert_to_uuid(func.bit_xor(cells.id_xor)))).label("item_id"),
+        )
+        .group_by(cells.y, cells.x)
+        .having(item_count > 0)
+        .order_by(cells.y, cells.x)
+        .limit(literal_column(str(MAX_MARKER_COUNT)))
+    )
+
+
+@cache
+def get_route_statement() -> AnySelect:
+    """Return a statement whose rows have the fields of `MapRoute`."""
+    return (
+        ACTIVITY_SOURCES[ActivityKind.CLEANUP]
+        .visible_rows.add_columns(Contribution.id, Contribution.map_line.label("segments"))
+        .join(User, User.id == Contribution.user_id)
+        .where(
+            Contribution.map_line.is_not(None),
+            User.deletion_requested_at.is_(None),
+            _build_bounds_filter(Contribution),
+        )
+        .order_by(Contribution.logged_at.desc())
+        .limit(literal_column(str(MAX_ROUTE_COUNT)))
+    )
+
+
+def _select_item_cells(kind: ActivityKind) -> AnySelect:
+    source = ACTIVITY_SOURCES[kind]
+    model = source.model
+    counts: dict[str, SQLColumnExpression[int]] = {f"{kind}_count": func.count()}
+    if kind is ActivityKind.REPORT:
+        counts["claimed_report_count"] = func.count().filter(build_active_claim_filter(NOW))
+    return _group_by_cell(source.visible_rows, model).add_columns(
+        *_list_count_columns(**counts),
+        func.sum(model.lat).label("lat_sum"),
+        func.sum(model.lng).label("lng_sum"),
+        # The id of a cell with several items is never used, so it is not computed.
+        case((func.count() == 1, _convert_to_bits(func.array_agg(model.id)[1]))).label("id_xor"),
+    )
+
+
+def _select_rollup_cells() -> AnySelect:
+    return select(
+        MapCell.y,
+        MapCell.x,
+        *_list_count_columns(cleanup_count=MapCell.contribution_count),
+        MapCell.lat_sum,
+        MapCell.lng_sum,
+        MapCell.id_xor,
+    ).where(
+        MapCell.campaign_id == CAMPAIGN_ID,
+        MapCell.zoom == bindparam("zoom"),
+        # A list of rows, unlike a range, lets the index scan skip to `min_x` in each row.
+        MapCell.y == any_(bindparam("y_values", type_=ARRAY(Integer))),
+        MapCell.x.between(bindparam("min_x"), bindparam("max_x")),
+    )
+
+
+def _select_blocked_cells() -> AnySelect:
+    """Select negative totals that cancel, in the rollup, the cleanups of users whom the viewer blocked."""
+    blocked_rows = (
+        select()
+        .select_from(UserBlock)
+        .join(Contribution, Contribution.user_id == UserBlock.blocked_id)
+        .where(
+            UserBlock.blocker_id == VIEWER_ID, Contribution.campaign_id == CAMPAIGN_ID, IS_ACTIVE_CONTRIBUTION
+        )
+    )
+    return _group_by_cell(blocked_rows, Contribution).add_columns(
+        *_list_count_columns(cleanup_count=-func.count()),
+        -func.sum(Contribution.lat),
+        -func.sum(Contribution.lng),
+        func.bit_xor(_convert_to_bits(Contribution.id)),
+    )
+
+
+def _group_by_cell(rows: AnySelect, model: type[LocatedMixin]) -> AnySelect:
+    y, x = build_cell_indexes(model)
+    return rows.add_columns(y, x).where(_build_bounds_filter(model)).group_by(y, x)
+
+
+def _build_bounds_filter(model: type[LocatedMixin]) -> ColumnElement[bool]:
+    return and_(
+        model.lat >= bindparam("south"),
+        model.lat < bindparam("north"),
+        model.lng >= bindparam("west"),
+        model.lng < bindparam("east"),
+    )
+
+
+def _list_count_columns(**counts: SQLColumnExpression[int]) -> list[ColumnElement[int]]:
+    return [cast(counts.get(name, literal_column("0")), Integer).label(name) for name in COUNT_COLUMN_NAMES]
+
+
+def _round_coordinate(coordinate: ColumnElement[Any]) -> ColumnElement[Any]:
+    return func.round(coordinate * 1e6, type_=Double) / 1e6
+
+
+def _convert_to_bits(uuid: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    hex_digits = func.encode(func.uuid_send(uuid), "hex", type_=Text)
+    return cast("x" + hex_digits, BIT(UUID_BIT_COUNT))
+
+
+def _convert_to_uuid(bits: ColumnElement[Any]) -> ColumnElement[Any]:
+    # The binary form of a bit string starts with its 4-byte length.
+    return cast(func.encode(func.substr(func.bit_send(bits), 5), "hex"), Uuid)

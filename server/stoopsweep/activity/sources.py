@@ -1,0 +1,106 @@
+"""Which items a viewer sees on the map and in the feed.
+
+The map is polled by every open app, and building one of its statements takes longer than running
+it. So each is built once, on the named parameters below.
+"""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BindParameter, DateTime, Select, Uuid, bindparam, literal_column, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from stoopsweep.activity.schemas import ActivityKind, MapPeriod
+from stoopsweep.contributions.models import Contribution
+from stoopsweep.core.context import Context
+from stoopsweep.events.models import Event
+from stoopsweep.events.visibility import build_event_visibility_filter, build_upcoming_filter
+from stoopsweep.groups.models import Group
+from stoopsweep.reports.models import Report
+from stoopsweep.reports.visibility import build_unresolved_filter
+from stoopsweep.users.blocks import build_not_blocked_filter
+
+CAMPAIGN_ID: BindParameter[UUID] = bindparam("campaign_id", type_=Uuid())
+VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
+NOW: BindParameter[datetime] = bindparam("now", type_=DateTime(timezone=True))
+PERIOD_START: BindParameter[datetime] = bindparam("period_start", type_=DateTime(timezone=True))
+
+PERIOD_DURATIONS = {MapPeriod.DAY: timedelta(hours=24), MapPeriod.WEEK: timedelta(days=7)}
+ALL_TIME_START = datetime(1970, 1, 1, tzinfo=UTC)
+
+# A constant rather than a parameter, so that a cached plan can use the partial indexes.
+IS_ACTIVE_CONTRIBUTION = Contribution.status == literal_column("'active'")
+
+AnySelect = Select[*tuple[Any, ...]]
+
+
+@dataclass(frozen=True)
+class ActivitySource:
+    model: type[Contribution] | type[Report] | type[Event]
+    occurred_at: InstrumentedAttribute[datetime]
+    # Has the FROM and WHERE clauses, and no columns.
+    visible_rows: AnySelect
+
+
+ACTIVITY_SOURCES = {
+    ActivityKind.CLEANUP: ActivitySource(
+        Contribution,
+        Contribution.logged_at,
+        select()
+        .select_from(Contribution)
+        .where(
+            Contribution.campaign_id == CAMPAIGN_ID,
+            Contribution.logged_at >= PERIOD_START,
+            IS_ACTIVE_CONTRIBUTION,
+            build_not_blocked_filter(Contribution.user_id, viewer_id=VIEWER_ID),
+        ),
+    ),
+    ActivityKind.REPORT: ActivitySource(
+        Report,
+        Report.created_at,
+        select()
+        .select_from(Report)
+        .where(
+            Report.campaign_id == CAMPAIGN_ID,
+            Report.created_at >= PERIOD_START,
+            build_unresolved_filter(NOW),
+            build_not_blocked_filter(Report.reporter_id, viewer_id=VIEWER_ID),
+        ),
+    ),
+    ActivityKind.EVENT: ActivitySource(
+        Event,
+        Event.created_at,
+        select()
+        .select_from(Event)
+        .join(Group, Group.id == Event.group_id)
+        .where(
+            Event.campaign_id == CAMPAIGN_ID,
+            Event.cancelled_at.is_(None),
+            build_upcoming_filter(NOW),
+            build_event_visibility_filter(viewer_id=VIEWER_ID),
+        ),
+    ),
+}
+
+
+def build_visibility_parameters(
+    context: Context, *, campaign_id: UUID, viewer_id: UUID, period: MapPeriod
+) -> dict[str, object]:
+    return {
+        "campaign_id": campaign_id,
+        "viewer_id": viewer_id,
+        "now": context.now,
+        "period_start": ALL_TIME_START if period is MapPeriod.ALL else context.now - PERIOD_DURATIONS[period],
+    }
+
+
+async def fetch_dicts(
+    context: Context, statement: AnySelect, parameters: dict[str, object]
+) -> list[dict[str, Any]]:
+    """Return the rows as plain dictionaries, which pydantic validates fastest."""
+    connection = await context.session.connection()
+    result = await connection.execute(statement, parameters)
+    column_names = list(map(str, result.keys()))
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -1,0 +1,74 @@
+"""The markers and route lines of a map viewport."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from stoopsweep.activity.map_statements import (
+    MAX_MARKER_COUNT,
+    build_cell_range_parameters,
+    get_marker_statement,
+    get_route_statement,
+)
+from stoopsweep.activity.schemas import MapActivity, MapPeriod, MapQuery
+from stoopsweep.activity.sources import AnySelect, build_visibility_parameters, fetch_dicts
+from stoopsweep.campaigns.service import get_campaign
+from stoopsweep.core.context import Context
+from stoopsweep.core.schemas import Bounds
+from stoopsweep.stats.map_grid import MAX_GRID_ZOOM, MIN_GRID_ZOOM, find_cell_range
+
+MIN_ROUTE_ZOOM = 13
+
+
+async def fetch_map_activity(context: Context, *, viewer_id: UUID, query: MapQuery) -> MapActivity:
+    """Cluster the items in the bounds on the finest grid, up to `query.zoom`, whose markers fit the limit."""
+    campaign = await get_campaign(context, campaign_id=query.campaign_id)
+    requested_zoom = min(max(query.zoom, MIN_GRID_ZOOM), MAX_GRID_ZOOM)
+    bounds = _intersect_bounds(query, Bounds.model_validate(campaign))
+    if bounds is None or not query.kinds:
+        return MapActivity(grid_zoom=requested_zoom, markers=[], routes=[])
+    parameters = build_visibility_parameters(
+        context, campaign_id=campaign.id, viewer_id=viewer_id, period=query.period
+    )
+
+    async def fetch_rows(statement: AnySelect, zoom: int) -> list[dict[str, Any]]:
+        cell_parameters = build_cell_range_parameters(find_cell_range(bounds, zoom=zoom))
+        return await fetch_dicts(context, statement, parameters | cell_parameters)
+
+    marker_statement = get_marker_statement(query.kinds, is_all_time=query.period is MapPeriod.ALL)
+    coarse_zoom = _find_zoom_within_limit(bounds, max_zoom=requested_zoom)
+    markers = await fetch_rows(marker_statement, coarse_zoom)
+    grid_zoom = _find_refined_zoom(markers, zoom=coarse_zoom, max_zoom=requested_zoom)
+    if markers and grid_zoom > coarse_zoom:
+        markers = await fetch_rows(marker_statement, grid_zoom)
+
+    has_routes = query.include_cleanups and query.zoom >= MIN_ROUTE_ZOOM
+    routes = await fetch_rows(get_route_statement(), MIN_ROUTE_ZOOM) if has_routes else []
+    return MapActivity.model_validate({"grid_zoom": grid_zoom, "markers": markers, "routes": routes})
+
+
+def _intersect_bounds(first: Bounds, second: Bounds) -> Bounds | None:
+    west, east = max(first.west, second.west), min(first.east, second.east)
+    south, north = max(first.south, second.south), min(first.north, second.north)
+    return Bounds(west=west, south=south, east=east, north=north) if west <= east and south <= north else None
+
+
+def _find_zoom_within_limit(bounds: Bounds, *, max_zoom: int) -> int:
+    """Return the highest zoom at which `bounds` have no more cells than the marker limit."""
+    zoom = max_zoom
+    while zoom > MIN_GRID_ZOOM and find_cell_range(bounds, zoom=zoom).cell_count > MAX_MARKER_COUNT:
+        zoom -= 1
+    return zoom
+
+
+def _find_refined_zoom(markers: Sequence[dict[str, Any]], *, zoom: int, max_zoom: int) -> int:
+    """Return the highest zoom at which the items of `markers` cannot exceed the marker limit.
+
+    Each zoom splits a marker into at most four, and never into more than it has items.
+    """
+    item_counts = [row["cleanup_count"] + row["report_count"] + row["event_count"] for row in markers]
+    for refined_zoom in range(max_zoom, zoom, -1):
+        cells_per_marker = 4 ** (refined_zoom - zoom)
+        if sum(min(count, cells_per_marker) for count in item_counts) <= MAX_MARKER_COUNT:
+            return refined_zoom
+    return zoom
