@@ -2,14 +2,18 @@ from stoopsweep.activity.router import router as activity_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.geo.router import router as geo_router
+from stoopsweep.groups.router import router as groups_router
 from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
+from stoopsweep.notifications.router import router as notifications_router
 
 ROUTERS = [
     activity_router,
     auth_router,
     campaigns_router,
     geo_router,
+    groups_router,
     live_router,
+    notifications_router,
     media_router,
 ]

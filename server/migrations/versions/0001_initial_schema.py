@@ -285,7 +285,17 @@ def upgrade() -> None:
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(translate(lower(normalize(name, NFKD)), 'øłđ', 'old'), '[\\u0300-\\u036f’– -/]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "type",
             sa.Enum("block", "school", "org", "other", name="grouptype", native_enum=False, length=32),
@@ -297,10 +307,19 @@ def upgrade() -> None:
         sa.Column("member_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("member_count >= 0", name=op.f("ck_groups_member_count_not_negative")),
         sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_groups_campaign_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_groups_creator_id")),
         sa.ForeignKeyConstraint(["home_area_id"], ["areas.id"], name=op.f("fk_groups_home_area_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
+    op.create_index(
+        op.f("ix_groups_campaign_id_member_count_id"),
+        "groups",
+        ["campaign_id", "member_count", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_groups_home_area_id"), "groups", ["home_area_id"], unique=False)
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -631,6 +650,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "join_requests",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_join_requests_group_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_join_requests_user_id")),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_join_requests")),
+    )
+    op.create_index(
+        op.f("ix_join_requests_group_id_requested_at_user_id"),
+        "join_requests",
+        ["group_id", "requested_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_join_requests_user_id"), "join_requests", ["user_id"], unique=False)
+    op.create_table(
+        "member_removals",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_member_removals_group_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_member_removals_user_id")),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_member_removals")),
+    )
+    op.create_index(op.f("ix_member_removals_user_id"), "member_removals", ["user_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -643,6 +687,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
         sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        op.f("ix_memberships_group_id_role_joined_at_user_id"),
+        "memberships",
+        ["group_id", "role", "joined_at", "user_id"],
+        unique=False,
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
@@ -795,6 +845,8 @@ def downgrade() -> None:
     op.drop_table("rsvps")
     op.drop_table("contributions")
     op.drop_table("memberships")
+    op.drop_table("member_removals")
+    op.drop_table("join_requests")
     op.drop_table("group_scores")
     op.drop_table("events")
     op.drop_table("user_scores")

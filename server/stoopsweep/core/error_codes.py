@@ -45,9 +45,13 @@ class ErrorCode(StrEnum):
     ORGANIZER_REQUIRED = auto()
     MEMBERSHIP_REQUIRED = auto()
     LAST_ORGANIZER = auto()
+    GROUP_CREATOR_PROTECTED = auto()
+    GROUP_CLOSED = auto()
+    GROUP_HAS_MEMBERS = auto()
     GROUP_NAME_TAKEN = auto()
     GROUP_LIMIT_REACHED = auto()
     JOIN_REQUEST_NOT_FOUND = auto()
+    MEMBER_NOT_FOUND = auto()
 
     # Events
     EVENT_MEMBERS_ONLY = auto()

@@ -18,7 +18,18 @@ _membership = aliased(Membership)
 
 
 async def get_group(context: Context, *, group_id: UUID) -> Group:
-    group = await context.session.get(Group, group_id)
+    return _require_visible_group(await context.session.get(Group, group_id), group_id)
+
+
+async def lock_group(context: Context, *, group_id: UUID) -> Group:
+    """Lock the group's row until the transaction ends. Every membership change holds this lock."""
+    group = await context.session.get(
+        Group, group_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    return _require_visible_group(group, group_id)
+
+
+def _require_visible_group(group: Group | None, group_id: UUID) -> Group:
     if group is None or group.hidden_at is not None:
         raise NotFoundError(f"Group {group_id} does not exist")
     return group
@@ -40,6 +51,12 @@ async def require_organizer(context: Context, *, group_id: UUID, user_id: UUID) 
             f"User is not an organizer of group {group_id}", code=ErrorCode.ORGANIZER_REQUIRED
         )
     return group
+
+
+async def lock_organized_group(context: Context, *, group_id: UUID, user_id: UUID) -> Group:
+    """Lock the group before checking the role, so that a concurrent demotion takes effect."""
+    group = await lock_group(context, group_id=group_id)
+    return await require_organizer(context, group_id=group.id, user_id=user_id)
 
 
 async def require_group_access(context: Context, *, group_id: UUID, viewer_id: UUID) -> Group:

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
+from stoopsweep.groups.search_keys import build_search_key
 
 
 class GroupType(StrEnum):
@@ -22,25 +23,59 @@ class MembershipRole(StrEnum):
 
 class Group(Base):
     __tablename__ = "groups"
+    __table_args__ = (
+        CheckConstraint("member_count >= 0", name="member_count_not_negative"),
+        Index(None, "campaign_id", "member_count", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id"))
+    creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     name: Mapped[str]
+    search_key: Mapped[str] = mapped_column(
+        Computed(build_search_key(column("name")), persisted=True), deferred=True
+    )
     type: Mapped[GroupType]
     description: Mapped[str] = mapped_column(default="")
-    home_area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"))
+    home_area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"), index=True)
     requires_approval: Mapped[bool]
     member_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
     hidden_at: Mapped[datetime | None]
+
+    @property
+    def is_closed(self) -> bool:
+        """A group without members keeps its page and totals, but cannot be found or joined."""
+        return self.member_count == 0
 
 
 class Membership(Base):
     """A current member of a group."""
 
     __tablename__ = "memberships"
+    __table_args__ = (Index(None, "group_id", "role", "joined_at", "user_id"),)
 
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     role: Mapped[MembershipRole]
     joined_at: Mapped[datetime]
+
+
+class JoinRequest(Base):
+    """A pending request. Answering or withdrawing it deletes the row."""
+
+    __tablename__ = "join_requests"
+    __table_args__ = (Index(None, "group_id", "requested_at", "user_id"),)
+
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    requested_at: Mapped[datetime]
+
+
+class MemberRemoval(Base):
+    """A user whom an organizer removed, and who needs approval to return even to an open group."""
+
+    __tablename__ = "member_removals"
+
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)

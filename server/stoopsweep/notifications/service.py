@@ -52,12 +52,12 @@ async def notify_users(
 
 
 async def delete_target_notifications(
-    context: Context, *, target_id: UUID, mentioned_user_id: UUID | None = None
+    context: Context, *, target_id: UUID, mentioned_user_ids: Collection[UUID] | None = None
 ) -> None:
-    """Delete the notifications about `target_id`, or only those that name `mentioned_user_id`."""
+    """Delete the notifications about `target_id`, or only those that name one of `mentioned_user_ids`."""
     statement = delete(Notification).where(Notification.target_id == target_id)
-    if mentioned_user_id is not None:
-        statement = statement.where(Notification.mentioned_user_id == mentioned_user_id)
+    if mentioned_user_ids is not None:
+        statement = statement.where(Notification.mentioned_user_id.in_(mentioned_user_ids))
     await context.session.execute(statement)
 
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlalchemy import select, update
 
 from stoopsweep.core.context import open_context
@@ -12,6 +14,7 @@ async def create_home_area(runtime, campaign, **values):
     defaults = {
         "campaign_id": campaign.id,
         "kind": AreaKind.NEIGHBORHOOD,
+        "code": uuid4().hex,
         "name": "Tottenville",
         "boundary": build_rectangle(west=-74.25, south=40.5, east=-74.24, north=40.51),
     }

@@ -4,6 +4,8 @@ export const addTagTypes = [
   "account",
   "campaigns",
   "geo",
+  "groups",
+  "notifications",
   "media",
 ] as const;
 const injectedRtkApi = api
@@ -218,6 +220,190 @@ const injectedRtkApi = api
         }),
         providesTags: ["geo"],
       }),
+      listMyGroups: build.query<ListMyGroupsApiResponse, ListMyGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/groups`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      searchGroups: build.query<SearchGroupsApiResponse, SearchGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          params: {
+            query: queryArg.query,
+            campaignId: queryArg.campaignId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          method: "POST",
+          body: queryArg.groupCreate,
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      listSuggestedGroups: build.query<
+        ListSuggestedGroupsApiResponse,
+        ListSuggestedGroupsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/suggested-groups`,
+          params: {
+            areaId: queryArg.areaId,
+            campaignId: queryArg.campaignId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        }),
+        providesTags: ["groups"],
+      }),
+      joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join`,
+          method: "POST",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      withdrawJoinRequest: build.mutation<
+        WithdrawJoinRequestApiResponse,
+        WithdrawJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-request`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      listJoinRequests: build.query<
+        ListJoinRequestsApiResponse,
+        ListJoinRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      approveJoinRequest: build.mutation<
+        ApproveJoinRequestApiResponse,
+        ApproveJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/${encodeURIComponent(String(queryArg.userId))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      declineJoinRequest: build.mutation<
+        DeclineJoinRequestApiResponse,
+        DeclineJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/${encodeURIComponent(String(queryArg.userId))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      listGroupMembers: build.query<
+        ListGroupMembersApiResponse,
+        ListGroupMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members`,
+          params: {
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      updateGroupMember: build.mutation<
+        UpdateGroupMemberApiResponse,
+        UpdateGroupMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PATCH",
+          body: queryArg.memberUpdate,
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      getUnreadNotifications: build.query<
+        GetUnreadNotificationsApiResponse,
+        GetUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread` }),
+        providesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.markAllReadRequest,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/notifications/preferences` }),
+        providesTags: ["notifications"],
+      }),
+      updateNotificationPreferences: build.mutation<
+        UpdateNotificationPreferencesApiResponse,
+        UpdateNotificationPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/preferences`,
+          method: "PATCH",
+          body: queryArg.notificationPreferencesUpdate,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -347,6 +533,101 @@ export type ReverseGeocodeApiResponse =
 export type ReverseGeocodeApiArg = {
   reverseGeocodeRequest: ReverseGeocodeRequest;
 };
+export type ListMyGroupsApiResponse =
+  /** status 200 Successful Response */ GroupPage;
+export type ListMyGroupsApiArg = {
+  campaignId: string;
+};
+export type SearchGroupsApiResponse =
+  /** status 200 Successful Response */ GroupPage;
+export type SearchGroupsApiArg = {
+  query?: string;
+  campaignId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateGroupApiResponse =
+  /** status 201 Successful Response */ GroupRead;
+export type CreateGroupApiArg = {
+  groupCreate: GroupCreate;
+};
+export type ListSuggestedGroupsApiResponse =
+  /** status 200 Successful Response */ GroupPage;
+export type ListSuggestedGroupsApiArg = {
+  areaId?: string | null;
+  campaignId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetGroupApiResponse =
+  /** status 200 Successful Response */ GroupRead;
+export type GetGroupApiArg = {
+  groupId: string;
+};
+export type JoinGroupApiResponse =
+  /** status 200 Successful Response */ GroupRead;
+export type JoinGroupApiArg = {
+  groupId: string;
+};
+export type WithdrawJoinRequestApiResponse = unknown;
+export type WithdrawJoinRequestApiArg = {
+  groupId: string;
+};
+export type ListJoinRequestsApiResponse =
+  /** status 200 Successful Response */ JoinRequestPage;
+export type ListJoinRequestsApiArg = {
+  groupId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveJoinRequestApiResponse = unknown;
+export type ApproveJoinRequestApiArg = {
+  groupId: string;
+  userId: string;
+};
+export type DeclineJoinRequestApiResponse = unknown;
+export type DeclineJoinRequestApiArg = {
+  groupId: string;
+  userId: string;
+};
+export type ListGroupMembersApiResponse =
+  /** status 200 Successful Response */ MemberPage;
+export type ListGroupMembersApiArg = {
+  groupId: string;
+  query?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type UpdateGroupMemberApiResponse = unknown;
+export type UpdateGroupMemberApiArg = {
+  groupId: string;
+  userId: string;
+  memberUpdate: MemberUpdate;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadNotificationsApiResponse =
+  /** status 200 Successful Response */ UnreadNotifications;
+export type GetUnreadNotificationsApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = {
+  markAllReadRequest: MarkAllReadRequest;
+};
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type UpdateNotificationPreferencesApiResponse = unknown;
+export type UpdateNotificationPreferencesApiArg = {
+  notificationPreferencesUpdate: NotificationPreferencesUpdate;
+};
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
 export type UploadMediaApiArg = {
@@ -402,9 +683,13 @@ export type ErrorCode =
   | "organizer_required"
   | "membership_required"
   | "last_organizer"
+  | "group_creator_protected"
+  | "group_closed"
+  | "group_has_members"
   | "group_name_taken"
   | "group_limit_reached"
   | "join_request_not_found"
+  | "member_not_found"
   | "event_members_only"
   | "event_cancelled"
   | "event_ended"
@@ -618,6 +903,128 @@ export type ReverseGeocodeRequest = {
   lat: number;
   lng: number;
 };
+export type GroupType = "block" | "school" | "org" | "other";
+export type HomeArea = {
+  id: string;
+  kind: AreaKind;
+  name: string;
+  boroughName: string | null;
+};
+export type MembershipRole = "member" | "organizer";
+export type GroupSummary = {
+  id: string;
+  name: string;
+  type: GroupType;
+  homeArea: HomeArea;
+  requiresApproval: boolean;
+  memberCount: number;
+  myRole: MembershipRole | null;
+  hasPendingRequest: boolean;
+};
+export type GroupPage = {
+  items: GroupSummary[];
+  nextCursor: string | null;
+};
+export type GroupRead = {
+  id: string;
+  name: string;
+  type: GroupType;
+  homeArea: HomeArea;
+  requiresApproval: boolean;
+  memberCount: number;
+  myRole: MembershipRole | null;
+  hasPendingRequest: boolean;
+  campaignId: string;
+  homeAreaId: string;
+  description: string;
+  totalBags: number;
+  totalPounds: number;
+  points: number;
+  isClosed: boolean;
+  /** Whether the viewer may see the members and events. */
+  canViewContent: boolean;
+  /** Also true for a removed member of an open group. */
+  joinRequiresApproval: boolean;
+  memberPreview: UserSummary[];
+  /** Null unless the viewer is an organizer. */
+  pendingRequestCount: number | null;
+};
+export type GroupCreate = {
+  name: string;
+  type: GroupType;
+  homeAreaId: string;
+  description?: string;
+  id: string;
+  campaignId: string;
+  /** Defaults to true for a school. */
+  requiresApproval?: boolean | null;
+};
+export type JoinRequestRead = {
+  user: UserSummary;
+  requestedAt: string;
+};
+export type JoinRequestPage = {
+  items: JoinRequestRead[];
+  nextCursor: string | null;
+};
+export type MemberRead = {
+  user: UserSummary;
+  role: MembershipRole;
+  isCreator: boolean;
+  joinedAt: string;
+};
+export type MemberPage = {
+  items: MemberRead[];
+  nextCursor: string | null;
+};
+export type MemberUpdate = {
+  role: MembershipRole;
+};
+export type NotificationKind =
+  | "event_created"
+  | "event_changed"
+  | "event_cancelled"
+  | "waitlist_promoted"
+  | "join_requested"
+  | "join_approved"
+  | "join_declined"
+  | "organizer_assigned"
+  | "report_cleaned"
+  | "claim_expiring"
+  | "redemption_refunded";
+export type NotificationRead = {
+  id: string;
+  sequenceNumber: number;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  /** An event, group, report or redemption, depending on `kind`. */
+  targetId: string;
+  /** A muted notification appears in the inbox only. */
+  isMuted: boolean;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationRead[];
+  nextCursor: string | null;
+};
+export type UnreadNotifications = {
+  count: number;
+  /** The newest unread notifications, newest first. */
+  latest: NotificationRead[];
+};
+export type MarkAllReadRequest = {
+  /** The newest notification on screen. Later ones stay unread. */
+  maxSequenceNumber: number;
+};
+export type NotificationPreferences = {
+  mutedKinds: NotificationKind[];
+};
+export type NotificationPreferencesUpdate = {
+  kinds: NotificationKind[];
+  isMuted: boolean;
+};
 export type MediaRead = {
   id: string;
   url: string;
@@ -660,5 +1067,32 @@ export const {
   useLazySearchAddressesQuery,
   useReverseGeocodeQuery,
   useLazyReverseGeocodeQuery,
+  useListMyGroupsQuery,
+  useLazyListMyGroupsQuery,
+  useSearchGroupsQuery,
+  useLazySearchGroupsQuery,
+  useCreateGroupMutation,
+  useListSuggestedGroupsQuery,
+  useLazyListSuggestedGroupsQuery,
+  useGetGroupQuery,
+  useLazyGetGroupQuery,
+  useJoinGroupMutation,
+  useWithdrawJoinRequestMutation,
+  useListJoinRequestsQuery,
+  useLazyListJoinRequestsQuery,
+  useApproveJoinRequestMutation,
+  useDeclineJoinRequestMutation,
+  useListGroupMembersQuery,
+  useLazyListGroupMembersQuery,
+  useUpdateGroupMemberMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadNotificationsQuery,
+  useLazyGetUnreadNotificationsQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useGetNotificationPreferencesQuery,
+  useLazyGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferencesMutation,
   useUploadMediaMutation,
 } = injectedRtkApi;

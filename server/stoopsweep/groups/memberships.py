@@ -1,0 +1,131 @@
+"""Adds and removes members and changes their roles. A `group` argument must be locked."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, func, select
+
+from stoopsweep.core.context import Context
+from stoopsweep.core.error_codes import ErrorCode
+from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError, UnauthorizedError
+from stoopsweep.groups.access import lock_group, lock_organized_group, select_member_ids
+from stoopsweep.groups.messages import notify_organizer_assigned
+from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
+from stoopsweep.users.service import lock_user
+
+MAX_GROUPS_PER_USER = 50
+
+
+def select_user_group_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    """Select the groups that the user belongs to or has asked to join."""
+    return (
+        select(Membership.group_id)
+        .where(Membership.user_id == user_id)
+        .union_all(select(JoinRequest.group_id).where(JoinRequest.user_id == user_id))
+    )
+
+
+async def lock_joining_user(context: Context, *, user_id: UUID) -> None:
+    """Serialize the user's joins with each other and with the deletion of their account."""
+    user = await lock_user(context, user_id=user_id)
+    if user.deletion_requested_at is not None:
+        raise UnauthorizedError("Account was deleted")
+
+
+async def enforce_group_limit(context: Context, *, user_id: UUID, campaign_id: UUID) -> None:
+    result = await context.session.execute(
+        select(func.count()).where(
+            Group.id.in_(select_user_group_ids(user_id)),
+            Group.campaign_id == campaign_id,
+            Group.hidden_at.is_(None),
+        )
+    )
+    if result.scalar_one() >= MAX_GROUPS_PER_USER:
+        raise ConflictError(
+            f"A user can have at most {MAX_GROUPS_PER_USER} groups and join requests in a campaign",
+            code=ErrorCode.GROUP_LIMIT_REACHED,
+        )
+
+
+def add_members(
+    context: Context,
+    *,
+    group: Group,
+    user_ids: Collection[UUID],
+    role: MembershipRole = MembershipRole.MEMBER,
+) -> None:
+    context.session.add_all(
+        Membership(group_id=group.id, user_id=user_id, role=role, joined_at=context.now)
+        for user_id in user_ids
+    )
+    group.member_count += len(user_ids)
+
+
+async def find_membership(context: Context, *, group: Group, user_id: UUID) -> Membership | None:
+    return await context.session.get(Membership, (group.id, user_id))
+
+
+async def delete_membership(context: Context, *, group: Group, membership: Membership) -> None:
+    await context.session.delete(membership)
+    group.member_count -= 1
+    await context.session.flush()
+
+
+async def is_last_organizer(context: Context, *, membership: Membership) -> bool:
+    if membership.role is not MembershipRole.ORGANIZER:
+        return False
+    organizer_ids = select_member_ids(membership.group_id, role=MembershipRole.ORGANIZER)
+    other_organizer_id = await context.session.scalar(
+        organizer_ids.where(Membership.user_id != membership.user_id).limit(1)
+    )
+    return other_organizer_id is None
+
+
+async def leave_group(context: Context, *, user_id: UUID, group_id: UUID) -> None:
+    group = await lock_group(context, group_id=group_id)
+    membership = await find_membership(context, group=group, user_id=user_id)
+    if membership is not None:
+        await _require_revocable_role(context, group=group, membership=membership, actor_id=user_id)
+        await delete_membership(context, group=group, membership=membership)
+
+
+async def remove_member(context: Context, *, organizer_id: UUID, group_id: UUID, user_id: UUID) -> None:
+    group = await lock_organized_group(context, group_id=group_id, user_id=organizer_id)
+    membership = await find_membership(context, group=group, user_id=user_id)
+    if membership is not None:
+        await _require_revocable_role(context, group=group, membership=membership, actor_id=organizer_id)
+        await delete_membership(context, group=group, membership=membership)
+        context.session.add(MemberRemoval(group_id=group_id, user_id=user_id))
+
+
+async def set_member_role(
+    context: Context, *, organizer_id: UUID, group_id: UUID, user_id: UUID, role: MembershipRole
+) -> None:
+    group = await lock_organized_group(context, group_id=group_id, user_id=organizer_id)
+    membership = await find_membership(context, group=group, user_id=user_id)
+    if membership is None:
+        raise NotFoundError(
+            f"User {user_id} is not a member of group {group_id}", code=ErrorCode.MEMBER_NOT_FOUND
+        )
+    if membership.role is role:
+        return
+    await _require_revocable_role(context, group=group, membership=membership, actor_id=organizer_id)
+    membership.role = role
+    if role is MembershipRole.ORGANIZER:
+        await notify_organizer_assigned(context, group=group, user_id=user_id)
+
+
+async def _require_revocable_role(
+    context: Context, *, group: Group, membership: Membership, actor_id: UUID
+) -> None:
+    if await is_last_organizer(context, membership=membership):
+        raise ConflictError(
+            f"The last organizer of group {group.id} must promote another member first",
+            code=ErrorCode.LAST_ORGANIZER,
+        )
+    is_creator = membership.user_id == group.creator_id
+    if is_creator and membership.role is MembershipRole.ORGANIZER and actor_id != membership.user_id:
+        raise ForbiddenError(
+            f"Other organizers cannot demote or remove the creator of group {group.id}",
+            code=ErrorCode.GROUP_CREATOR_PROTECTED,
+        )

@@ -1,0 +1,57 @@
+"""The wording and recipients of each notification about a group."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from stoopsweep.core.context import Context
+from stoopsweep.groups.access import select_member_ids
+from stoopsweep.groups.models import Group, MembershipRole
+from stoopsweep.notifications.models import NotificationKind
+from stoopsweep.notifications.service import notify_users
+from stoopsweep.users.models import User
+from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+
+
+async def notify_join_requested(context: Context, *, group: Group, user: User) -> None:
+    await notify_users(
+        context,
+        user_ids=select_member_ids(group.id, role=MembershipRole.ORGANIZER),
+        kind=NotificationKind.JOIN_REQUESTED,
+        title=f"{user.display_name or DEFAULT_DISPLAY_NAME} asked to join",
+        body=f"Approve or decline their request for {group.name}.",
+        target_id=group.id,
+        mentioned_user_id=user.id,
+    )
+
+
+async def notify_join_approved(context: Context, *, group: Group, user_ids: Collection[UUID]) -> None:
+    await notify_users(
+        context,
+        user_ids=user_ids,
+        kind=NotificationKind.JOIN_APPROVED,
+        title=f"Welcome to {group.name}",
+        body="Your request to join was approved.",
+        target_id=group.id,
+    )
+
+
+async def notify_join_declined(context: Context, *, group: Group, user_ids: Collection[UUID]) -> None:
+    await notify_users(
+        context,
+        user_ids=user_ids,
+        kind=NotificationKind.JOIN_DECLINED,
+        title="Your request wasn't approved",
+        body=f"{group.name} didn't add you this time.",
+        target_id=group.id,
+    )
+
+
+async def notify_organizer_assigned(context: Context, *, group: Group, user_id: UUID) -> None:
+    await notify_users(
+        context,
+        user_ids=[user_id],
+        kind=NotificationKind.ORGANIZER_ASSIGNED,
+        title="You're now an organizer",
+        body=f"You can host events and manage members for {group.name}.",
+        target_id=group.id,
+    )

@@ -1,0 +1,73 @@
+import pytest
+
+from stoopsweep.users.models import UserBlock
+from tests.groups.factories import add_member
+from tests.groups.steps import get_error, get_group, join_group, list_all_items, list_member_names
+from tests.support.database import insert_row
+from tests.users.factories import create_user
+
+
+@pytest.fixture
+async def member(runtime, open_group):
+    user = await create_user(runtime, display_name="Zoë Núñez")
+    await add_member(runtime, open_group, user)
+    return user
+
+
+async def block_user(runtime, blocker, blocked):
+    await insert_row(
+        runtime, UserBlock(blocker_id=blocker.id, blocked_id=blocked.id, created_at=blocker.created_at)
+    )
+
+
+async def test_pages_list_organizers_and_then_the_newest_members(client, runtime, clock, open_group):
+    for name in ["Cy", "Di", "Ed", "Flo"]:
+        clock.advance_time(minutes=1)
+        await add_member(runtime, open_group, await create_user(runtime, display_name=name))
+
+    members = await list_all_items(client, f"/groups/{open_group.id}/members")
+
+    assert [member["user"]["displayName"] for member in members] == ["Ada", "Flo", "Ed", "Di", "Cy"]
+
+
+async def test_member_search_ignores_case_and_accents(client, open_group, member):
+    assert await list_member_names(client, open_group, query="nunez ZOE") == ["Zoë Núñez"]
+
+
+async def test_non_member_sees_the_members_of_an_open_group(other_client, open_group):
+    assert await list_member_names(other_client, open_group) == ["Ada"]
+
+
+async def test_member_sees_the_members_of_an_approval_group(other_client, runtime, school_group):
+    await add_member(runtime, school_group, other_client.user)
+
+    assert await list_member_names(other_client, school_group) == ["Ada", "Ben"]
+
+
+async def test_requester_cannot_list_the_members_of_an_approval_group(other_client, school_group):
+    await join_group(other_client, school_group)
+
+    response = await other_client.get(f"/groups/{school_group.id}/members")
+
+    assert get_error(response) == (403, "membership_required")
+
+
+async def test_approval_group_has_no_member_preview_for_a_non_member(other_client, school_group):
+    group = await get_group(other_client, school_group)
+
+    assert (group["canViewContent"], group["memberPreview"]) == (False, [])
+
+
+async def test_blocked_member_is_omitted_from_list_and_preview(other_client, runtime, open_group, member):
+    await block_user(runtime, other_client.user, member)
+
+    preview = (await get_group(other_client, open_group))["memberPreview"]
+
+    assert [user["displayName"] for user in preview] == ["Ada"]
+    assert await list_member_names(other_client, open_group) == ["Ada"]
+
+
+async def test_organizer_still_sees_a_member_whom_they_blocked(client, runtime, open_group, member):
+    await block_user(runtime, client.user, member)
+
+    assert await list_member_names(client, open_group) == ["Ada", "Zoë Núñez"]
