@@ -291,7 +291,7 @@ def upgrade() -> None:
             "search_key",
             sa.Text(),
             sa.Computed(
-                "regexp_replace(translate(lower(normalize(name, NFKD)), 'øłđ', 'old'), '[\\u0300-\\u036f’– -/]', '', 'g')",
+                "regexp_replace(translate(lower(normalize(name, NFKD)), 'øłđ', 'old'), '[̀-ͯ’– -/]', '', 'g')",
                 persisted=True,
             ),
             nullable=False,

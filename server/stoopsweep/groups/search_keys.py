@@ -3,7 +3,7 @@
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, literal_column, select, true
 
 # Combining accents, the typographic apostrophe and dash, and ASCII from the space to the slash.
-IGNORED_CHARACTER_PATTERN = r"[\u0300-\u036f’– -/]"
+IGNORED_CHARACTER_PATTERN = "[\u0300-\u036f’– -/]"
 # Letters whose diacritic Unicode does not decompose, and their base letters.
 STROKED_LETTERS = "øłđ"
 BASE_LETTERS = "old"
