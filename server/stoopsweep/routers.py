@@ -3,9 +3,11 @@ from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.geo.router import router as geo_router
 from stoopsweep.groups.router import router as groups_router
+from stoopsweep.leaderboards.router import router as leaderboards_router
 from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
 from stoopsweep.notifications.router import router as notifications_router
+from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
     activity_router,
@@ -13,7 +15,9 @@ ROUTERS = [
     campaigns_router,
     geo_router,
     groups_router,
+    leaderboards_router,
     live_router,
     notifications_router,
     media_router,
+    stats_router,
 ]

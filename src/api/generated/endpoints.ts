@@ -5,8 +5,10 @@ export const addTagTypes = [
   "campaigns",
   "geo",
   "groups",
+  "leaderboards",
   "notifications",
   "media",
+  "stats",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -345,6 +347,50 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["groups"],
       }),
+      getLeaderboard: build.query<
+        GetLeaderboardApiResponse,
+        GetLeaderboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leaderboard`,
+          params: {
+            subject: queryArg.subject,
+            period: queryArg.period,
+            boroughId: queryArg.boroughId,
+            campaignId: queryArg.campaignId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["leaderboards"],
+      }),
+      listLeaderboardBoroughs: build.query<
+        ListLeaderboardBoroughsApiResponse,
+        ListLeaderboardBoroughsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leaderboard/boroughs`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["leaderboards"],
+      }),
+      getMyRank: build.query<GetMyRankApiResponse, GetMyRankApiArg>({
+        query: (queryArg) => ({
+          url: `/leaderboard/me`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["leaderboards"],
+      }),
+      getGroupRank: build.query<GetGroupRankApiResponse, GetGroupRankApiArg>({
+        query: (queryArg) => ({
+          url: `/leaderboard/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        }),
+        providesTags: ["leaderboards"],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -411,6 +457,29 @@ const injectedRtkApi = api
           body: queryArg.bodyUploadMedia,
         }),
         invalidatesTags: ["media"],
+      }),
+      getStats: build.query<GetStatsApiResponse, GetStatsApiArg>({
+        query: (queryArg) => ({
+          url: `/stats`,
+          params: {
+            areaId: queryArg.areaId,
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["stats"],
+      }),
+      listRankedAreas: build.query<
+        ListRankedAreasApiResponse,
+        ListRankedAreasApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stats/areas`,
+          params: {
+            kind: queryArg.kind,
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["stats"],
       }),
     }),
     overrideExisting: false,
@@ -604,6 +673,31 @@ export type UpdateGroupMemberApiArg = {
   userId: string;
   memberUpdate: MemberUpdate;
 };
+export type GetLeaderboardApiResponse =
+  /** status 200 Successful Response */ LeaderboardPage;
+export type GetLeaderboardApiArg = {
+  subject?: LeaderboardSubject;
+  period?: Period;
+  boroughId?: string | null;
+  campaignId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListLeaderboardBoroughsApiResponse =
+  /** status 200 Successful Response */ LeaderboardBoroughPage;
+export type ListLeaderboardBoroughsApiArg = {
+  campaignId: string;
+};
+export type GetMyRankApiResponse =
+  /** status 200 Successful Response */ UserRankRead;
+export type GetMyRankApiArg = {
+  campaignId: string;
+};
+export type GetGroupRankApiResponse =
+  /** status 200 Successful Response */ GroupRankRead;
+export type GetGroupRankApiArg = {
+  groupId: string;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -632,6 +726,18 @@ export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
 export type UploadMediaApiArg = {
   bodyUploadMedia: BodyUploadMedia;
+};
+export type GetStatsApiResponse =
+  /** status 200 Successful Response */ StatsRead;
+export type GetStatsApiArg = {
+  areaId?: string | null;
+  campaignId: string;
+};
+export type ListRankedAreasApiResponse =
+  /** status 200 Successful Response */ RankedAreaPage;
+export type ListRankedAreasApiArg = {
+  kind: AreaKind;
+  campaignId: string;
 };
 export type MapMarker = {
   cell: string;
@@ -980,6 +1086,58 @@ export type MemberPage = {
 export type MemberUpdate = {
   role: MembershipRole;
 };
+export type LeaderboardEntry = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  rank: number;
+  points: number;
+  bags: number;
+  pounds: number;
+  homeAreaName: string | null;
+  isMine: boolean;
+};
+export type RankGap = {
+  rank: number;
+  points: number;
+};
+export type Standing = {
+  points: number;
+  rank: number | null;
+  gap: RankGap | null;
+};
+export type OwnEntry = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  standing: Standing;
+};
+export type LeaderboardPage = {
+  items: LeaderboardEntry[];
+  nextCursor: string | null;
+  ownEntry: OwnEntry | null;
+};
+export type LeaderboardSubject = "individuals" | "groups";
+export type Period = "week" | "month" | "all";
+export type LeaderboardBorough = {
+  id: string;
+  name: string;
+  isMine: boolean;
+};
+export type LeaderboardBoroughPage = {
+  items: LeaderboardBorough[];
+  nextCursor: string | null;
+};
+export type UserRankRead = {
+  standing: Standing;
+  rankedCount: number;
+};
+export type GroupRankRead = {
+  standing: Standing;
+  period: Period;
+  boroughId: string | null;
+  boroughName: string | null;
+};
 export type NotificationKind =
   | "event_created"
   | "event_changed"
@@ -1034,6 +1192,32 @@ export type BodyUploadMedia = {
   id: string;
   file: Blob;
 };
+export type WeekTotals = {
+  weekStart: string;
+  bags: number;
+  pounds: number;
+};
+export type StatsRead = {
+  areaId: string | null;
+  bags: number;
+  pounds: number;
+  contributions: number;
+  participants: number;
+  weekly: {
+    [key: string]: WeekTotals;
+  };
+};
+export type RankedArea = {
+  id: string;
+  name: string;
+  rank: number | null;
+  bags: number;
+  pounds: number;
+};
+export type RankedAreaPage = {
+  items: RankedArea[];
+  nextCursor: string | null;
+};
 export const {
   useGetMapActivityQuery,
   useLazyGetMapActivityQuery,
@@ -1085,6 +1269,14 @@ export const {
   useListGroupMembersQuery,
   useLazyListGroupMembersQuery,
   useUpdateGroupMemberMutation,
+  useGetLeaderboardQuery,
+  useLazyGetLeaderboardQuery,
+  useListLeaderboardBoroughsQuery,
+  useLazyListLeaderboardBoroughsQuery,
+  useGetMyRankQuery,
+  useLazyGetMyRankQuery,
+  useGetGroupRankQuery,
+  useLazyGetGroupRankQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useGetUnreadNotificationsQuery,
@@ -1095,4 +1287,8 @@ export const {
   useLazyGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
   useUploadMediaMutation,
+  useGetStatsQuery,
+  useLazyGetStatsQuery,
+  useListRankedAreasQuery,
+  useLazyListRankedAreasQuery,
 } = injectedRtkApi;
