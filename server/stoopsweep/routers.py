@@ -1,6 +1,7 @@
 from stoopsweep.activity.router import router as activity_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
+from stoopsweep.events.router import router as events_router
 from stoopsweep.geo.router import router as geo_router
 from stoopsweep.groups.router import router as groups_router
 from stoopsweep.leaderboards.router import router as leaderboards_router
@@ -13,6 +14,7 @@ ROUTERS = [
     activity_router,
     auth_router,
     campaigns_router,
+    events_router,
     geo_router,
     groups_router,
     leaderboards_router,

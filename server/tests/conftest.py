@@ -1,4 +1,5 @@
 pytest_plugins = [
+    "tests.events.fixtures",
     "tests.geo.fixtures",
     "tests.support.application",
     "tests.support.clients",

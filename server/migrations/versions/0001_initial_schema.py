@@ -591,7 +591,7 @@ def upgrade() -> None:
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),
-        sa.Column("series_index", sa.Integer(), nullable=True),
+        sa.Column("series_index", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "repeat_rule",
             sa.Enum("weekly", "monthly", "monthly_last", name="repeatrule", native_enum=False, length=32),

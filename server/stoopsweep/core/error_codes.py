@@ -54,7 +54,6 @@ class ErrorCode(StrEnum):
     MEMBER_NOT_FOUND = auto()
 
     # Events
-    EVENT_MEMBERS_ONLY = auto()
     EVENT_CANCELLED = auto()
     EVENT_ENDED = auto()
     EVENT_IN_PAST = auto()

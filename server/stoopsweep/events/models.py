@@ -13,6 +13,7 @@ EVENT_WINDOW_LEAD_TIME = timedelta(minutes=30)
 # An organizer can correct the roster for this long after the end.
 ROSTER_GRACE_PERIOD = timedelta(hours=24)
 MAX_GUEST_COUNT = 5
+JOIN_CODE_LENGTH = 6
 
 
 class EventStatus(StrEnum):
@@ -56,7 +57,7 @@ class Event(LocatedMixin, Base):
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"))
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     series_id: Mapped[UUID | None]
-    series_index: Mapped[int | None]
+    series_index: Mapped[int] = mapped_column(server_default="0")
     repeat_rule: Mapped[RepeatRule | None]
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")

@@ -3,6 +3,7 @@ export const addTagTypes = [
   "activity",
   "account",
   "campaigns",
+  "events",
   "geo",
   "groups",
   "leaderboards",
@@ -163,6 +164,107 @@ const injectedRtkApi = api
           invalidatesTags: ["campaigns"],
         },
       ),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          method: "POST",
+          body: queryArg.eventCreate,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      listGroupEvents: build.query<
+        ListGroupEventsApiResponse,
+        ListGroupEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/events`,
+          params: {
+            period: queryArg.period,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      listMyEvents: build.query<ListMyEventsApiResponse, ListMyEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/events`,
+          params: {
+            period: queryArg.period,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        }),
+        providesTags: ["events"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: "PUT",
+          body: queryArg.eventUpdate,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/cancel`,
+          method: "POST",
+          body: queryArg.eventCancellation,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      saveRsvp: build.mutation<SaveRsvpApiResponse, SaveRsvpApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/rsvp`,
+          method: "POST",
+          body: queryArg.rsvpUpdate,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      cancelRsvp: build.mutation<CancelRsvpApiResponse, CancelRsvpApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/rsvp`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      listEventAttendees: build.query<
+        ListEventAttendeesApiResponse,
+        ListEventAttendeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/attendees`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      exportEventCalendar: build.query<
+        ExportEventCalendarApiResponse,
+        ExportEventCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/calendar.ics`,
+        }),
+        providesTags: ["events"],
+      }),
       listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
         query: (queryArg) => ({
           url: `/areas`,
@@ -571,6 +673,70 @@ export type JoinCampaignApiResponse =
 export type JoinCampaignApiArg = {
   campaignId: string;
 };
+export type ListEventsApiResponse =
+  /** status 200 Successful Response */ EventList;
+export type ListEventsApiArg = {
+  campaignId: string;
+};
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EventRead;
+export type CreateEventApiArg = {
+  eventCreate: EventCreate;
+};
+export type ListGroupEventsApiResponse =
+  /** status 200 Successful Response */ EventPage;
+export type ListGroupEventsApiArg = {
+  groupId: string;
+  period: EventPeriod;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListMyEventsApiResponse =
+  /** status 200 Successful Response */ EventPage;
+export type ListMyEventsApiArg = {
+  period?: EventPeriod | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type UpdateEventApiArg = {
+  eventId: string;
+  eventUpdate: EventUpdate;
+};
+export type CancelEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type CancelEventApiArg = {
+  eventId: string;
+  eventCancellation: EventCancellation;
+};
+export type SaveRsvpApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type SaveRsvpApiArg = {
+  eventId: string;
+  rsvpUpdate: RsvpUpdate;
+};
+export type CancelRsvpApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type CancelRsvpApiArg = {
+  eventId: string;
+};
+export type ListEventAttendeesApiResponse =
+  /** status 200 Successful Response */ AttendeePage;
+export type ListEventAttendeesApiArg = {
+  eventId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ExportEventCalendarApiResponse = unknown;
+export type ExportEventCalendarApiArg = {
+  eventId: string;
+};
 export type ListAreasApiResponse =
   /** status 200 Successful Response */ AreaPage;
 export type ListAreasApiArg = {
@@ -796,7 +962,6 @@ export type ErrorCode =
   | "group_limit_reached"
   | "join_request_not_found"
   | "member_not_found"
-  | "event_members_only"
   | "event_cancelled"
   | "event_ended"
   | "event_in_past"
@@ -945,6 +1110,125 @@ export type CampaignPage = {
   items: CampaignRead[];
   nextCursor: string | null;
 };
+export type EventStatus = "scheduled" | "live" | "ended" | "cancelled";
+export type RsvpStatus = "going" | "waitlisted" | "cancelled";
+export type EventSummary = {
+  id: string;
+  groupId: string;
+  groupName: string;
+  title: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  startsAt: string;
+  endsAt: string;
+  status: EventStatus;
+  goingCount: number;
+  attendeeCount: number;
+  spotsLeft: number | null;
+  rsvpStatus: RsvpStatus | null;
+  isCheckedIn: boolean;
+  isMember: boolean;
+};
+export type EventList = {
+  items: EventSummary[];
+  nextCursor: string | null;
+  today: string;
+};
+export type RepeatRule = "weekly" | "monthly" | "monthly_last";
+export type GroupType = "block" | "school" | "org" | "other";
+export type CheckInMethod = "gps" | "code" | "organizer";
+export type EventRead = {
+  id: string;
+  groupId: string;
+  groupName: string;
+  title: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  startsAt: string;
+  endsAt: string;
+  status: EventStatus;
+  goingCount: number;
+  attendeeCount: number;
+  spotsLeft: number | null;
+  rsvpStatus: RsvpStatus | null;
+  isCheckedIn: boolean;
+  isMember: boolean;
+  campaignId: string;
+  creatorId: string | null;
+  description: string;
+  meetingPoint: string;
+  neighborhoodName: string | null;
+  radiusM: number;
+  capacity: number | null;
+  waitlistCount: number;
+  seriesId: string | null;
+  repeatRule: RepeatRule | null;
+  laterDateCount: number;
+  groupType: GroupType;
+  groupMemberCount: number;
+  isMembersOnly: boolean;
+  isOrganizer: boolean;
+  joinCode: string | null;
+  guestCount: number;
+  waitlistPosition: number | null;
+  checkInMethod: CheckInMethod | null;
+  goingPreview: UserSummary[];
+};
+export type EventRepeat = {
+  rule: RepeatRule;
+  count: number;
+};
+export type EventCreate = {
+  title: string;
+  description?: string;
+  lat: number;
+  lng: number;
+  meetingPoint?: string;
+  radiusM?: number;
+  capacity?: number | null;
+  startDate: string;
+  startTime: string;
+  endTime: string;
+  id: string;
+  groupId: string;
+  repeat?: EventRepeat | null;
+};
+export type EventPage = {
+  items: EventSummary[];
+  nextCursor: string | null;
+};
+export type EventPeriod = "upcoming" | "past";
+export type SeriesScope = "single" | "following";
+export type EventUpdate = {
+  title: string;
+  description?: string;
+  lat: number;
+  lng: number;
+  meetingPoint?: string;
+  radiusM?: number;
+  capacity?: number | null;
+  startDate: string;
+  startTime: string;
+  endTime: string;
+  scope?: SeriesScope;
+};
+export type EventCancellation = {
+  scope?: SeriesScope;
+};
+export type RsvpUpdate = {
+  guestCount?: number;
+};
+export type AttendeeRead = {
+  user: UserSummary;
+  guestCount: number;
+  isCheckedIn: boolean;
+};
+export type AttendeePage = {
+  items: AttendeeRead[];
+  nextCursor: string | null;
+};
 export type AreaKind = "neighborhood" | "zip" | "borough";
 export type AreaRead = {
   id: string;
@@ -1009,7 +1293,6 @@ export type ReverseGeocodeRequest = {
   lat: number;
   lng: number;
 };
-export type GroupType = "block" | "school" | "org" | "other";
 export type HomeArea = {
   id: string;
   kind: AreaKind;
@@ -1241,6 +1524,23 @@ export const {
   useGetCampaignQuery,
   useLazyGetCampaignQuery,
   useJoinCampaignMutation,
+  useListEventsQuery,
+  useLazyListEventsQuery,
+  useCreateEventMutation,
+  useListGroupEventsQuery,
+  useLazyListGroupEventsQuery,
+  useListMyEventsQuery,
+  useLazyListMyEventsQuery,
+  useGetEventQuery,
+  useLazyGetEventQuery,
+  useUpdateEventMutation,
+  useCancelEventMutation,
+  useSaveRsvpMutation,
+  useCancelRsvpMutation,
+  useListEventAttendeesQuery,
+  useLazyListEventAttendeesQuery,
+  useExportEventCalendarQuery,
+  useLazyExportEventCalendarQuery,
   useListAreasQuery,
   useLazyListAreasQuery,
   useListAreaOutlinesQuery,
