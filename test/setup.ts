@@ -1,4 +1,9 @@
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+
+import { trackBackgroundTimers } from './backgroundTimers';
+import { createFakeApi } from './fakes/createFakeApi';
+import { FakeWebSocket } from './fakes/FakeWebSocket';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +18,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 configure({ asyncUtilTimeout: 20_000 });
 
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+const cancelBackgroundTimers = trackBackgroundTimers();
+
+afterAll(cancelBackgroundTimers);
+
 beforeEach(async () => {
+  cancelBackgroundTimers();
+  axios.defaults.adapter = createFakeApi().adapter;
+  FakeWebSocket.instances = [];
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });

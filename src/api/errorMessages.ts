@@ -1,0 +1,62 @@
+import { getErrorCode, type ClientErrorCode } from './apiError';
+import type { ErrorCode } from './generated/endpoints';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+const UNREACHABLE_MESSAGE = "Can't reach Stoopsweep. Check your connection and try again.";
+
+const ERROR_MESSAGES: Record<string, string | undefined> = {
+  network_error: UNREACHABLE_MESSAGE,
+  invalid_response: UNREACHABLE_MESSAGE,
+  timeout: 'This is taking too long. Check your connection and try again.',
+
+  invalid_input: "Something you entered wasn't accepted. Check it and try again.",
+  unauthorized: 'Please sign in again.',
+  forbidden: "You don't have permission to do that.",
+  not_found: 'This is no longer available.',
+  id_conflict: "This couldn't be saved. Discard it and enter it again.",
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many tries. Wait a while and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Stoopsweep is unavailable right now. Try again in a few minutes.',
+
+  // Accounts
+  invalid_email: 'Enter an email address like name@example.org.',
+  invalid_phone: 'Enter a mobile number with its area code.',
+  sms_unavailable: "We can't send text messages right now. Use your email instead.",
+  sign_in_code_incorrect: "That code isn't right. Check it and try again.",
+  sign_in_code_expired: 'That code has expired. Send a new one.',
+  sign_in_code_locked: 'Too many wrong tries. Send a new code.',
+  account_suspended: 'This account is suspended for breaking the community rules.',
+  display_name_is_identifier: "Everyone sees this name, so don't use an email or phone number.",
+
+  // Campaigns and locations
+  campaign_ended: 'This campaign has ended.',
+  outside_region: "Outside this campaign's area",
+
+  // Media
+
+  // Contributions
+
+  // Routes
+
+  // Reports
+
+  // Groups
+
+  // Events
+
+  // Attendance
+
+  // Rewards
+
+  // Moderation
+} satisfies Partial<Record<ErrorCode | ClientErrorCode, string>>;
+
+export function getMessageForCode(code: string | null): string {
+  return (code && ERROR_MESSAGES[code]) || FALLBACK_MESSAGE;
+}
+
+/** Returns the user's wording for any error. The server's own `message` is never shown. */
+export function getErrorMessage(error: unknown): string {
+  return getMessageForCode(getErrorCode(error));
+}

@@ -1,0 +1,10 @@
+import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
+import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
+import type { ScreenDefinitions } from './screenDefinition';
+import { TabNavigator } from './TabNavigator';
+
+export const mainScreens: ScreenDefinitions = {
+  Tabs: { component: TabNavigator },
+  CampaignPicker: { component: CampaignPickerScreen, isModal: true },
+  CommunityRules: { component: CommunityRulesScreen },
+};

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IdentifierForm } from '../../components/auth/IdentifierForm';
+import { AppPressable } from '../../components/common/AppPressable';
+import { AppText } from '../../components/common/AppText';
+import { Notice } from '../../components/common/Notice';
+import { Stack } from '../../components/common/Stack';
+import { StreetIllustration } from '../../components/illustrations/StreetIllustration';
+import { Wordmark } from '../../components/illustrations/Wordmark';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { useAppSelector } from '../../store/hooks';
+import { selectSessionStatus } from '../../store/sessionSlice';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { sizes, spacing } from '../../styles/tokens';
+
+/** Keeps the field's error and the button under it above the keyboard. */
+const KEYBOARD_CLEARANCE = sizes.button + 72;
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const styles = useStyles();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const sessionStatus = useAppSelector(selectSessionStatus);
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View style={styles.hero}>
+        <View style={StyleSheet.absoluteFill}>
+          <StreetIllustration />
+        </View>
+      </View>
+      <Stack gap="xl" style={[styles.content, { paddingBottom: bottomInset + spacing.md }]}>
+        <Stack gap="none">
+          <Wordmark />
+          <AppText color="muted">Clean your block. Put it on the map.</AppText>
+        </Stack>
+        {sessionStatus === 'expired' && (
+          <Notice message="You were signed out. Sign in again, and anything unsent will be sent." />
+        )}
+        <IdentifierForm
+          onCodeSent={(identifier) => navigation.navigate('VerifyCode', { identifier })}
+        />
+        <AppPressable onPress={() => navigation.navigate('CommunityRules')} style={styles.terms}>
+          <AppText variant="caption" color="muted" align="center">
+            No password. We send a 6-digit code.{'\n'}By continuing you accept the{' '}
+            <AppText variant="caption" color="muted" style={styles.link}>
+              community rules
+            </AppText>
+            .
+          </AppText>
+        </AppPressable>
+      </Stack>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: 180, overflow: 'hidden' },
+  content: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xxl },
+  terms: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  link: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/common/Screen';
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <Screen title="Profile" largeTitle>
+      {null}
+    </Screen>
+  );
+}

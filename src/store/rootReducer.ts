@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { generatedApi } from '../api/generated/endpoints';
+import { deviceSlice } from './deviceSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { storedValuesSlice } from './storedValuesSlice';
+
+export const rootReducer = combineSlices(
+  generatedApi,
+  deviceSlice,
+  sessionSlice,
+  settingsSlice,
+  storedValuesSlice,
+);

@@ -1,0 +1,16 @@
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+
+import type { UserRead } from '../api/generated/endpoints';
+
+export const sessionStarted = createAction<{
+  token: string;
+  user: UserRead;
+  storedValues: Record<string, string>;
+}>('session/started');
+
+export const signedOut = createAction('session/signedOut');
+
+/** The API answered 401 to the session's token. */
+export const tokenRejected = createAction('session/tokenRejected');
+
+export const isSessionEnd = isAnyOf(signedOut, tokenRejected);
