@@ -176,6 +176,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("borough_id", sa.Uuid(), nullable=True),
         sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.Column("is_from_region", sa.Boolean(), nullable=False),
         sa.Column(
             "boundary",
             Geometry(

@@ -25,7 +25,7 @@ from stoopsweep.geo.models import Area, AreaKind, AreaPart, LocatedMixin, Locati
 from stoopsweep.geo.region_models import GeodataRevision
 from stoopsweep.geo.schemas import AreaOutline, AreaPage, build_area_read
 
-MAX_PART_VERTICES = 64
+MAX_PART_VERTICES = 400
 
 # An alias, so that the subquery is not correlated with an enclosing query on areas.
 NAMED_AREAS = Area.__table__.alias("named_areas")

@@ -35,6 +35,8 @@ class Area(Base):
     borough_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
     # Absent from the latest import. The row remains for the items and totals that refer to it.
     is_retired: Mapped[bool] = mapped_column(default=False)
+    # Copied from the region data, and therefore updated by each region import.
+    is_from_region: Mapped[bool] = mapped_column(default=False)
     boundary: Mapped[WKBElement] = mapped_column(
         Geometry("MULTIPOLYGON", srid=4326, spatial_index=False), deferred=True
     )

@@ -43,7 +43,8 @@ class MapFeature(Base):
     # Identifier of a borough, neighborhood or ZIP area in the source file.
     code: Mapped[str | None]
     name: Mapped[str | None]
-    # The class of a street, the land use of a neighborhood or park, or the routes of a station.
+    # The class of a street, the land use of a neighborhood or park, the routes of a station, or the
+    # postal codes that a ZIP area combines.
     category: Mapped[str | None]
     street_id: Mapped[int | None]
     geometry: Mapped[WKBElement] = mapped_column(Geometry(srid=4326, spatial_index=False))
