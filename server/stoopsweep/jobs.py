@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from stoopsweep.activity.tasks import delete_stale_presences
 from stoopsweep.auth.tasks import delete_expired_credentials
+from stoopsweep.contributions.tasks import assign_pending_contribution_areas
 from stoopsweep.core.worker import Job
 from stoopsweep.geo.tasks import assign_pending_item_areas
 from stoopsweep.media.tasks import purge_media
@@ -19,4 +20,5 @@ JOB_INTERVALS: dict[Job, timedelta | None] = {
     deliver_notifications: timedelta(minutes=1),
     send_account_message: None,
     purge_media: timedelta(hours=1),
+    assign_pending_contribution_areas: timedelta(minutes=5),
 }

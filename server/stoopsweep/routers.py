@@ -1,6 +1,7 @@
 from stoopsweep.activity.router import router as activity_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
+from stoopsweep.contributions.router import router as contributions_router
 from stoopsweep.events.router import router as events_router
 from stoopsweep.geo.router import router as geo_router
 from stoopsweep.groups.router import router as groups_router
@@ -22,4 +23,5 @@ ROUTERS = [
     notifications_router,
     media_router,
     stats_router,
+    contributions_router,
 ]

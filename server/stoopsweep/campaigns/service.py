@@ -1,3 +1,4 @@
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,6 +8,8 @@ from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, NotFoundError
 from stoopsweep.users.models import User
+
+QUEUE_GRACE_PERIOD = timedelta(hours=48)
 
 
 async def list_active_campaigns(context: Context) -> list[Campaign]:
@@ -26,6 +29,17 @@ async def get_active_campaign(context: Context, *, campaign_id: UUID) -> Campaig
     """Return a campaign that accepts writes."""
     campaign = await get_campaign(context, campaign_id=campaign_id)
     if campaign.get_status(context.now) is CampaignStatus.ENDED:
+        raise ConflictError(f"Campaign {campaign_id} has ended", code=ErrorCode.CAMPAIGN_ENDED)
+    return campaign
+
+
+async def get_campaign_for_queued_item(
+    context: Context, *, campaign_id: UUID, saved_at: datetime
+) -> Campaign:
+    """Like `get_active_campaign`, but an item saved before the end is accepted for 48 more hours."""
+    campaign = await get_campaign(context, campaign_id=campaign_id)
+    ends_at = campaign.ends_at
+    if ends_at is not None and (saved_at >= ends_at or context.now > ends_at + QUEUE_GRACE_PERIOD):
         raise ConflictError(f"Campaign {campaign_id} has ended", code=ErrorCode.CAMPAIGN_ENDED)
     return campaign
 

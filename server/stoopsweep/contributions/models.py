@@ -50,7 +50,10 @@ class Contribution(LocatedMixin, Base):
     id: Mapped[UuidPrimaryKey]
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The group that the contribution counts for: the event's host, else `chosen_group_id`.
     group_id: Mapped[UUID | None] = mapped_column(ForeignKey("groups.id"))
+    # The author's choice. It has no foreign key, so that a join to groups is unambiguous.
+    chosen_group_id: Mapped[UUID | None]
     event_id: Mapped[UUID | None] = mapped_column(ForeignKey("events.id"))
     report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"))
     kind: Mapped[ContributionKind]

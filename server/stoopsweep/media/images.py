@@ -14,6 +14,7 @@ MAX_MEGAPIXELS = 60
 PHOTO_SIZE_PX = 1600
 THUMBNAIL_SIZE_PX = 480
 JPEG_QUALITY = 82
+MAX_CHECKED_HEIF_BOXES = 16
 # The JPEG decoder also opens the multi-picture (MPO) files of phone cameras.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 # Pillow's and libheif's decoders raise all of these for damaged data.
@@ -41,9 +42,8 @@ def process_photo(content: bytes) -> ProcessedPhoto:
     except DECODING_ERRORS as error:
         message = "file is a truncated or corrupt image"
         raise InvalidInputError(message, field="file", code=ErrorCode.PHOTO_TRUNCATED) from error
-    photo_content = _encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX))
-    return ProcessedPhoto(content=photo_content, thumbnail_content=_encode_jpeg(image))
+    thumbnail = image.resize(_get_fitted_size(image, THUMBNAIL_SIZE_PX))
+    return ProcessedPhoto(content=_encode_jpeg(image), thumbnail_content=_encode_jpeg(thumbnail))
 
 
 def _decode_image(content: bytes) -> Image.Image:
@@ -51,9 +51,33 @@ def _decode_image(content: bytes) -> Image.Image:
         # Only the header has been read. Pillow's own limit is 178 megapixels.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"Image size is {image.size}")
-        # With reducing_gap=1 a large JPEG is decoded at a reduced scale, which bounds the memory used.
-        image.thumbnail((PHOTO_SIZE_PX, PHOTO_SIZE_PX), Image.Resampling.LANCZOS, reducing_gap=1)
-        return _copy_srgb_pixels(ImageOps.exif_transpose(image))
+        if image.format == "HEIF":
+            _require_complete_heif(content)
+        size = _get_fitted_size(image, PHOTO_SIZE_PX)
+        # A large JPEG is decoded at a reduced scale, which saves time and memory.
+        image.draft(None, size)
+        resized_image = image.resize(size, Image.Resampling.LANCZOS)
+    # Damaged EXIF data leaves the orientation unchanged.
+    with suppress(*DECODING_ERRORS):
+        ImageOps.exif_transpose(resized_image, in_place=True)
+    return _copy_srgb_pixels(resized_image)
+
+
+def _get_fitted_size(image: Image.Image, max_size_px: int) -> tuple[int, int]:
+    scale = min(1, max_size_px / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def _require_complete_heif(content: bytes) -> None:
+    """Check the size of the image data box: libheif decodes missing tiles as green, without an error."""
+    offset = 0
+    for _ in range(MAX_CHECKED_HEIF_BOXES):
+        box_size = int.from_bytes(content[offset : offset + 4])
+        box_type = content[offset + 4 : offset + 8]
+        # A size of 1 means that a 64-bit size follows the box type.
+        offset += int.from_bytes(content[offset + 8 : offset + 16]) if box_size == 1 else box_size
+        if box_type == b"mdat" and offset > len(content):
+            raise EOFError(f"HEIF image data ends at byte {offset}, but the file has {len(content)} bytes")
 
 
 def _copy_srgb_pixels(source: Image.Image) -> Image.Image:

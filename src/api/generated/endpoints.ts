@@ -10,6 +10,7 @@ export const addTagTypes = [
   "notifications",
   "media",
   "stats",
+  "contributions",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -583,6 +584,61 @@ const injectedRtkApi = api
         }),
         providesTags: ["stats"],
       }),
+      createContribution: build.mutation<
+        CreateContributionApiResponse,
+        CreateContributionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contributions`,
+          method: "POST",
+          body: queryArg.contributionCreate,
+        }),
+        invalidatesTags: ["contributions"],
+      }),
+      getContribution: build.query<
+        GetContributionApiResponse,
+        GetContributionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contributions/${encodeURIComponent(String(queryArg.contributionId))}`,
+        }),
+        providesTags: ["contributions"],
+      }),
+      updateContribution: build.mutation<
+        UpdateContributionApiResponse,
+        UpdateContributionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contributions/${encodeURIComponent(String(queryArg.contributionId))}`,
+          method: "PATCH",
+          body: queryArg.contributionUpdate,
+        }),
+        invalidatesTags: ["contributions"],
+      }),
+      deleteContribution: build.mutation<
+        DeleteContributionApiResponse,
+        DeleteContributionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contributions/${encodeURIComponent(String(queryArg.contributionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["contributions"],
+      }),
+      listMyContributions: build.query<
+        ListMyContributionsApiResponse,
+        ListMyContributionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/contributions`,
+          params: {
+            campaignId: queryArg.campaignId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["contributions"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -904,6 +960,33 @@ export type ListRankedAreasApiResponse =
 export type ListRankedAreasApiArg = {
   kind: AreaKind;
   campaignId: string;
+};
+export type CreateContributionApiResponse =
+  /** status 201 Successful Response */ ContributionRead;
+export type CreateContributionApiArg = {
+  contributionCreate: ContributionCreate;
+};
+export type GetContributionApiResponse =
+  /** status 200 Successful Response */ ContributionRead;
+export type GetContributionApiArg = {
+  contributionId: string;
+};
+export type UpdateContributionApiResponse =
+  /** status 200 Successful Response */ ContributionRead;
+export type UpdateContributionApiArg = {
+  contributionId: string;
+  contributionUpdate: ContributionUpdate;
+};
+export type DeleteContributionApiResponse = unknown;
+export type DeleteContributionApiArg = {
+  contributionId: string;
+};
+export type ListMyContributionsApiResponse =
+  /** status 200 Successful Response */ ContributionPage;
+export type ListMyContributionsApiArg = {
+  campaignId?: string | null;
+  cursor?: string | null;
+  limit?: number;
 };
 export type MapMarker = {
   cell: string;
@@ -1501,6 +1584,70 @@ export type RankedAreaPage = {
   items: RankedArea[];
   nextCursor: string | null;
 };
+export type ContributionKind = "pin" | "route";
+export type ContributionStatus = "active" | "hidden" | "deleted";
+export type PointsCap = "contribution" | "daily";
+export type AnonymityReason = "private_group" | "deleted_account";
+export type ContributionRead = {
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  areaIds: AreaIds;
+  areaNames: AreaNames;
+  id: string;
+  campaignId: string;
+  kind: ContributionKind;
+  status: ContributionStatus;
+  isAreaPending: boolean;
+  bags: number;
+  pounds: number;
+  distanceM: number | null;
+  /** Includes bonusPoints. */
+  points: number;
+  bonusPoints: number;
+  /** The cap that lowered the points; for the author only. */
+  pointsCap: PointsCap | null;
+  groupId: string | null;
+  groupName: string | null;
+  isMine: boolean;
+  loggedAt: string;
+  createdAt: string;
+  anonymityReason: AnonymityReason | null;
+  userId: string | null;
+  author: UserSummary | null;
+  note: string | null;
+  photoUrls: string[];
+  thumbnailUrls: string[];
+  eventId: string | null;
+  eventTitle: string | null;
+  reportId: string | null;
+};
+export type ContributionCreate = {
+  bags?: number | null;
+  pounds?: number | null;
+  note?: string | null;
+  photoUrls?: string[] | null;
+  groupId?: string | null;
+  id: string;
+  campaignId: string;
+  kind: "pin";
+  lat: number;
+  lng: number;
+  loggedAt?: string | null;
+};
+export type ContributionUpdate = {
+  bags?: number | null;
+  pounds?: number | null;
+  note?: string | null;
+  photoUrls?: string[] | null;
+  groupId?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type ContributionPage = {
+  items: ContributionRead[];
+  nextCursor: string | null;
+};
 export const {
   useGetMapActivityQuery,
   useLazyGetMapActivityQuery,
@@ -1591,4 +1738,11 @@ export const {
   useLazyGetStatsQuery,
   useListRankedAreasQuery,
   useLazyListRankedAreasQuery,
+  useCreateContributionMutation,
+  useGetContributionQuery,
+  useLazyGetContributionQuery,
+  useUpdateContributionMutation,
+  useDeleteContributionMutation,
+  useListMyContributionsQuery,
+  useLazyListMyContributionsQuery,
 } = injectedRtkApi;

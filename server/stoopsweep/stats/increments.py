@@ -1,0 +1,67 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopsweep.core.database import Base
+
+PrimaryKey = tuple[UUID | str | date, ...]
+
+
+class RowIncrements:
+    """Collects increments by primary key, for a table whose other columns are all counters."""
+
+    def __init__(self, model: type[Base]) -> None:
+        self._model = model
+        counter_names = [column.name for column in model.__table__.columns if not column.primary_key]
+        self._amounts_by_key: dict[PrimaryKey, dict[str, int | Decimal]] = defaultdict(
+            lambda: dict.fromkeys(counter_names, 0)
+        )
+
+    def add_amounts(self, key: PrimaryKey, **amounts: int | Decimal) -> None:
+        for column_name, amount in amounts.items():
+            self._amounts_by_key[key][column_name] += amount
+
+    def get_amount(self, key: PrimaryKey, column_name: str) -> int | Decimal:
+        return self._amounts_by_key[key][column_name]
+
+    async def write_rows(self, session: AsyncSession) -> None:
+        """Upsert the rows with a nonzero increment, in key order and in one round trip."""
+        if parameters := self._build_parameters():
+            await session.execute(_build_upsert(self._model), parameters)
+
+    async def write_and_fetch_rows(self, session: AsyncSession) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Like `write_rows`, and return the new values of the written rows."""
+        if parameters := self._build_parameters():
+            statement = _build_upsert(self._model).returning(self._model.__table__)
+            return (await session.execute(statement, parameters)).all()
+        return []
+
+    def _build_parameters(self) -> list[dict[str, object]]:
+        key_names = [column.name for column in self._model.__table__.primary_key]
+        return [
+            {**dict(zip(key_names, key, strict=True)), **amounts}
+            for key, amounts in sorted(self._amounts_by_key.items())
+            if any(amounts.values())
+        ]
+
+
+@cache
+def _build_upsert(model: type[Base]) -> Insert:
+    table = Base.metadata.tables[model.__tablename__]
+    statement = insert(table)
+    return statement.on_conflict_do_update(
+        index_elements=list(table.primary_key),
+        set_={
+            column: column + statement.excluded[column.name]
+            for column in table.columns
+            if not column.primary_key
+        },
+    )
