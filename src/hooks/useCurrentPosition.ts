@@ -38,6 +38,10 @@ function recheckPosition(position: CurrentPosition): CurrentPosition {
   return hasExpired ? { ...position, status: 'stale' } : position;
 }
 
+function discardStaleFix(position: CurrentPosition): CurrentPosition {
+  return position.fix && !isFixStale(position.fix) ? position : LOCATING;
+}
+
 /** Watches the position while the app is in the foreground. Never prompts for the permission. */
 export function useCurrentPosition({
   enabled = true,
@@ -49,7 +53,8 @@ export function useCurrentPosition({
   const isWatching = enabled && isAppActive && permissionStatus === 'granted';
 
   useEffect(() => {
-    if (!isWatching) return;
+    // Runs when the watch resumes. A recent fix survives a short pause, such as taking a photo.
+    if (!isWatching) return () => setPosition(discardStaleFix);
     const timer = setInterval(() => setPosition(recheckPosition), SIGNAL_CHECK_INTERVAL_MS);
     const stopWatching = location.watchPosition({
       onFix: (fix) => setPosition(classifyFix(fix)),
@@ -60,8 +65,6 @@ export function useCurrentPosition({
     return () => {
       clearInterval(timer);
       stopWatching();
-      // The device can move any distance before the watch resumes.
-      setPosition(LOCATING);
     };
   }, [isWatching, location]);
 
