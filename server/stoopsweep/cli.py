@@ -5,8 +5,10 @@ import typer
 from stoopsweep.commands.region import app as region_app
 from stoopsweep.commands.schema import app as schema_app
 from stoopsweep.commands.tiles import app as tiles_app
+from stoopsweep.commands.totals import app as totals_app
 
 app = typer.Typer(help="Operate a Stoopsweep server.", no_args_is_help=True, add_completion=False)
 app.add_typer(schema_app)
 app.add_typer(tiles_app)
 app.add_typer(region_app)
+app.add_typer(totals_app)

@@ -20,7 +20,7 @@ class RowIncrements:
 
     def __init__(self, model: type[Base]) -> None:
         self._model = model
-        counter_names = [column.name for column in model.__table__.columns if not column.primary_key]
+        counter_names = list_counter_names(model)
         self._amounts_by_key: dict[PrimaryKey, dict[str, int | Decimal]] = defaultdict(
             lambda: dict.fromkeys(counter_names, 0)
         )
@@ -35,17 +35,17 @@ class RowIncrements:
     async def write_rows(self, session: AsyncSession) -> None:
         """Upsert the rows with a nonzero increment, in key order and in one round trip."""
         if parameters := self._build_parameters():
-            await session.execute(_build_upsert(self._model), parameters)
+            await session.execute(build_increment_upsert(self._model), parameters)
 
     async def write_and_fetch_rows(self, session: AsyncSession) -> Sequence[Row[*tuple[Any, ...]]]:
         """Like `write_rows`, and return the new values of the written rows."""
         if parameters := self._build_parameters():
-            statement = _build_upsert(self._model).returning(self._model.__table__)
+            statement = build_increment_upsert(self._model).returning(self._model.__table__)
             return (await session.execute(statement, parameters)).all()
         return []
 
     def _build_parameters(self) -> list[dict[str, object]]:
-        key_names = [column.name for column in self._model.__table__.primary_key]
+        key_names = list_key_names(self._model)
         return [
             {**dict(zip(key_names, key, strict=True)), **amounts}
             for key, amounts in sorted(self._amounts_by_key.items())
@@ -53,15 +53,20 @@ class RowIncrements:
         ]
 
 
+def list_key_names(model: type[Base]) -> list[str]:
+    return [column.name for column in model.__table__.primary_key]
+
+
+def list_counter_names(model: type[Base]) -> list[str]:
+    return [column.name for column in model.__table__.columns if not column.primary_key]
+
+
 @cache
-def _build_upsert(model: type[Base]) -> Insert:
+def build_increment_upsert(model: type[Base]) -> Insert:
+    """Return an INSERT that adds its counters to those of an existing row."""
     table = Base.metadata.tables[model.__tablename__]
     statement = insert(table)
     return statement.on_conflict_do_update(
-        index_elements=list(table.primary_key),
-        set_={
-            column: column + statement.excluded[column.name]
-            for column in table.columns
-            if not column.primary_key
-        },
+        index_elements=list_key_names(model),
+        set_={name: table.columns[name] + statement.excluded[name] for name in list_counter_names(model)},
     )
