@@ -1,4 +1,5 @@
 from stoopsweep.activity.router import router as activity_router
+from stoopsweep.attendance.router import router as attendance_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.contributions.router import router as contributions_router
@@ -13,6 +14,7 @@ from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
     activity_router,
+    attendance_router,
     auth_router,
     campaigns_router,
     events_router,

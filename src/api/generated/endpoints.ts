@@ -1,9 +1,9 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "activity",
+  "events",
   "account",
   "campaigns",
-  "events",
   "geo",
   "groups",
   "leaderboards",
@@ -98,6 +98,116 @@ const injectedRtkApi = api
           body: queryArg.presenceReport,
         }),
         invalidatesTags: ["activity"],
+      }),
+      checkInToEvent: build.mutation<
+        CheckInToEventApiResponse,
+        CheckInToEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/checkin`,
+          method: "POST",
+          body: queryArg.proof,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      getCurrentCheckIn: build.query<
+        GetCurrentCheckInApiResponse,
+        GetCurrentCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/checkin`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      listEventRoster: build.query<
+        ListEventRosterApiResponse,
+        ListEventRosterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/roster`,
+          params: {
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      checkInAttendee: build.mutation<
+        CheckInAttendeeApiResponse,
+        CheckInAttendeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/roster/${encodeURIComponent(String(queryArg.userId))}/checkin`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      undoCheckIn: build.mutation<UndoCheckInApiResponse, UndoCheckInApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/roster/${encodeURIComponent(String(queryArg.userId))}/checkin`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      getEventRecap: build.query<GetEventRecapApiResponse, GetEventRecapApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.eventId))}/recap`,
+          }),
+          providesTags: ["events"],
+        },
+      ),
+      listEventContributions: build.query<
+        ListEventContributionsApiResponse,
+        ListEventContributionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/contributions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      listEventPhotos: build.query<
+        ListEventPhotosApiResponse,
+        ListEventPhotosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/photos`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      exportEventAttendance: build.query<
+        ExportEventAttendanceApiResponse,
+        ExportEventAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/attendance.csv`,
+        }),
+        providesTags: ["events"],
+      }),
+      exportGroupAttendance: build.query<
+        ExportGroupAttendanceApiResponse,
+        ExportGroupAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/attendance.csv`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["events"],
       }),
       getServerConfig: build.query<
         GetServerConfigApiResponse,
@@ -695,6 +805,70 @@ export type ReportPresenceApiResponse = unknown;
 export type ReportPresenceApiArg = {
   presenceReport: PresenceReport;
 };
+export type CheckInToEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type CheckInToEventApiArg = {
+  eventId: string;
+  proof:
+    | ({
+        method: "gps";
+      } & GpsCheckIn)
+    | ({
+        method: "code";
+      } & CodeCheckIn);
+};
+export type GetCurrentCheckInApiResponse =
+  /** status 200 Successful Response */ CurrentCheckIn;
+export type GetCurrentCheckInApiArg = {
+  campaignId: string;
+};
+export type ListEventRosterApiResponse =
+  /** status 200 Successful Response */ RosterPage;
+export type ListEventRosterApiArg = {
+  eventId: string;
+  query?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CheckInAttendeeApiResponse = unknown;
+export type CheckInAttendeeApiArg = {
+  userId: string;
+  eventId: string;
+};
+export type UndoCheckInApiResponse = unknown;
+export type UndoCheckInApiArg = {
+  userId: string;
+  eventId: string;
+};
+export type GetEventRecapApiResponse =
+  /** status 200 Successful Response */ EventRecap;
+export type GetEventRecapApiArg = {
+  eventId: string;
+};
+export type ListEventContributionsApiResponse =
+  /** status 200 Successful Response */ ContributionPage;
+export type ListEventContributionsApiArg = {
+  eventId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListEventPhotosApiResponse =
+  /** status 200 Successful Response */ EventPhotoPage;
+export type ListEventPhotosApiArg = {
+  eventId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ExportEventAttendanceApiResponse = unknown;
+export type ExportEventAttendanceApiArg = {
+  eventId: string;
+};
+export type ExportGroupAttendanceApiResponse = unknown;
+export type ExportGroupAttendanceApiArg = {
+  groupId: string;
+  startDate: string;
+  endDate: string;
+};
 export type GetServerConfigApiResponse =
   /** status 200 Successful Response */ ServerConfig;
 export type GetServerConfigApiArg = void;
@@ -1136,6 +1310,161 @@ export type PresenceReport = {
   lat: number;
   lng: number;
 };
+export type EventStatus = "scheduled" | "live" | "ended" | "cancelled";
+export type RsvpStatus = "going" | "waitlisted" | "cancelled";
+export type RepeatRule = "weekly" | "monthly" | "monthly_last";
+export type GroupType = "block" | "school" | "org" | "other";
+export type CheckInMethod = "gps" | "code" | "organizer";
+export type EventRead = {
+  id: string;
+  groupId: string;
+  groupName: string;
+  title: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  startsAt: string;
+  endsAt: string;
+  status: EventStatus;
+  goingCount: number;
+  attendeeCount: number;
+  spotsLeft: number | null;
+  rsvpStatus: RsvpStatus | null;
+  isCheckedIn: boolean;
+  isMember: boolean;
+  campaignId: string;
+  creatorId: string | null;
+  description: string;
+  meetingPoint: string;
+  neighborhoodName: string | null;
+  radiusM: number;
+  capacity: number | null;
+  waitlistCount: number;
+  seriesId: string | null;
+  repeatRule: RepeatRule | null;
+  laterDateCount: number;
+  groupType: GroupType;
+  groupMemberCount: number;
+  isMembersOnly: boolean;
+  isOrganizer: boolean;
+  joinCode: string | null;
+  guestCount: number;
+  waitlistPosition: number | null;
+  checkInMethod: CheckInMethod | null;
+  goingPreview: UserSummary[];
+};
+export type GpsCheckIn = {
+  method: "gps";
+  lat: number;
+  lng: number;
+  accuracyM: number;
+};
+export type CodeCheckIn = {
+  method: "code";
+  code: string;
+};
+export type EventSummary = {
+  id: string;
+  groupId: string;
+  groupName: string;
+  title: string;
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  startsAt: string;
+  endsAt: string;
+  status: EventStatus;
+  goingCount: number;
+  attendeeCount: number;
+  spotsLeft: number | null;
+  rsvpStatus: RsvpStatus | null;
+  isCheckedIn: boolean;
+  isMember: boolean;
+};
+export type CurrentCheckIn = {
+  event: EventSummary | null;
+};
+export type RosterEntry = {
+  user: UserSummary;
+  rsvpStatus: RsvpStatus | null;
+  guestCount: number;
+  checkedInAt: string | null;
+  checkInMethod: CheckInMethod | null;
+};
+export type RosterPage = {
+  items: RosterEntry[];
+  nextCursor: string | null;
+};
+export type EventRecap = {
+  bags: number;
+  pounds: number;
+  points: number;
+  contributionCount: number;
+  attendeeCount: number;
+  volunteerHours: number;
+  photoCount: number;
+};
+export type AreaIds = {
+  neighborhood: string | null;
+  zip: string | null;
+  borough: string | null;
+};
+export type AreaNames = {
+  neighborhood: string | null;
+  zip: string | null;
+  borough: string | null;
+};
+export type ContributionKind = "pin" | "route";
+export type ContributionStatus = "active" | "hidden" | "deleted";
+export type PointsCap = "contribution" | "daily";
+export type AnonymityReason = "private_group" | "deleted_account";
+export type ContributionRead = {
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  areaIds: AreaIds;
+  areaNames: AreaNames;
+  id: string;
+  campaignId: string;
+  kind: ContributionKind;
+  status: ContributionStatus;
+  isAreaPending: boolean;
+  bags: number;
+  pounds: number;
+  distanceM: number | null;
+  /** Includes bonusPoints. */
+  points: number;
+  bonusPoints: number;
+  /** The cap that lowered the points; for the author only. */
+  pointsCap: PointsCap | null;
+  groupId: string | null;
+  groupName: string | null;
+  isMine: boolean;
+  loggedAt: string;
+  createdAt: string;
+  anonymityReason: AnonymityReason | null;
+  userId: string | null;
+  author: UserSummary | null;
+  note: string | null;
+  photoUrls: string[];
+  thumbnailUrls: string[];
+  eventId: string | null;
+  eventTitle: string | null;
+  reportId: string | null;
+};
+export type ContributionPage = {
+  items: ContributionRead[];
+  nextCursor: string | null;
+};
+export type EventPhoto = {
+  contributionId: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type EventPhotoPage = {
+  items: EventPhoto[];
+  nextCursor: string | null;
+};
 export type ServerConfig = {
   smsEnabled: boolean;
   contactEmail: string;
@@ -1193,71 +1522,10 @@ export type CampaignPage = {
   items: CampaignRead[];
   nextCursor: string | null;
 };
-export type EventStatus = "scheduled" | "live" | "ended" | "cancelled";
-export type RsvpStatus = "going" | "waitlisted" | "cancelled";
-export type EventSummary = {
-  id: string;
-  groupId: string;
-  groupName: string;
-  title: string;
-  lat: number;
-  lng: number;
-  locationLabel: string | null;
-  startsAt: string;
-  endsAt: string;
-  status: EventStatus;
-  goingCount: number;
-  attendeeCount: number;
-  spotsLeft: number | null;
-  rsvpStatus: RsvpStatus | null;
-  isCheckedIn: boolean;
-  isMember: boolean;
-};
 export type EventList = {
   items: EventSummary[];
   nextCursor: string | null;
   today: string;
-};
-export type RepeatRule = "weekly" | "monthly" | "monthly_last";
-export type GroupType = "block" | "school" | "org" | "other";
-export type CheckInMethod = "gps" | "code" | "organizer";
-export type EventRead = {
-  id: string;
-  groupId: string;
-  groupName: string;
-  title: string;
-  lat: number;
-  lng: number;
-  locationLabel: string | null;
-  startsAt: string;
-  endsAt: string;
-  status: EventStatus;
-  goingCount: number;
-  attendeeCount: number;
-  spotsLeft: number | null;
-  rsvpStatus: RsvpStatus | null;
-  isCheckedIn: boolean;
-  isMember: boolean;
-  campaignId: string;
-  creatorId: string | null;
-  description: string;
-  meetingPoint: string;
-  neighborhoodName: string | null;
-  radiusM: number;
-  capacity: number | null;
-  waitlistCount: number;
-  seriesId: string | null;
-  repeatRule: RepeatRule | null;
-  laterDateCount: number;
-  groupType: GroupType;
-  groupMemberCount: number;
-  isMembersOnly: boolean;
-  isOrganizer: boolean;
-  joinCode: string | null;
-  guestCount: number;
-  waitlistPosition: number | null;
-  checkInMethod: CheckInMethod | null;
-  goingPreview: UserSummary[];
 };
 export type EventRepeat = {
   rule: RepeatRule;
@@ -1354,16 +1622,6 @@ export type GeocodeResult = {
 export type GeocodePage = {
   items: GeocodeResult[];
   nextCursor: string | null;
-};
-export type AreaIds = {
-  neighborhood: string | null;
-  zip: string | null;
-  borough: string | null;
-};
-export type AreaNames = {
-  neighborhood: string | null;
-  zip: string | null;
-  borough: string | null;
 };
 export type ReverseGeocodeRead = {
   isInsideRegion: boolean;
@@ -1584,44 +1842,6 @@ export type RankedAreaPage = {
   items: RankedArea[];
   nextCursor: string | null;
 };
-export type ContributionKind = "pin" | "route";
-export type ContributionStatus = "active" | "hidden" | "deleted";
-export type PointsCap = "contribution" | "daily";
-export type AnonymityReason = "private_group" | "deleted_account";
-export type ContributionRead = {
-  lat: number;
-  lng: number;
-  locationLabel: string | null;
-  areaIds: AreaIds;
-  areaNames: AreaNames;
-  id: string;
-  campaignId: string;
-  kind: ContributionKind;
-  status: ContributionStatus;
-  isAreaPending: boolean;
-  bags: number;
-  pounds: number;
-  distanceM: number | null;
-  /** Includes bonusPoints. */
-  points: number;
-  bonusPoints: number;
-  /** The cap that lowered the points; for the author only. */
-  pointsCap: PointsCap | null;
-  groupId: string | null;
-  groupName: string | null;
-  isMine: boolean;
-  loggedAt: string;
-  createdAt: string;
-  anonymityReason: AnonymityReason | null;
-  userId: string | null;
-  author: UserSummary | null;
-  note: string | null;
-  photoUrls: string[];
-  thumbnailUrls: string[];
-  eventId: string | null;
-  eventTitle: string | null;
-  reportId: string | null;
-};
 export type ContributionCreate = {
   bags?: number | null;
   pounds?: number | null;
@@ -1644,10 +1864,6 @@ export type ContributionUpdate = {
   lat?: number | null;
   lng?: number | null;
 };
-export type ContributionPage = {
-  items: ContributionRead[];
-  nextCursor: string | null;
-};
 export const {
   useGetMapActivityQuery,
   useLazyGetMapActivityQuery,
@@ -1658,6 +1874,23 @@ export const {
   useListPresencesQuery,
   useLazyListPresencesQuery,
   useReportPresenceMutation,
+  useCheckInToEventMutation,
+  useGetCurrentCheckInQuery,
+  useLazyGetCurrentCheckInQuery,
+  useListEventRosterQuery,
+  useLazyListEventRosterQuery,
+  useCheckInAttendeeMutation,
+  useUndoCheckInMutation,
+  useGetEventRecapQuery,
+  useLazyGetEventRecapQuery,
+  useListEventContributionsQuery,
+  useLazyListEventContributionsQuery,
+  useListEventPhotosQuery,
+  useLazyListEventPhotosQuery,
+  useExportEventAttendanceQuery,
+  useLazyExportEventAttendanceQuery,
+  useExportGroupAttendanceQuery,
+  useLazyExportGroupAttendanceQuery,
   useGetServerConfigQuery,
   useLazyGetServerConfigQuery,
   useRequestSignInCodeMutation,

@@ -1,0 +1,99 @@
+"""An organizer's roster: the users who responded to an event, and the members of its group."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Text, and_, cast, func, select, union
+
+from stoopsweep.attendance.check_ins import erase_check_in, record_check_in, require_window_opened
+from stoopsweep.attendance.schemas import RosterEntry, RosterPage
+from stoopsweep.core.context import Context
+from stoopsweep.core.error_codes import ErrorCode
+from stoopsweep.core.errors import ConflictError, NotFoundError
+from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_live_message
+from stoopsweep.core.pagination import PageRequest, fetch_page
+from stoopsweep.events.access import lock_events, require_not_cancelled
+from stoopsweep.events.models import CheckInMethod, Event, Rsvp, RsvpStatus
+from stoopsweep.events.rsvps import build_empty_rsvp
+from stoopsweep.events.summaries import EventView
+from stoopsweep.groups.access import select_member_ids
+from stoopsweep.groups.search_keys import build_all_words_filter, build_search_key
+from stoopsweep.users.models import User
+from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME, UserSummary
+from stoopsweep.users.service import lock_user
+
+
+async def list_roster(context: Context, *, view: EventView, query: str, page: PageRequest) -> RosterPage:
+    """List by name. `query` matches any part of a name, ignoring case and accents."""
+    name_key = build_search_key(func.coalesce(User.display_name, DEFAULT_DISPLAY_NAME))
+    statement = (
+        select(
+            User.id,
+            User.display_name,
+            User.avatar_url,
+            Rsvp.status,
+            Rsvp.guest_count,
+            Rsvp.checked_in_at,
+            Rsvp.check_in_method,
+        )
+        .outerjoin(Rsvp, and_(Rsvp.user_id == User.id, Rsvp.event_id == view.event.id))
+        .where(_build_roster_filter(view.event), build_all_words_filter(name_key, query))
+    )
+    rows, next_cursor = await fetch_page(
+        context.session, statement, page=page, sort_columns=[cast(name_key, Text), User.id], descending=False
+    )
+    entries = [
+        RosterEntry(
+            user=UserSummary.model_validate(row),
+            rsvp_status=row.status,
+            guest_count=row.guest_count or 0,
+            checked_in_at=row.checked_in_at and row.checked_in_at.astimezone(view.time_zone),
+            check_in_method=row.check_in_method,
+        )
+        for row in rows
+    ]
+    return RosterPage(items=entries, next_cursor=next_cursor)
+
+
+async def check_in_attendee(context: Context, *, event: Event, user_id: UUID) -> None:
+    """An existing check-in keeps its time and method."""
+    rsvp = await _lock_roster_entry(context, event=event, user_id=user_id)
+    if rsvp.checked_in_at is None:
+        await record_check_in(context, event=event, rsvp=rsvp, method=CheckInMethod.ORGANIZER)
+        _publish_to_attendee(context, rsvp)
+
+
+async def undo_check_in(context: Context, *, event: Event, user_id: UUID) -> None:
+    rsvp = await _lock_roster_entry(context, event=event, user_id=user_id)
+    if rsvp.checked_in_at is not None:
+        await erase_check_in(context, event=event, rsvp=rsvp)
+        _publish_to_attendee(context, rsvp)
+
+
+def _build_roster_filter(event: Event) -> ColumnElement[bool]:
+    respondent_ids = select(Rsvp.user_id).where(
+        Rsvp.event_id == event.id, Rsvp.status != RsvpStatus.CANCELLED
+    )
+    roster_ids = union(respondent_ids, select_member_ids(event.group_id))
+    return and_(User.id.in_(roster_ids), User.deletion_requested_at.is_(None))
+
+
+async def _lock_roster_entry(context: Context, *, event: Event, user_id: UUID) -> Rsvp:
+    if not await context.session.scalar(
+        select(User.id).where(User.id == user_id, _build_roster_filter(event))
+    ):
+        raise NotFoundError(f"User {user_id} is not on the roster of event {event.id}")
+    await lock_user(context, user_id=user_id)
+    await lock_events(context, Event.id == event.id)
+    require_not_cancelled(event)
+    require_window_opened(event, context.now)
+    if context.now > event.roster_closes_at:
+        raise ConflictError(
+            f"The roster closed at {event.roster_closes_at.isoformat()}", code=ErrorCode.ROSTER_CLOSED
+        )
+    rsvp = await context.session.get(Rsvp, (event.id, user_id), populate_existing=True)
+    return rsvp or build_empty_rsvp(context, event_id=event.id, user_id=user_id)
+
+
+def _publish_to_attendee(context: Context, rsvp: Rsvp) -> None:
+    message = LiveMessage(kind=LiveMessageKind.EVENT, id=rsvp.event_id)
+    publish_live_message(context, topic_id=rsvp.user_id, message=message)
