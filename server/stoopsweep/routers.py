@@ -5,11 +5,13 @@ from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.contributions.router import router as contributions_router
 from stoopsweep.events.router import router as events_router
 from stoopsweep.geo.router import router as geo_router
+from stoopsweep.group_administration.router import router as group_administration_router
 from stoopsweep.groups.router import router as groups_router
 from stoopsweep.leaderboards.router import router as leaderboards_router
 from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
 from stoopsweep.notifications.router import router as notifications_router
+from stoopsweep.public_pages.router import router as public_pages_router
 from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
@@ -19,10 +21,12 @@ ROUTERS = [
     campaigns_router,
     events_router,
     geo_router,
+    group_administration_router,
     groups_router,
     leaderboards_router,
     live_router,
     notifications_router,
+    public_pages_router,
     media_router,
     stats_router,
     contributions_router,

@@ -65,7 +65,10 @@ async def list_suggested_groups(
 
 async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -> GroupRead:
     is_removed = exists().where(MemberRemoval.group_id == Group.id, MemberRemoval.user_id == viewer_id)
-    request_count = select(func.count()).where(JoinRequest.group_id == Group.id).scalar_subquery()
+    request_count = select(func.count()).where(JoinRequest.group_id == Group.id)
+    organizer_count = select(func.count()).where(
+        Membership.group_id == Group.id, Membership.role == MembershipRole.ORGANIZER
+    )
     result = await context.session.execute(
         _select_summaries(viewer_id)
         .add_columns(
@@ -76,6 +79,7 @@ async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -
             GroupScore.points,
             is_removed.label("is_removed"),
             request_count.label("request_count"),
+            organizer_count.label("organizer_count"),
         )
         .outerjoin(
             GroupScore,
@@ -88,6 +92,7 @@ async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"Group {group_id} does not exist")
+    is_organizer = row.my_role is MembershipRole.ORGANIZER
     can_view_content = row.my_role is not None or not row.requires_approval
     return GroupRead(
         **dict(_build_summary(row)),
@@ -98,6 +103,7 @@ async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -
         total_pounds=row.pounds or Decimal(0),
         points=row.points or 0,
         is_closed=row.member_count == 0,
+        is_last_organizer=is_organizer and row.organizer_count == 1,
         can_view_content=can_view_content,
         join_requires_approval=row.requires_approval or row.is_removed,
         member_preview=(
@@ -105,7 +111,7 @@ async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -
             if can_view_content
             else []
         ),
-        pending_request_count=row.request_count if row.my_role is MembershipRole.ORGANIZER else None,
+        pending_request_count=row.request_count if is_organizer else None,
     )
 
 

@@ -57,6 +57,7 @@ class GroupRead(GroupSummary):
     total_pounds: DecimalNumber
     points: int
     is_closed: bool
+    is_last_organizer: bool = Field(description="Whether the viewer is the only organizer.")
     can_view_content: bool = Field(description="Whether the viewer may see the members and events.")
     join_requires_approval: bool = Field(description="Also true for a removed member of an open group.")
     member_preview: list[UserSummary]

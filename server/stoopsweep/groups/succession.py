@@ -1,13 +1,11 @@
 """What happens to a group when its last organizer or its last member goes."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from stoopsweep.core.context import Context
-from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import ConflictError
-from stoopsweep.groups.access import lock_organized_group
 from stoopsweep.groups.joining import decline_all_join_requests, delete_join_requests
 from stoopsweep.groups.memberships import (
     delete_membership,
@@ -16,36 +14,25 @@ from stoopsweep.groups.memberships import (
     select_user_group_ids,
 )
 from stoopsweep.groups.messages import notify_organizer_assigned
-from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
+from stoopsweep.groups.models import Group, JoinRequest, Membership, MembershipRole
 from stoopsweep.users.models import User
 
 
-async def close_group(context: Context, *, organizer_id: UUID, group_id: UUID) -> None:
-    """Remove the group's only member, who has no one to promote."""
-    group = await lock_organized_group(context, group_id=group_id, user_id=organizer_id)
-    if group.member_count > 1:
-        raise ConflictError(f"Group {group_id} has other members", code=ErrorCode.GROUP_HAS_MEMBERS)
-    await _remove_with_succession(context, group=group, user_id=organizer_id)
-
-
-async def delete_user_memberships(context: Context, *, user_id: UUID) -> list[Group]:
-    """Delete the user's memberships, requests and removals. Return the groups that closed as a result."""
-    result = await context.session.scalars(
+async def lock_user_groups(context: Context, *, user_id: UUID) -> Sequence[Group]:
+    """Lock every group that the user belongs to or has asked to join, hidden ones included."""
+    groups = await context.session.scalars(
         select(Group)
         .where(Group.id.in_(select_user_group_ids(user_id)))
         .order_by(Group.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    groups = result.all()
-    for group in groups:
-        await delete_join_requests(context, group=group, condition=JoinRequest.user_id == user_id)
-        await _remove_with_succession(context, group=group, user_id=user_id)
-    await context.session.execute(delete(MemberRemoval).where(MemberRemoval.user_id == user_id))
-    return [group for group in groups if group.is_closed]
+    return groups.all()
 
 
-async def _remove_with_succession(context: Context, *, group: Group, user_id: UUID) -> None:
+async def remove_with_succession(context: Context, *, group: Group, user_id: UUID) -> None:
+    """Remove the user's request or membership from a locked group, even as its last organizer."""
+    await delete_join_requests(context, group=group, condition=JoinRequest.user_id == user_id)
     membership = await find_membership(context, group=group, user_id=user_id)
     if membership is None:
         return

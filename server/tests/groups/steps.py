@@ -1,5 +1,8 @@
 from uuid import uuid4
 
+from stoopsweep.core.context import open_context
+from stoopsweep.group_administration.service import remove_user_from_groups
+
 
 def build_group_payload(campaign, home_area, **values):
     defaults = {
@@ -32,6 +35,15 @@ async def join_group(client, group):
 
 async def leave_group(client, group):
     return await client.post(f"/groups/{group.id}/leave")
+
+
+async def close_group(client, group):
+    return await client.post(f"/groups/{group.id}/close")
+
+
+async def delete_group_records(runtime, user):
+    async with open_context(runtime) as context:
+        await remove_user_from_groups(context, user_id=user.id)
 
 
 async def answer_request(client, group, user, answer):

@@ -435,6 +435,55 @@ const injectedRtkApi = api
         }),
         providesTags: ["geo"],
       }),
+      updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+          method: "PUT",
+          body: queryArg.groupUpdate,
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        }),
+        providesTags: ["groups"],
+      }),
+      leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/leave`,
+          method: "POST",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      closeGroup: build.mutation<CloseGroupApiResponse, CloseGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      removeGroupMember: build.mutation<
+        RemoveGroupMemberApiResponse,
+        RemoveGroupMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      updateGroupMember: build.mutation<
+        UpdateGroupMemberApiResponse,
+        UpdateGroupMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PATCH",
+          body: queryArg.memberUpdate,
+        }),
+        invalidatesTags: ["groups"],
+      }),
       listMyGroups: build.query<ListMyGroupsApiResponse, ListMyGroupsApiArg>({
         query: (queryArg) => ({
           url: `/me/groups`,
@@ -476,12 +525,6 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
-        }),
-        providesTags: ["groups"],
-      }),
-      getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
-        query: (queryArg) => ({
-          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
         }),
         providesTags: ["groups"],
       }),
@@ -548,17 +591,6 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["groups"],
-      }),
-      updateGroupMember: build.mutation<
-        UpdateGroupMemberApiResponse,
-        UpdateGroupMemberApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
-          method: "PATCH",
-          body: queryArg.memberUpdate,
-        }),
-        invalidatesTags: ["groups"],
       }),
       getLeaderboard: build.query<
         GetLeaderboardApiResponse,
@@ -998,6 +1030,36 @@ export type ReverseGeocodeApiResponse =
 export type ReverseGeocodeApiArg = {
   reverseGeocodeRequest: ReverseGeocodeRequest;
 };
+export type UpdateGroupApiResponse =
+  /** status 200 Successful Response */ GroupRead;
+export type UpdateGroupApiArg = {
+  groupId: string;
+  groupUpdate: GroupUpdate;
+};
+export type GetGroupApiResponse =
+  /** status 200 Successful Response */ GroupRead;
+export type GetGroupApiArg = {
+  groupId: string;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  groupId: string;
+};
+export type CloseGroupApiResponse = unknown;
+export type CloseGroupApiArg = {
+  groupId: string;
+};
+export type RemoveGroupMemberApiResponse = unknown;
+export type RemoveGroupMemberApiArg = {
+  groupId: string;
+  userId: string;
+};
+export type UpdateGroupMemberApiResponse = unknown;
+export type UpdateGroupMemberApiArg = {
+  groupId: string;
+  userId: string;
+  memberUpdate: MemberUpdate;
+};
 export type ListMyGroupsApiResponse =
   /** status 200 Successful Response */ GroupPage;
 export type ListMyGroupsApiArg = {
@@ -1023,11 +1085,6 @@ export type ListSuggestedGroupsApiArg = {
   campaignId: string;
   cursor?: string | null;
   limit?: number;
-};
-export type GetGroupApiResponse =
-  /** status 200 Successful Response */ GroupRead;
-export type GetGroupApiArg = {
-  groupId: string;
 };
 export type JoinGroupApiResponse =
   /** status 200 Successful Response */ GroupRead;
@@ -1062,12 +1119,6 @@ export type ListGroupMembersApiArg = {
   query?: string;
   cursor?: string | null;
   limit?: number;
-};
-export type UpdateGroupMemberApiResponse = unknown;
-export type UpdateGroupMemberApiArg = {
-  groupId: string;
-  userId: string;
-  memberUpdate: MemberUpdate;
 };
 export type GetLeaderboardApiResponse =
   /** status 200 Successful Response */ LeaderboardPage;
@@ -1641,20 +1692,6 @@ export type HomeArea = {
   boroughName: string | null;
 };
 export type MembershipRole = "member" | "organizer";
-export type GroupSummary = {
-  id: string;
-  name: string;
-  type: GroupType;
-  homeArea: HomeArea;
-  requiresApproval: boolean;
-  memberCount: number;
-  myRole: MembershipRole | null;
-  hasPendingRequest: boolean;
-};
-export type GroupPage = {
-  items: GroupSummary[];
-  nextCursor: string | null;
-};
 export type GroupRead = {
   id: string;
   name: string;
@@ -1671,6 +1708,8 @@ export type GroupRead = {
   totalPounds: number;
   points: number;
   isClosed: boolean;
+  /** Whether the viewer is the only organizer. */
+  isLastOrganizer: boolean;
   /** Whether the viewer may see the members and events. */
   canViewContent: boolean;
   /** Also true for a removed member of an open group. */
@@ -1678,6 +1717,30 @@ export type GroupRead = {
   memberPreview: UserSummary[];
   /** Null unless the viewer is an organizer. */
   pendingRequestCount: number | null;
+};
+export type GroupUpdate = {
+  name: string;
+  type: GroupType;
+  homeAreaId: string;
+  description?: string;
+  requiresApproval: boolean;
+};
+export type MemberUpdate = {
+  role: MembershipRole;
+};
+export type GroupSummary = {
+  id: string;
+  name: string;
+  type: GroupType;
+  homeArea: HomeArea;
+  requiresApproval: boolean;
+  memberCount: number;
+  myRole: MembershipRole | null;
+  hasPendingRequest: boolean;
+};
+export type GroupPage = {
+  items: GroupSummary[];
+  nextCursor: string | null;
 };
 export type GroupCreate = {
   name: string;
@@ -1706,9 +1769,6 @@ export type MemberRead = {
 export type MemberPage = {
   items: MemberRead[];
   nextCursor: string | null;
-};
-export type MemberUpdate = {
-  role: MembershipRole;
 };
 export type LeaderboardEntry = {
   id: string;
@@ -1931,6 +1991,13 @@ export const {
   useLazySearchAddressesQuery,
   useReverseGeocodeQuery,
   useLazyReverseGeocodeQuery,
+  useUpdateGroupMutation,
+  useGetGroupQuery,
+  useLazyGetGroupQuery,
+  useLeaveGroupMutation,
+  useCloseGroupMutation,
+  useRemoveGroupMemberMutation,
+  useUpdateGroupMemberMutation,
   useListMyGroupsQuery,
   useLazyListMyGroupsQuery,
   useSearchGroupsQuery,
@@ -1938,8 +2005,6 @@ export const {
   useCreateGroupMutation,
   useListSuggestedGroupsQuery,
   useLazyListSuggestedGroupsQuery,
-  useGetGroupQuery,
-  useLazyGetGroupQuery,
   useJoinGroupMutation,
   useWithdrawJoinRequestMutation,
   useListJoinRequestsQuery,
@@ -1948,7 +2013,6 @@ export const {
   useDeclineJoinRequestMutation,
   useListGroupMembersQuery,
   useLazyListGroupMembersQuery,
-  useUpdateGroupMemberMutation,
   useGetLeaderboardQuery,
   useLazyGetLeaderboardQuery,
   useListLeaderboardBoroughsQuery,
