@@ -29,17 +29,16 @@ async def connect_to_maintenance_database(database_url: str) -> AsyncIterator[As
         yield connection
 
 
-async def create_database(database_url: str) -> None:
-    """Create the database unless it exists."""
+async def create_database(database_url: str, *, template_name: str = "template0") -> None:
+    """Create the database as a copy of `template_name`, unless it exists."""
     name = get_database_name(database_url)
     async with connect_to_maintenance_database(database_url) as connection:
-        if not await connection.scalar(
-            text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}
-        ):
-            quoted_name = connection.dialect.identifier_preparer.quote(name)
-            await connection.execute(
-                text(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'")
-            )
+        if await connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}):
+            return
+        quote = connection.dialect.identifier_preparer.quote
+        await connection.execute(
+            text(f"CREATE DATABASE {quote(name)} TEMPLATE {quote(template_name)} ENCODING 'UTF8'")
+        )
 
 
 async def drop_database(database_url: str) -> None:

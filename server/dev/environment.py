@@ -19,10 +19,11 @@ def get_redis_url() -> str:
 
 
 def apply_dev_defaults() -> None:
-    database_url = get_database_url()
+    # The browser tests set a suffix to get a database of their own on the same server.
+    database_url = get_database_url(os.environ.pop("DATABASE_NAME_SUFFIX", ""))
+    os.environ["DATABASE_URL"] = database_url
     database_name = get_database_name(database_url)
     defaults = {
-        "DATABASE_URL": database_url,
         "REDIS_URL": get_redis_url(),
         "REDIS_NAMESPACE": database_name,
         "SECRET_KEY": "development-only-secret-key-never-for-production",

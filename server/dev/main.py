@@ -3,13 +3,15 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.environment import load_dev_settings
-from dev.router import router
+from dev.fixture_router import router as fixture_router
+from dev.login_router import router as login_router
 from dev.senders import create_dev_adapters
 from stoopsweep.app import create_app
 
 settings = load_dev_settings()
 api = create_app(settings, create_dev_adapters(settings))
-api.include_router(router)
+api.include_router(fixture_router)
+api.include_router(login_router)
 
 # The browser preview is served from another port.
 app = CORSMiddleware(

@@ -3,6 +3,7 @@ from stoopsweep.attendance.router import router as attendance_router
 from stoopsweep.auth.router import router as auth_router
 from stoopsweep.campaigns.router import router as campaigns_router
 from stoopsweep.contributions.router import router as contributions_router
+from stoopsweep.core.health_router import router as health_router
 from stoopsweep.events.router import router as events_router
 from stoopsweep.geo.router import router as geo_router
 from stoopsweep.group_administration.router import router as group_administration_router
@@ -24,6 +25,7 @@ ROUTERS = [
     group_administration_router,
     groups_router,
     leaderboards_router,
+    health_router,
     live_router,
     notifications_router,
     public_pages_router,

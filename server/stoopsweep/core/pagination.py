@@ -53,7 +53,8 @@ def encode_cursor(values: Sequence[object]) -> str:
 
 @cache
 def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(GenericAlias(tuple, value_types))
+    tuple_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(tuple_type)
 
 
 def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]:

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import { buildConfig } from './e2e/support/buildConfig';
+
+export default defineConfig({
+  ...buildConfig({ hasDemoData: false }),
+  testDir: 'e2e',
+  testIgnore: '**/e2e/screens/**',
+});

@@ -1,0 +1,34 @@
+"""Endpoints with which the browser tests set up their data."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from dev.seed.campaigns import DemoCampaign, create_demo_campaign
+from stoopsweep.auth.schemas import SignInCodeRequest, SignInResult
+from stoopsweep.auth.sessions import issue_token
+from stoopsweep.campaigns.schemas import CampaignRead, build_campaign_read
+from stoopsweep.campaigns.service import get_campaign
+from stoopsweep.core.context import RequestContext
+from stoopsweep.users.identifiers import normalize_identifier
+from stoopsweep.users.schemas import UserRead
+from stoopsweep.users.service import get_or_create_user
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+@router.post("/tokens")
+async def sign_in_without_code(context: RequestContext, body: SignInCodeRequest) -> SignInResult:
+    user = await get_or_create_user(context, identifier=normalize_identifier(body.identifier))
+    return SignInResult(token=await issue_token(context, user=user), user=UserRead.model_validate(user))
+
+
+@router.post("/campaigns")
+async def create_campaign(context: RequestContext, body: DemoCampaign) -> CampaignRead:
+    return build_campaign_read(await create_demo_campaign(context.session, body), context.now)
+
+
+@router.post("/campaigns/{campaign_id}/end")
+async def end_campaign(context: RequestContext, campaign_id: UUID) -> None:
+    campaign = await get_campaign(context, campaign_id=campaign_id)
+    campaign.ends_at = context.now

@@ -1,0 +1,9 @@
+from collections.abc import Awaitable, Callable
+
+from dev.seed.state import SeedState
+from dev.seed.users import seed_users
+
+# The steps run in this order, each under its progress label.
+SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
+    "users": seed_users,
+}
