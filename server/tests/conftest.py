@@ -4,5 +4,6 @@ pytest_plugins = [
     "tests.support.application",
     "tests.support.clients",
     "tests.support.commands",
+    "tests.support.mailbox",
     "tests.support.sockets",
 ]
