@@ -20,8 +20,18 @@ export function applyCacheTags(): void {
       // Groups
 
       // Events
+      createEvent: { invalidatesTags: ['events', 'activity'] },
+      updateEvent: { invalidatesTags: ['events', 'activity'] },
+      cancelEvent: { invalidatesTags: ['events', 'activity'] },
+      exportEventCalendar: { providesTags: [] },
 
       // Attendance
+      checkInToEvent: { invalidatesTags: ['events', 'contributions', 'groups'] },
+      getEventRecap: { providesTags: ['events', 'contributions'] },
+      listEventContributions: { providesTags: ['events', 'contributions'] },
+      listEventPhotos: { providesTags: ['events', 'contributions'] },
+      exportEventAttendance: { providesTags: [] },
+      exportGroupAttendance: { providesTags: [] },
 
       // Rewards
 

@@ -44,8 +44,20 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   // Groups
 
   // Events
+  event_cancelled: 'This event was cancelled.',
+  event_ended: 'This event has ended.',
+  event_in_past: 'That time has already passed. Choose a later one.',
+  event_date_locked: "People have already checked in, so the date can't change.",
+  event_full: "There isn't room for that many guests.",
 
   // Attendance
+  check_in_too_early: "It's too early. Check-in opens 30 minutes before the start.",
+  check_in_too_far: "You're too far from the meeting point.",
+  check_in_poor_accuracy: "Your location isn't precise enough. Ask an organizer for the code.",
+  check_in_code_incorrect: "That code isn't right. Check it with an organizer.",
+  check_in_code_locked: 'Too many tries this hour. Ask an organizer to check you in.',
+  already_checked_in: "You're already checked in.",
+  roster_closed: 'The roster closed 24 hours after the event ended.',
 
   // Rewards
 

@@ -41,6 +41,7 @@ export type RootStackParamList = {
   EventDetail: { eventId: string };
   EventForm: { eventId?: string; groupId?: string; position?: LatLng } | undefined;
   EventAttendees: { eventId: string };
+  GroupEvents: { groupId: string; period: 'upcoming' | 'past' };
 
   EventJoinCode: { eventId: string };
   EventRoster: { eventId: string };

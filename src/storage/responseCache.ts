@@ -15,6 +15,10 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'getServerConfig',
   'getCampaign',
   'listCampaigns',
+  // Events
+  'listEvents',
+  'getEvent',
+  'getCurrentCheckIn',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;

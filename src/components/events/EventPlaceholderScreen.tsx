@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { getErrorCode } from '../../api/apiError';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { EventQuery } from '../../hooks/events/useEvent';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { radii } from '../../styles/tokens';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { Screen } from '../common/Screen';
+import { Skeleton } from '../common/Skeleton';
+import { SkeletonRows } from '../common/SkeletonRows';
+
+/** Replaces a screen whose event is loading, failed to load or is not accessible. */
+export function EventPlaceholderScreen({ query }: { query: EventQuery }): ReactElement {
+  const navigation = useAppNavigation();
+
+  function renderContent(): ReactElement {
+    if (!query.error) {
+      return (
+        <>
+          <Skeleton height={160} radius={radii.card} />
+          <SkeletonRows rowCount={4} />
+        </>
+      );
+    }
+    switch (getErrorCode(query.error)) {
+      case 'membership_required':
+        return (
+          <EmptyState
+            illustration="groups"
+            title="This event is for group members"
+            message="Ask to join the group that hosts it. Once you're approved, you can open the event."
+            actionLabel="Find the group"
+            onAction={() => navigation.navigate('Groups')}
+          />
+        );
+      // A truncated link has an invalid id.
+      case 'invalid_input':
+      case 'not_found':
+        return (
+          <EmptyState
+            illustration="events"
+            title="This event isn't available"
+            message="It may have been removed, or the link is incomplete."
+            actionLabel="See other events"
+            onAction={() => navigation.popTo('Tabs', { screen: 'Events' })}
+          />
+        );
+      default:
+        return (
+          <ErrorState
+            title="Couldn't load this event"
+            message={getErrorMessage(query.error)}
+            onRetry={query.refetch}
+          />
+        );
+    }
+  }
+
+  return <Screen onBack={navigation.goBack}>{renderContent()}</Screen>;
+}

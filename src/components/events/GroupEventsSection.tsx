@@ -1,0 +1,104 @@
+import Sheet from 'lucide-react-native/icons/sheet';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { type EventPeriod, useListGroupEventsQuery } from '../../api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { SectionHeader } from '../common/SectionHeader';
+import { SkeletonRows } from '../common/SkeletonRows';
+import { Stack } from '../common/Stack';
+import { AttendanceExportSheet } from './AttendanceExportSheet';
+import { EventRow } from './EventRow';
+
+const PREVIEW_SIZE = 3;
+
+interface PeriodPreviewProps {
+  groupId: string;
+  period: EventPeriod;
+  title: string;
+  /** Without it, the section is shown only when it has events. */
+  emptyMessage?: string;
+}
+
+function PeriodPreview({
+  groupId,
+  period,
+  title,
+  emptyMessage,
+}: PeriodPreviewProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const {
+    currentData: page,
+    isError,
+    refetch,
+  } = useListGroupEventsQuery({ groupId, period, limit: PREVIEW_SIZE });
+  if (!emptyMessage && !page?.items.length) return null;
+
+  function renderContent(): ReactNode {
+    if (!page) {
+      return isError ? (
+        <Notice message="Couldn't load events." actionLabel="Try again" onAction={refetch} />
+      ) : (
+        <SkeletonRows rowCount={2} />
+      );
+    }
+    if (page.items.length === 0) return <AppText color="muted">{emptyMessage}</AppText>;
+    return page.items.map((event) => <EventRow key={event.id} hidesHost event={event} />);
+  }
+
+  return (
+    <Stack gap="xs">
+      <SectionHeader
+        title={title}
+        actionLabel={page?.nextCursor ? 'See all' : undefined}
+        onAction={() => navigation.navigate('GroupEvents', { groupId, period })}
+      />
+      {renderContent()}
+    </Stack>
+  );
+}
+
+interface GroupEventsSectionProps {
+  groupId: string;
+  isOrganizer: boolean;
+}
+
+export function GroupEventsSection({
+  groupId,
+  isOrganizer,
+}: GroupEventsSectionProps): ReactElement {
+  const [isExportVisible, setIsExportVisible] = useState(false);
+  const nextStep = isOrganizer
+    ? 'Host an event to get everyone outside.'
+    : 'Members hear about new events first.';
+
+  return (
+    <>
+      <PeriodPreview
+        groupId={groupId}
+        period="upcoming"
+        title="Upcoming events"
+        emptyMessage={`Nothing planned yet. ${nextStep}`}
+      />
+      <PeriodPreview groupId={groupId} period="past" title="Past events" />
+      {isOrganizer && (
+        <>
+          <ListRow
+            icon={Sheet}
+            tone="event"
+            title="Export attendance"
+            subtitle="Volunteer hours for any dates, as a spreadsheet"
+            onPress={() => setIsExportVisible(true)}
+          />
+          <AttendanceExportSheet
+            groupId={groupId}
+            visible={isExportVisible}
+            onClose={() => setIsExportVisible(false)}
+          />
+        </>
+      )}
+    </>
+  );
+}
