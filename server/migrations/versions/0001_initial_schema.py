@@ -791,6 +791,7 @@ def upgrade() -> None:
         "contributions",
         ["campaign_id", "logged_at", "id", "lat", "lng"],
         unique=False,
+        postgresql_include=["user_id"],
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(

@@ -156,7 +156,13 @@ def _select_kind_page(kind: ActivityKind, *, has_cell_filter: bool) -> AnySelect
     cursor = tuple_(
         bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid())
     )
-    rows = source.visible_rows.where(_build_cell_filter(model)) if has_cell_filter else source.visible_rows
+    rows = source.visible_rows
+    sort_time: ColumnElement[datetime] = source.occurred_at.expression
+    if has_cell_filter:
+        rows = rows.where(_build_cell_filter(model))
+        # No index has this expression's order, which keeps the planner from searching the
+        # campaign's whole history, newest first, for the few items of these cells.
+        sort_time = func.coalesce(sort_time, NOW)
     return (
         rows.add_columns(
             literal(kind.value).label("kind"),
@@ -168,8 +174,8 @@ def _select_kind_page(kind: ActivityKind, *, has_cell_filter: bool) -> AnySelect
             source.occurred_at.label("occurred_at"),
             *detail_columns,
         )
-        .where(tuple_(source.occurred_at, model.id) < cursor)
-        .order_by(source.occurred_at.desc(), model.id.desc())
+        .where(tuple_(sort_time, model.id) < cursor)
+        .order_by(sort_time.desc(), model.id.desc())
         .limit(bindparam("row_limit", type_=Integer))
     )
 

@@ -16,7 +16,6 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    literal_column,
     select,
     union_all,
 )
@@ -26,13 +25,14 @@ from stoopsweep.activity.schemas import ActivityKind
 from stoopsweep.activity.sources import (
     ACTIVITY_SOURCES,
     CAMPAIGN_ID,
-    IS_ACTIVE_CONTRIBUTION,
     NOW,
     VIEWER_ID,
     AnySelect,
 )
 from stoopsweep.contributions.models import Contribution
+from stoopsweep.contributions.reads import IS_CONTRIBUTION_ACTIVE
 from stoopsweep.geo.models import LocatedMixin
+from stoopsweep.geo.spatial import inline_constant
 from stoopsweep.reports.visibility import build_active_claim_filter
 from stoopsweep.stats.map_cell_models import UUID_BIT_COUNT, MapCell
 from stoopsweep.stats.map_grid import CellRange, get_columns_per_degree, get_rows_per_degree
@@ -65,7 +65,7 @@ def build_cell_indexes(model: type[LocatedMixin]) -> tuple[ColumnElement[int], C
 
 
 def build_cell_key(y: ColumnElement[int], x: ColumnElement[int]) -> ColumnElement[str]:
-    return func.concat(y, literal_column("'_'"), x)
+    return func.concat(y, inline_constant("_"), x)
 
 
 @cache
@@ -93,7 +93,7 @@ def get_marker_statement(kinds: tuple[ActivityKind, ...], *, is_all_time: bool) 
         .group_by(cells.y, cells.x)
         .having(item_count > 0)
         .order_by(cells.y, cells.x)
-        .limit(literal_column(str(MAX_MARKER_COUNT)))
+        .limit(inline_constant(MAX_MARKER_COUNT))
     )
 
 
@@ -110,7 +110,7 @@ def get_route_statement() -> AnySelect:
             _build_bounds_filter(Contribution),
         )
         .order_by(Contribution.logged_at.desc())
-        .limit(literal_column(str(MAX_ROUTE_COUNT)))
+        .limit(inline_constant(MAX_ROUTE_COUNT))
     )
 
 
@@ -120,12 +120,14 @@ def _select_item_cells(kind: ActivityKind) -> AnySelect:
     counts: dict[str, SQLColumnExpression[int]] = {f"{kind}_count": func.count()}
     if kind is ActivityKind.REPORT:
         counts["claimed_report_count"] = func.count().filter(build_active_claim_filter(NOW))
+    # PostgreSQL has no min(uuid).
+    any_id = cast(func.min(cast(model.id, Text).collate("C")), Uuid)
     return _group_by_cell(source.visible_rows, model).add_columns(
         *_list_count_columns(**counts),
         func.sum(model.lat).label("lat_sum"),
         func.sum(model.lng).label("lng_sum"),
         # The id of a cell with several items is never used, so it is not computed.
-        case((func.count() == 1, _convert_to_bits(func.array_agg(model.id)[1]))).label("id_xor"),
+        case((func.count() == 1, _convert_to_bits(any_id))).label("id_xor"),
     )
 
 
@@ -153,7 +155,7 @@ def _select_blocked_cells() -> AnySelect:
         .select_from(UserBlock)
         .join(Contribution, Contribution.user_id == UserBlock.blocked_id)
         .where(
-            UserBlock.blocker_id == VIEWER_ID, Contribution.campaign_id == CAMPAIGN_ID, IS_ACTIVE_CONTRIBUTION
+            UserBlock.blocker_id == VIEWER_ID, Contribution.campaign_id == CAMPAIGN_ID, IS_CONTRIBUTION_ACTIVE
         )
     )
     return _group_by_cell(blocked_rows, Contribution).add_columns(
@@ -179,7 +181,7 @@ def _build_bounds_filter(model: type[LocatedMixin]) -> ColumnElement[bool]:
 
 
 def _list_count_columns(**counts: SQLColumnExpression[int]) -> list[ColumnElement[int]]:
-    return [cast(counts.get(name, literal_column("0")), Integer).label(name) for name in COUNT_COLUMN_NAMES]
+    return [cast(counts.get(name, inline_constant(0)), Integer).label(name) for name in COUNT_COLUMN_NAMES]
 
 
 def _round_coordinate(coordinate: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -32,6 +32,7 @@ Index(
     Contribution.id,
     Contribution.lat,
     Contribution.lng,
+    postgresql_include=["user_id"],
     postgresql_where=text("status = 'active'"),
 )
 # The list of a stacked pin.

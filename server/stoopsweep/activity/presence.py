@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, delete, select
+from sqlalchemy import and_, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from stoopsweep.activity.models import Presence
@@ -15,7 +15,7 @@ from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_
 from stoopsweep.geo.locations import find_location
 from stoopsweep.geo.models import Area
 from stoopsweep.users.blocks import build_not_blocked_filter
-from stoopsweep.users.models import LocationShare, User
+from stoopsweep.users.models import LocationShare, User, UserBlock
 from stoopsweep.users.schemas import UserSummary
 
 PRESENCE_DURATION = timedelta(minutes=60)
@@ -65,6 +65,8 @@ async def list_presences(context: Context, *, viewer_id: UUID, query: PresenceQu
             User.suspended_at.is_(None),
             User.deletion_requested_at.is_(None),
             build_not_blocked_filter(User.id, viewer_id=viewer_id),
+            # A user's whereabouts are also kept from those whom that user has blocked.
+            ~exists().where(UserBlock.blocker_id == User.id, UserBlock.blocked_id == viewer_id),
         )
         .order_by(overlaps_bounds.desc(), Presence.reported_at.desc())
         .limit(MAX_PRESENCE_COUNT)

@@ -9,11 +9,12 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, DateTime, Select, Uuid, bindparam, literal_column, select
+from sqlalchemy import BindParameter, DateTime, Select, Uuid, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from stoopsweep.activity.schemas import ActivityKind, MapPeriod
 from stoopsweep.contributions.models import Contribution
+from stoopsweep.contributions.reads import build_visibility_filter
 from stoopsweep.core.context import Context
 from stoopsweep.events.models import Event
 from stoopsweep.events.visibility import build_event_visibility_filter, build_upcoming_filter
@@ -29,9 +30,6 @@ PERIOD_START: BindParameter[datetime] = bindparam("period_start", type_=DateTime
 
 PERIOD_DURATIONS = {MapPeriod.DAY: timedelta(hours=24), MapPeriod.WEEK: timedelta(days=7)}
 ALL_TIME_START = datetime(1970, 1, 1, tzinfo=UTC)
-
-# A constant rather than a parameter, so that a cached plan can use the partial indexes.
-IS_ACTIVE_CONTRIBUTION = Contribution.status == literal_column("'active'")
 
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -53,8 +51,7 @@ ACTIVITY_SOURCES = {
         .where(
             Contribution.campaign_id == CAMPAIGN_ID,
             Contribution.logged_at >= PERIOD_START,
-            IS_ACTIVE_CONTRIBUTION,
-            build_not_blocked_filter(Contribution.user_id, viewer_id=VIEWER_ID),
+            build_visibility_filter(VIEWER_ID),
         ),
     ),
     ActivityKind.REPORT: ActivitySource(

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, select
+from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from stoopsweep.contributions.models import Contribution, ContributionStatus
@@ -33,7 +33,7 @@ ContributionRow = Row[*tuple[Any, ...]]
 IS_CONTRIBUTION_ACTIVE = Contribution.status == inline_constant(ContributionStatus.ACTIVE)
 
 
-def build_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
+def build_visibility_filter(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return and_(IS_CONTRIBUTION_ACTIVE, build_not_blocked_filter(Contribution.user_id, viewer_id=viewer_id))
 
 

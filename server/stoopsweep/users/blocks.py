@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, exists
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, select
 
 from stoopsweep.users.models import UserBlock
 
@@ -11,4 +11,6 @@ def build_not_blocked_filter(
     viewer_id: UUID | BindParameter[UUID],
 ) -> ColumnElement[bool]:
     """Return a SQL condition that is true unless the viewer has blocked the user in `author_id`."""
-    return ~exists().where(UserBlock.blocker_id == viewer_id, UserBlock.blocked_id == author_id)
+    blocked_ids = select(UserBlock.blocked_id).where(UserBlock.blocker_id == viewer_id).correlate(None)
+    # PostgreSQL hashes this subquery once, where NOT EXISTS can run once per row.
+    return author_id.in_(blocked_ids).is_not(True)
