@@ -266,6 +266,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_area_parts_area_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_area_parts")),
     )
+    op.create_index(op.f("ix_area_parts_area_id"), "area_parts", ["area_id"], unique=False)
     op.create_index(
         op.f("ix_area_parts_campaign_id_kind_geometry"),
         "area_parts",

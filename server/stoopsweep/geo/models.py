@@ -59,7 +59,7 @@ class AreaPart(Base):
     __table_args__ = (Index(None, "campaign_id", "kind", "geometry", postgresql_using="gist"),)
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"))
+    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"), index=True)
     campaign_id: Mapped[UUID]
     kind: Mapped[AreaKind]
     geometry: Mapped[WKBElement] = mapped_column(Geometry(srid=4326, spatial_index=False))

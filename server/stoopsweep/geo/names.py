@@ -42,7 +42,8 @@ def split_words(text: str) -> list[str]:
 def _remove_ordinal_suffix(letters: str, number: int) -> str:
     """Return the word that follows a number: none in "21st", "st" in "42st" and "ave" in "5thave"."""
     expected_suffix = get_ordinal_suffix(number)
-    if letters == expected_suffix[0]:
+    # Half typed, as in "42n", or in the older style, as in "42d".
+    if letters in expected_suffix:
         return ""
     has_suffix = letters[:2] in (expected_suffix, "nd", "th")
     return letters[2:] if has_suffix and get_canonical_word(letters[2:]) in ("", *STREET_TYPES) else letters

@@ -1,4 +1,4 @@
-"""Reads GeoJSON files, plain or gzipped, in UTF-8 or UTF-16 with or without a byte order mark."""
+"""Reads GeoJSON files, plain or gzipped, with or without a byte order mark."""
 
 import codecs
 import gzip
@@ -82,8 +82,9 @@ def read_feature_file(path: Path, *, crs: str | None = None) -> FeatureFile:
 def stream_features(path: Path) -> Iterator[Feature]:
     """Yield the features of a FeatureCollection in constant memory. The `crs` member is not read."""
     with _open_file(path) as file:
-        utf8_file = codecs.EncodedFile(file, "utf-8", json.detect_encoding(file.peek(4)))
-        yield from _build_features(path, ijson.items(utf8_file, "features.item", use_float=True))
+        if file.peek().startswith(codecs.BOM_UTF8):
+            file.read(len(codecs.BOM_UTF8))
+        yield from _build_features(path, ijson.items(file, "features.item", use_float=True))
 
 
 def _build_features(path: Path, members: Iterator[object]) -> Iterator[Feature]:

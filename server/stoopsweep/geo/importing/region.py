@@ -45,7 +45,7 @@ async def import_region(
         addresses = await asyncio.wrap_future(address_future) if address_future else {}
         await store_streets(session, streets, addresses)
     if addresses:
-        report_progress(f"Loaded {sum(len(street.house_keys) for street in addresses.values()):,} addresses")
+        report_progress(f"Loaded addresses: {sum(len(street.house_keys) for street in addresses.values()):,}")
 
     await session.execute(text("ANALYZE map_features, streets (id), intersections"))
     for campaign_name in await refresh_region_areas(session):
@@ -59,7 +59,7 @@ async def _import_layers(
     for layer in LAYERS:
         if file := datasets.read_dataset(directory, layer.dataset):
             feature_count = await _import_file(session, layer.kind, file, layer.convert_feature)
-            report_progress(f"Loaded {feature_count:,} {layer.description}")
+            report_progress(f"Loaded {layer.description}: {feature_count:,}")
     await insert_neighborhood_parks(session)
 
 
@@ -71,12 +71,12 @@ async def _import_street_lines(
     if path is None:
         file = datasets.read_toolkit_layer("census_tract")
         tract_count = await _import_file(session, FeatureKind.TRACT, file, convert_polygons)
-        report_progress(f"Loaded {tract_count:,} census tracts in place of streets")
+        report_progress(f"Loaded census tracts, since there are no streets: {tract_count:,}")
         return {}
     segments = read_segments(path)
     await assign_borough_codes(session, segments)
     streets = await store_segments(session, segments, file_name=path.name)
-    report_progress(f"Loaded {len(segments):,} street segments")
+    report_progress(f"Loaded street segments: {len(segments):,}")
     return streets
 
 
