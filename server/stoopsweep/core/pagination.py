@@ -8,9 +8,9 @@ from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import BigInteger, ColumnElement, Row, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -21,6 +21,7 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 Item = TypeVar("Item")
+CursorInteger = Annotated[int, Field(ge=-(2**63), lt=2**63)]
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
 
@@ -53,7 +54,8 @@ def encode_cursor(values: Sequence[object]) -> str:
 
 @cache
 def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    tuple_type: Any = GenericAlias(tuple, value_types)
+    bounded_types = tuple(CursorInteger if value_type is int else value_type for value_type in value_types)
+    tuple_type: Any = GenericAlias(tuple, bounded_types)
     return TypeAdapter(tuple_type)
 
 
@@ -78,8 +80,13 @@ async def fetch_page(
     """
     if page.cursor:
         cursor_values = decode_cursor(page.cursor, tuple(column.type.python_type for column in sort_columns))
+        # A value beyond the range of an INTEGER column still compares as a BIGINT.
+        bind_types = [
+            BigInteger() if column.type.python_type is int else column.type for column in sort_columns
+        ]
+        cursor_key = tuple_(*cursor_values, types=bind_types)
         sort_key = tuple_(*sort_columns)
-        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
+        statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
     statement = (
         statement.add_columns(*(column.label(None) for column in sort_columns))
         .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))

@@ -51,7 +51,7 @@ async def fetch_entry_page(
         context.session,
         statement.add_columns(model.points, model.bags, model.pounds).where(leaderboard.build_filter()),
         page=page,
-        sort_columns=[model.points, leaderboard.id_column],
+        sort_columns=[model.points, leaderboard.get_id_column()],
         descending=True,
     )
     ranks = await fetch_page_ranks(

@@ -22,8 +22,7 @@ class Leaderboard:
     scope_id: UUID
     period_key: str
 
-    @property
-    def id_column(self) -> QueryableAttribute[UUID]:
+    def get_id_column(self) -> QueryableAttribute[UUID]:
         return UserScore.user_id if self.model is UserScore else GroupScore.group_id
 
     def build_filter(self, *, above_points: int = 0) -> ColumnElement[bool]:
@@ -46,7 +45,7 @@ async def count_scores(context: Context, *, leaderboard: Leaderboard, above_poin
 async def fetch_standing(context: Context, *, leaderboard: Leaderboard, competitor_id: UUID) -> Standing:
     points = await context.session.scalar(
         select(leaderboard.model.points).where(
-            leaderboard.build_filter(), leaderboard.id_column == competitor_id
+            leaderboard.build_filter(), leaderboard.get_id_column() == competitor_id
         )
     )
     if points is None:
