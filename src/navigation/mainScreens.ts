@@ -1,5 +1,7 @@
 import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
 import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
+import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
+import { statsScreens } from '../screens/stats/statsScreens';
 import type { ScreenDefinitions } from './screenDefinition';
 import { TabNavigator } from './TabNavigator';
 
@@ -7,4 +9,6 @@ export const mainScreens: ScreenDefinitions = {
   Tabs: { component: TabNavigator },
   CampaignPicker: { component: CampaignPickerScreen, isModal: true },
   CommunityRules: { component: CommunityRulesScreen },
+  ...statsScreens,
+  ...leaderboardScreens,
 };

@@ -5,12 +5,13 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { AreaKind, LeaderboardSubject, Period } from '../api/generated/endpoints';
 import type { LatLng } from '../platform/mapTypes';
 
 export type TabParamList = {
   Map: { focus?: LatLng } | undefined;
   Events: undefined;
-  Stats: { areaId?: string } | undefined;
+  Stats: { areaId?: string; areaKind?: AreaKind } | undefined;
   Profile: undefined;
 };
 
@@ -49,7 +50,8 @@ export type RootStackParamList = {
 
   Inbox: undefined;
 
-  Leaderboard: { subject?: 'individuals' | 'groups' } | undefined;
+  AreaRanking: { kind: AreaKind };
+  Leaderboard: { subject?: LeaderboardSubject; period?: Period; boroughId?: string } | undefined;
 
   Rewards: undefined;
   PointsHistory: undefined;

@@ -19,6 +19,11 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'listEvents',
   'getEvent',
   'getCurrentCheckIn',
+  // Stats and leaderboards
+  'getStats',
+  'listRankedAreas',
+  'getLeaderboard',
+  'getMyRank',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;

@@ -25,3 +25,7 @@ export function pluralizeNoun(count: number, singular: string, plural = `${singu
 export function formatCount(count: number, singular: string, plural?: string): string {
   return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
+
+export function formatRank(rank: number): string {
+  return `#${formatNumber(rank)}`;
+}

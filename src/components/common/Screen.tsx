@@ -1,6 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -19,6 +22,7 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** When false, `children` fill an unpadded container and scroll themselves. */
   scroll?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
@@ -27,6 +31,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollViewRef,
   onRefresh,
   children,
   ...headerProps
@@ -43,6 +48,7 @@ export function Screen({
       {header ?? (hasHeader && <ScreenHeader {...headerProps} />)}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
