@@ -16,7 +16,7 @@ import { ModalOverlay } from './ModalOverlay';
 import { SheetBackdrop } from './SheetBackdrop';
 import { Stack } from './Stack';
 
-const CLOSE_DURATION_MS = 200;
+export const SHEET_CLOSE_DURATION_MS = 200;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps {
@@ -34,12 +34,12 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   const styles = useStyles();
   return <View style={styles.handle} />;
 }
 
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
@@ -97,7 +97,7 @@ function MountedSheet(props: SheetProps): ReactElement {
 
   useEffect(() => {
     if (visible) sheetRef.current?.snapToIndex(0);
-    else sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+    else sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
   }, [visible]);
 
   function requestClose(): void {
@@ -135,17 +135,24 @@ function MountedSheet(props: SheetProps): ReactElement {
   );
 }
 
-/** A modal bottom sheet. It is mounted only while visible or closing. */
-export function Sheet(props: SheetProps): ReactElement | null {
-  const { visible } = props;
+/** Stays true after `visible` turns false, until the close animation has ended. */
+export function useIsSheetMounted(visible: boolean): boolean {
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
     if (visible || !isMounted) return;
-    const timer = setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
+    const timer = setTimeout(() => setIsMounted(false), SHEET_CLOSE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [visible, isMounted]);
+
+  return isMounted;
+}
+
+/** A modal bottom sheet. It is mounted only while visible or closing. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { visible } = props;
+  const isMounted = useIsSheetMounted(visible);
 
   useEffect(() => {
     if (visible && Keyboard.isVisible()) Keyboard.dismiss();
