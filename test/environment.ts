@@ -38,6 +38,8 @@ export function createEnvironment({
   api.onDefault('GET /me', () => user ?? buildUser());
   api.onDefault('GET /campaigns', () => buildPage([campaign]));
   api.onDefault('GET /campaigns/:id', () => campaign);
+  api.onDefault('GET /me/groups', () => buildPage([]));
+  api.onDefault('GET /notifications/unread', () => ({ count: 0, latest: [] }));
   api.onDefault('POST /auth/sign-out', () => null);
 
   function emitLiveMessage(message: Pick<LiveMessage, 'kind'> & Partial<LiveMessage>): void {

@@ -18,6 +18,18 @@ export function applyCacheTags(): void {
       // Reports
 
       // Groups
+      updateGroup: { invalidatesTags: ['groups', 'events', 'leaderboards', 'activity'] },
+      joinGroup: { invalidatesTags: ['groups', 'events', 'leaderboards'] },
+      leaveGroup: {
+        invalidatesTags: ['groups', 'events', 'leaderboards', 'activity', 'contributions'],
+      },
+      closeGroup: {
+        invalidatesTags: ['groups', 'events', 'leaderboards', 'activity', 'notifications'],
+      },
+      approveJoinRequest: { invalidatesTags: ['groups', 'notifications'] },
+      declineJoinRequest: { invalidatesTags: ['groups', 'notifications'] },
+      updateGroupMember: { invalidatesTags: ['groups', 'events'] },
+      removeGroupMember: { invalidatesTags: ['groups', 'events'] },
 
       // Events
       createEvent: { invalidatesTags: ['events', 'activity'] },

@@ -42,6 +42,16 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   // Reports
 
   // Groups
+  organizer_required: "Only the group's organizers can do that.",
+  membership_required: "This is for the group's members only.",
+  last_organizer: 'Make another member an organizer first.',
+  group_creator_protected: "The group's founder can't be removed by another organizer.",
+  group_closed: 'This group has closed.',
+  group_has_members: 'Someone has joined this group. Make them an organizer, then leave.',
+  group_name_taken: 'A group in this area already has that name.',
+  group_limit_reached: 'You can be in up to 50 groups. Leave one first.',
+  join_request_not_found: 'This request was already answered or withdrawn.',
+  member_not_found: 'This person is no longer in the group.',
 
   // Events
   event_cancelled: 'This event was cancelled.',

@@ -1,7 +1,14 @@
+import { useMyGroups } from '../hooks/useMyGroups';
 import { useLiveSocket } from '../live/useLiveSocket';
+import { useIncomingNotifications } from '../notifications/useIncomingNotifications';
+import { useNotificationTaps } from '../notifications/useNotificationTaps';
 
 /** Runs the hooks that are active on every screen. They can navigate and show toasts. */
 export function SessionEffects(): null {
   useLiveSocket();
+  useIncomingNotifications();
+  useNotificationTaps();
+  // Keeps the list cached, so that a cleanup logged offline can count for a group.
+  useMyGroups();
   return null;
 }

@@ -2,6 +2,7 @@ import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
 import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
+import { notificationScreens } from '../screens/notifications/notificationScreens';
 import type { ScreenDefinitions } from './screenDefinition';
 import { TabNavigator } from './TabNavigator';
 
@@ -11,4 +12,5 @@ export const mainScreens: ScreenDefinitions = {
   CommunityRules: { component: CommunityRulesScreen },
   ...statsScreens,
   ...leaderboardScreens,
+  ...notificationScreens,
 };

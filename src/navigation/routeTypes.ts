@@ -37,6 +37,7 @@ export type RootStackParamList = {
   Groups: undefined;
   GroupDetail: { groupId: string };
   GroupMembers: { groupId: string };
+  JoinRequests: { groupId: string };
   GroupForm: { groupId?: string } | undefined;
 
   EventDetail: { eventId: string };
@@ -49,6 +50,7 @@ export type RootStackParamList = {
   EventRecap: { eventId: string };
 
   Inbox: undefined;
+  NotificationSettings: undefined;
 
   AreaRanking: { kind: AreaKind };
   Leaderboard: { subject?: LeaderboardSubject; period?: Period; boroughId?: string } | undefined;

@@ -24,6 +24,13 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'listRankedAreas',
   'getLeaderboard',
   'getMyRank',
+
+
+  // Groups and notifications
+  'listMyGroups',
+  'getGroup',
+  'listNotifications',
+  'getNotificationPreferences',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;
