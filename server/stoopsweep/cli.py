@@ -2,6 +2,7 @@
 
 import typer
 
+from stoopsweep.commands.campaigns import app as campaigns_app
 from stoopsweep.commands.region import app as region_app
 from stoopsweep.commands.schema import app as schema_app
 from stoopsweep.commands.tiles import app as tiles_app
@@ -11,4 +12,5 @@ app = typer.Typer(help="Operate a Stoopsweep server.", no_args_is_help=True, add
 app.add_typer(schema_app)
 app.add_typer(tiles_app)
 app.add_typer(region_app)
+app.add_typer(campaigns_app)
 app.add_typer(totals_app)

@@ -4,10 +4,16 @@ from typing import Annotated
 
 import httpx
 import typer
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from stoopsweep.campaigns.administration import find_campaign
+from stoopsweep.commands.arguments import CampaignArgument
+from stoopsweep.commands.campaign_regions import CrsOption
 from stoopsweep.commands.execution import exit_with_error, run_with_session
 from stoopsweep.core.errors import ApiError
 from stoopsweep.geo.importing import download, region
+from stoopsweep.geo.importing.area_files import AreaFileOptions, AreaImportSummary, import_area_file
+from stoopsweep.geo.models import AreaKind
 
 app = typer.Typer()
 
@@ -45,3 +51,38 @@ def download_region(
     except (ApiError, OSError, httpx.InvalidURL) as error:
         exit_with_error(str(error))
     typer.echo(f"The region is downloaded. Next: stoopsweep import-region {directory}")
+
+
+@app.command("import-areas")
+def import_areas(
+    reference: CampaignArgument,
+    path: Annotated[
+        Path, typer.Argument(metavar="FILE", exists=True, dir_okay=False, help="GeoJSON file of polygons.")
+    ],
+    kind: Annotated[AreaKind, typer.Option(case_sensitive=False, help="Kind of the file's areas.")],
+    name_attribute: Annotated[str, typer.Option(help="Attribute with the name that the app shows.")] = "name",
+    code_attribute: Annotated[
+        str | None,
+        typer.Option(
+            help="Attribute that identifies an area across features and imports.", show_default="the name"
+        ),
+    ] = None,
+    crs: CrsOption = None,
+    skip_unnamed: Annotated[
+        bool, typer.Option("--skip-unnamed", help="Skip features without a name instead of failing.")
+    ] = False,
+) -> None:
+    """Replace a campaign's neighborhoods, ZIP areas or boroughs with those of a GeoJSON file."""
+    options = AreaFileOptions(kind, name_attribute, code_attribute, crs, skip_unnamed)
+
+    async def import_file(session: AsyncSession) -> AreaImportSummary:
+        campaign = await find_campaign(session, reference=reference)
+        return await import_area_file(
+            session, campaign=campaign, path=path, options=options, report_progress=typer.echo
+        )
+
+    summary = run_with_session(import_file)
+    typer.echo(
+        f"Areas: {summary.added_count} added, {summary.updated_count} updated, "
+        f"{summary.retired_count} retired"
+    )

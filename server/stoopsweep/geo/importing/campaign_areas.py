@@ -11,18 +11,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.errors import NotFoundError
+from stoopsweep.core.schemas import Bounds
 from stoopsweep.geo.areas import rebuild_area_parts
 from stoopsweep.geo.importing.staging import lock_imports
 from stoopsweep.geo.locations import build_area_id
 from stoopsweep.geo.models import Area, AreaKind
 from stoopsweep.geo.names import split_words
 from stoopsweep.geo.region_models import FeatureKind, MapFeature
-from stoopsweep.geo.spatial import build_point
+from stoopsweep.geo.spatial import WGS84_SRID, build_point
 
 # Includes piers, beaches and GPS error along the shore.
 DEFAULT_REGION_BUFFER_M = 300
 # About 5 m. Every saved item is tested against the region, so it must have few vertices.
 REGION_TOLERANCE_DEGREES = 0.00005
+
+
+async def build_box_region(session: AsyncSession, *, bounds: Bounds) -> WKBElement:
+    box = func.ST_MakeEnvelope(bounds.west, bounds.south, bounds.east, bounds.north, WGS84_SRID)
+    region: WKBElement = (await session.execute(select(func.ST_Multi(box)))).scalar_one()
+    return region
 
 
 async def build_borough_region(

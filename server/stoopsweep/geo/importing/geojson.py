@@ -32,12 +32,16 @@ class Feature:
     properties: dict[str, Any]
     geometry: dict[str, Any] | None
 
+    def get_value(self, attribute: str) -> object:
+        """Return an attribute, whose name may be in any case."""
+        if attribute in self.properties:
+            return self.properties[attribute]
+        values = {name.strip().casefold(): value for name, value in self.properties.items()}
+        return values.get(attribute.strip().casefold())
+
     def get_text(self, attribute: str) -> str | None:
-        """Return an attribute as one line of text, or None when it is empty. Its name may be in any case."""
-        value = self.properties.get(attribute)
-        if value is None:
-            values = {name.strip().casefold(): value for name, value in self.properties.items()}
-            value = values.get(attribute.strip().casefold())
+        """Return an attribute as one line of text, or None when it is empty."""
+        value = self.get_value(attribute)
         if isinstance(value, float) and value.is_integer():
             value = int(value)
         return None if value is None else collapse_whitespace(str(value).replace("\0", "")) or None

@@ -18,7 +18,6 @@ LINES_ADAPTER = TypeAdapter(list[Line])
 POLYGONS_ADAPTER = TypeAdapter(list[Polygon])
 
 WKB_POINT, WKB_LINE, WKB_POLYGON, WKB_MULTILINE, WKB_MULTIPOLYGON = 1, 2, 3, 5, 6
-MIN_RING_POSITION_COUNT = 3
 
 
 def read_positions(feature: Feature) -> list[Position]:
@@ -32,14 +31,14 @@ def read_lines(feature: Feature) -> list[Line]:
 def read_polygons(feature: Feature) -> list[Polygon]:
     """Return the polygons of `feature` with closed rings. Rings that enclose nothing are omitted."""
     return [
-        [
-            ring if ring[0] == ring[-1] else [*ring, ring[0]]
-            for ring in rings
-            if len(ring) >= MIN_RING_POSITION_COUNT
-        ]
+        [ring if ring[0] == ring[-1] else [*ring, ring[0]] for ring in rings if _has_three_corners(ring)]
         for rings in _read_parts(feature, feature.geometry, "Polygon", POLYGONS_ADAPTER)
-        if rings and len(rings[0]) >= MIN_RING_POSITION_COUNT
+        if rings and _has_three_corners(rings[0])
     ]
+
+
+def _has_three_corners(ring: list[Position]) -> bool:
+    return len(ring) > 3 or (len(ring) == 3 and ring[0] != ring[-1])
 
 
 def require_wgs84(feature: Feature, position: Position) -> None:
