@@ -1,0 +1,140 @@
+"""Twelve weeks of cleanups in all five boroughs, densest around Park Slope."""
+
+import math
+from collections import Counter
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from decimal import Decimal
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.logins import DEMO_LOGINS, ORGANIZER_LOGIN, VOLUNTEER_LOGIN
+from dev.seed.photos import PhotoScene, upload_demo_photo
+from dev.seed.positions import generate_positions
+from dev.seed.state import SeedState
+from stoopsweep.contributions.models import ContributionKind
+from stoopsweep.contributions.schemas import ContributionCreate
+from stoopsweep.contributions.service import create_contribution
+from stoopsweep.core.context import open_context
+from stoopsweep.geo.models import Area, AreaKind
+from stoopsweep.groups.models import Group, Membership
+from stoopsweep.users.models import User
+
+CLEANUP_COUNT = 650
+HISTORY_DURATION = timedelta(weeks=12)
+HOME_NEIGHBORHOOD_NAME = "Park Slope"
+# Weights of a volunteer's own neighborhood and of the nearest ones.
+NEIGHBORHOOD_WEIGHTS = [10, 3, 2, 2, 1, 1, 1, 1]
+PHOTO_SHARE = 0.12
+RECENT_PHOTO_SHARE = 0.5
+NOTES = [
+    "Cleared the tree pits on the whole block.",
+    "Mostly coffee cups by the bus stop.",
+    "The storm drain was blocked with leaves and wrappers. It drains again!",
+    "Quick sweep before work.",
+    "A neighbor saw us and came out with her own broom.",
+    "Lots of broken glass by the playground. All gone now.",
+    "Bags are at the corner for pickup.",
+    "The kids counted 212 bottle caps.",
+    "Windy night, busy morning.",
+    "The deli gave us free coffee for this one.",
+]
+
+
+@dataclass(frozen=True)
+class Volunteer:
+    user: User
+    group_id: UUID | None
+    # The home neighborhood first, then the others by distance.
+    neighborhood_ids: list[UUID]
+
+
+async def seed_cleanups(state: SeedState) -> None:
+    async with open_context(state.runtime) as context:
+        volunteers = await _load_volunteers(context.session, state)
+        authors = state.random.choices(volunteers, _choose_activity_weights(state), k=CLEANUP_COUNT)
+        area_ids = [
+            state.random.choices(author.neighborhood_ids, NEIGHBORHOOD_WEIGHTS)[0] for author in authors
+        ]
+        positions_by_area = {
+            area_id: await generate_positions(context.session, area_id=area_id, count=count)
+            for area_id, count in Counter(area_ids).items()
+        }
+    times = sorted(_choose_time(state) for _ in authors)
+    for author, area_id, time in zip(authors, area_ids, times, strict=True):
+        await _log_cleanup(state, author, position=positions_by_area[area_id].pop(), time=time)
+
+
+async def _load_volunteers(session: AsyncSession, state: SeedState) -> list[Volunteer]:
+    """A volunteer cleans around the home area of their first group, or around a random neighborhood."""
+    area_statement = select(Area).filter_by(campaign_id=state.campaign.id).order_by(Area.name)
+    areas_by_id = {area.id: area for area in await session.scalars(area_statement)}
+    neighborhoods = [area for area in areas_by_id.values() if area.kind is AreaKind.NEIGHBORHOOD]
+    memberships = await session.execute(
+        select(Membership.user_id, Group).join(Group).order_by(Membership.joined_at.desc(), Group.name.desc())
+    )
+    groups_by_user_id = {row.user_id: row.Group for row in memberships}
+
+    volunteers = []
+    for index, user in enumerate(state.users):
+        group = groups_by_user_id.get(user.id)
+        if index < len(DEMO_LOGINS):
+            home = next(area for area in neighborhoods if area.name == HOME_NEIGHBORHOOD_NAME)
+        else:
+            home = areas_by_id[group.home_area_id] if group else state.random.choice(neighborhoods)
+        volunteers.append(
+            Volunteer(user, group.id if group else None, _list_nearest_ids(home, neighborhoods))
+        )
+    return volunteers
+
+
+def _list_nearest_ids(home: Area, neighborhoods: list[Area]) -> list[UUID]:
+    by_distance = sorted(
+        neighborhoods, key=lambda area: math.dist((area.lat, area.lng), (home.lat, home.lng))
+    )
+    return [area.id for area in by_distance[: len(NEIGHBORHOOD_WEIGHTS)]]
+
+
+def _choose_activity_weights(state: SeedState) -> list[float]:
+    regulars = [state.get_login_user(login) for login in (VOLUNTEER_LOGIN, ORGANIZER_LOGIN)]
+    return [2.5 if user in regulars else 0.5 + 3 * state.random.random() ** 2 for user in state.users]
+
+
+def _choose_time(state: SeedState) -> datetime:
+    """Return a time whose likelihood grows toward now, in the daytime unless it is within the last day."""
+    age = HISTORY_DURATION * math.pow(state.random.random(), 1.3)
+    time = (state.now - age).astimezone(ZoneInfo(state.campaign.time_zone))
+    if age > timedelta(days=1):
+        time = time.replace(hour=state.random.randint(7, 17))
+    return time.astimezone(UTC)
+
+
+async def _log_cleanup(
+    state: SeedState, author: Volunteer, *, position: tuple[float, float], time: datetime
+) -> None:
+    random = state.random
+    bags = random.choices([1, 2, 3, 4, 5, 8], [6, 8, 6, 3, 2, 1])[0]
+    photo_share = RECENT_PHOTO_SHARE if state.now - time < timedelta(days=3) else PHOTO_SHARE
+    async with state.open_user_context(author.user, time) as (context, user):
+        photo_urls = []
+        if random.random() < photo_share:
+            variant = random.randrange(CLEANUP_COUNT)
+            photo_urls.append(
+                await upload_demo_photo(context, user=user, scene=PhotoScene.CLEANED, variant=variant)
+            )
+        body = ContributionCreate(
+            id=uuid4(),
+            campaign_id=state.campaign.id,
+            kind=ContributionKind.PIN,
+            lat=position[0],
+            lng=position[1],
+            bags=bags,
+            pounds=Decimal(bags * random.randint(30, 90)) / 10 if random.random() < 0.6 else None,
+            note=random.choice(NOTES) if random.random() < 0.3 else None,
+            photo_urls=photo_urls,
+            group_id=author.group_id,
+        )
+        await create_contribution(context, user=user, body=body)
