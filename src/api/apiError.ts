@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Failures that the app detects itself. In none of them did the API give a verdict. */
-export type ClientErrorCode = 'network_error' | 'timeout' | 'invalid_response';
+export type ClientErrorCode = 'network_error' | 'timeout' | 'invalid_response' | 'photo_missing';
 
 /** `code` is any string, because a newer server can send codes that this release lacks. */
 export const errorBodySchema = z.object({

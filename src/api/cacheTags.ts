@@ -1,5 +1,21 @@
 import { generatedApi } from './generated/endpoints';
 
+/** Everything that shows a contribution, a total or a balance. */
+const CONTRIBUTION_TAGS = [
+  'account',
+  'activity',
+  'contributions',
+  'events',
+  'groups',
+  'leaderboards',
+  'stats',
+] as const;
+
+/** For the queue's requests: a failed attempt is retried, and must not cause refetches each time. */
+function invalidateOnSuccess<Tag>(tags: readonly Tag[]): (result: unknown) => readonly Tag[] {
+  return (result) => (result ? tags : []);
+}
+
 /**
  * A generated query provides the OpenAPI tag of its route, and a generated mutation invalidates it.
  * An entry here replaces that default, so it must list the endpoint's own tag too.
@@ -14,6 +30,9 @@ export function applyCacheTags(): void {
       joinCampaign: { invalidatesTags: ['account', 'campaigns'] },
 
       // Contributions
+      createContribution: { invalidatesTags: invalidateOnSuccess(CONTRIBUTION_TAGS) },
+      updateContribution: { invalidatesTags: CONTRIBUTION_TAGS },
+      deleteContribution: { invalidatesTags: CONTRIBUTION_TAGS },
 
       // Reports
 

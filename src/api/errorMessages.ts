@@ -34,8 +34,14 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   outside_region: "Outside this campaign's area",
 
   // Media
+  photo_missing: 'A photo is no longer on this phone. Remove it or add another.',
+  photo_not_found: 'A photo is no longer available. Remove it or add another.',
+  photo_unreadable: "A photo couldn't be read. Remove it or add another.",
+  photo_truncated: 'A photo is damaged. Remove it or add another.',
+  photo_too_many_pixels: 'A photo is too large. Remove it or add another.',
 
   // Contributions
+  amount_required: 'Add at least one bag or a weight.',
 
   // Routes
 

@@ -2,6 +2,7 @@ import { useMyGroups } from '../hooks/useMyGroups';
 import { useLiveSocket } from '../live/useLiveSocket';
 import { useIncomingNotifications } from '../notifications/useIncomingNotifications';
 import { useNotificationTaps } from '../notifications/useNotificationTaps';
+import { useQueueToasts } from '../offline/useQueueToasts';
 
 /** Runs the hooks that are active on every screen. They can navigate and show toasts. */
 export function SessionEffects(): null {
@@ -10,5 +11,6 @@ export function SessionEffects(): null {
   useNotificationTaps();
   // Keeps the list cached, so that a cleanup logged offline can count for a group.
   useMyGroups();
+  useQueueToasts();
   return null;
 }

@@ -3,6 +3,7 @@ import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen'
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
 import { notificationScreens } from '../screens/notifications/notificationScreens';
+import { contributionScreens } from '../screens/contributions/contributionScreens';
 import type { ScreenDefinitions } from './screenDefinition';
 import { TabNavigator } from './TabNavigator';
 
@@ -13,4 +14,5 @@ export const mainScreens: ScreenDefinitions = {
   ...statsScreens,
   ...leaderboardScreens,
   ...notificationScreens,
+  ...contributionScreens,
 };

@@ -31,6 +31,9 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'getGroup',
   'listNotifications',
   'getNotificationPreferences',
+  // Contributions
+  'getContribution',
+  'listMyContributions',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;

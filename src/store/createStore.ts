@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { applyCacheTags } from '../api/cacheTags';
 import { generatedApi } from '../api/generated/endpoints';
+import { startQueueSender } from '../offline/queueSender';
 import type { Platform } from '../platform/types';
 import { persistResponses } from '../storage/responseCache';
 import { persistState } from './persistState';
@@ -14,6 +15,7 @@ export function createStore(platform: Platform): AppStore {
   applyCacheTags();
   persistState(listeners.startListening);
   persistResponses(listeners.startListening);
+  startQueueSender(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

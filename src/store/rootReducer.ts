@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { generatedApi } from '../api/generated/endpoints';
+import { queueSlice } from '../offline/queueSlice';
 import { deviceSlice } from './deviceSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -9,6 +10,7 @@ import { storedValuesSlice } from './storedValuesSlice';
 export const rootReducer = combineSlices(
   generatedApi,
   deviceSlice,
+  queueSlice,
   sessionSlice,
   settingsSlice,
   storedValuesSlice,

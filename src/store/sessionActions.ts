@@ -1,10 +1,12 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import type { UserRead } from '../api/generated/endpoints';
+import type { QueueItem } from '../offline/queueItem';
 
 export const sessionStarted = createAction<{
   token: string;
   user: UserRead;
+  queueItems: QueueItem[];
   storedValues: Record<string, string>;
 }>('session/started');
 

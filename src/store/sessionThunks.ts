@@ -1,4 +1,5 @@
 import { generatedApi, type SignInResult } from '../api/generated/endpoints';
+import { readQueueItems } from '../offline/queueStorage';
 import { clearAccountStorage, readAccountSection } from '../storage/accountStorage';
 import { restoreResponses } from '../storage/responseCache';
 import { loadUser } from '../storage/storedUser';
@@ -12,11 +13,12 @@ import type { AppThunk } from './types';
 /** Loads the account's data from the device, then shows the signed-in app. */
 export function startSession({ token, user }: SignInResult): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const [storedValues] = await Promise.all([
+    const [queueItems, storedValues] = await Promise.all([
+      readQueueItems(user.id),
       readAccountSection(user.id, 'values'),
       dispatch(restoreResponses(user.id)),
     ]);
-    dispatch(sessionStarted({ token, user, storedValues }));
+    dispatch(sessionStarted({ token, user, queueItems, storedValues }));
   };
 }
 

@@ -15,13 +15,14 @@ import { TextField } from '../../components/common/TextField';
 import { ActiveCampaignContext } from '../../context/ActiveCampaignContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePassivePosition } from '../../hooks/usePassivePosition';
+import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../utils/displayName';
 import { sortCampaigns } from './sortCampaigns';
 import { useJoinCampaign } from './useJoinCampaign';
-import { usePickerPosition } from './usePickerPosition';
 
 /** The first screen of a new account, and later the modal that switches campaigns. */
 export function CampaignPickerScreen({
@@ -31,7 +32,11 @@ export function CampaignPickerScreen({
   const user = useCurrentUser();
   const currentCampaign = useContext(ActiveCampaignContext);
   const isOnline = useIsOnline();
-  const position = usePickerPosition();
+  const { position } = usePassivePosition();
+  const locationPrompt = usePermissionPrompt(
+    'location',
+    'Your location puts the nearest campaigns first. It stays on your phone.',
+  );
   const { data, isError, refetch } = useListCampaignsQuery();
   const { nameControl, joiningCampaignId, submitJoin } = useJoinCampaign();
   // Fixed at mount, so that the field stays when the name is saved but joining fails.
@@ -120,8 +125,13 @@ export function CampaignPickerScreen({
           )}
         />
       )}
-      <SectionHeader title={position ? 'Campaigns near you' : 'Pick a campaign'} />
+      <SectionHeader
+        title={position ? 'Campaigns near you' : 'Pick a campaign'}
+        actionLabel={locationPrompt.status === 'requestable' ? 'Near me' : undefined}
+        onAction={locationPrompt.ensurePermission}
+      />
       {renderCampaigns()}
+      {locationPrompt.permissionSheet}
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { convertMetersToMiles } from '../../utils/formatDistance';
+import { formatNumber, pluralizeNoun } from '../../utils/formatNumber';
+import { AppText } from '../common/AppText';
+import { FigureRow } from '../common/FigureRow';
+import type { CleanupSummary } from './cleanupSummary';
+import { describePointsCap } from './pointsText';
+
+interface CleanupFiguresProps {
+  summary: CleanupSummary;
+  /** The points are a preview until the server has answered. */
+  isQueued: boolean;
+}
+
+export function CleanupFigures({ summary, isQueued }: CleanupFiguresProps): ReactElement {
+  const { bags, pounds, distanceM, points, pointsCap } = summary;
+  const figures = [
+    distanceM ? { value: convertMetersToMiles(distanceM).toFixed(2), label: 'miles' } : null,
+    bags > 0 ? { value: formatNumber(bags), label: pluralizeNoun(bags, 'bag') } : null,
+    pounds > 0 ? { value: formatNumber(pounds), label: pluralizeNoun(pounds, 'pound') } : null,
+    {
+      value: formatNumber(points),
+      label: `${pluralizeNoun(points, 'point')}${isQueued ? ' to come' : ''}`,
+    },
+  ];
+
+  return (
+    <>
+      <FigureRow figures={figures.filter((figure) => figure !== null)} />
+      {pointsCap && (
+        <AppText variant="caption" color="muted">
+          {describePointsCap(pointsCap)}
+        </AppText>
+      )}
+    </>
+  );
+}

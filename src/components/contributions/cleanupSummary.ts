@@ -1,0 +1,59 @@
+import type { ContributionRead, PointsCap } from '../../api/generated/endpoints';
+import type { ContributionItem } from '../../offline/queueItem';
+import { joinDetails } from '../../utils/formatAmount';
+import { formatRelativeTime } from '../../utils/formatTime';
+import { previewPoints } from '../../utils/points';
+import type { CleanupInput, CleanupOrigin } from './cleanupValues';
+
+/** What the detail and edit screens show of a cleanup, whether it is queued or on the server. */
+export interface CleanupSummary extends CleanupInput, CleanupOrigin {
+  title: string;
+  subtitle: string;
+  points: number;
+  pointsCap: PointsCap | null;
+}
+
+export function getAuthorName({ isMine, author, anonymityReason }: ContributionRead): string {
+  if (isMine) return 'You';
+  if (author) return author.displayName;
+  return anonymityReason === 'private_group' ? 'A group member' : 'A volunteer';
+}
+
+function formatAreas({ areaNames, isAreaPending }: ContributionRead): string {
+  if (isAreaPending) return 'Area pending';
+  return [areaNames.neighborhood, areaNames.borough].filter(Boolean).join(', ');
+}
+
+export function summarizeContribution(contribution: ContributionRead): CleanupSummary {
+  const { lat, lng, locationLabel, bags, pounds, distanceM, groupId, points, pointsCap } =
+    contribution;
+  return {
+    title: locationLabel ? `Cleanup at ${locationLabel}` : 'Cleanup',
+    subtitle: joinDetails([
+      getAuthorName(contribution),
+      formatRelativeTime(contribution.loggedAt),
+      formatAreas(contribution),
+    ]),
+    position: { lat, lng },
+    bags,
+    pounds,
+    distanceM,
+    isReportCleanup: contribution.reportId !== null,
+    photos: contribution.photoUrls,
+    note: contribution.note ?? '',
+    groupId,
+    points,
+    pointsCap,
+  };
+}
+
+export function summarizeQueueItem(item: ContributionItem): CleanupSummary {
+  const { points, cap } = previewPoints(item);
+  return {
+    ...item,
+    title: 'Your cleanup',
+    subtitle: formatRelativeTime(item.savedAt),
+    points,
+    pointsCap: cap,
+  };
+}

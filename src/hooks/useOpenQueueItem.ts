@@ -1,0 +1,11 @@
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import type { QueueItem } from '../offline/queueItem';
+
+/** Returns a function that opens the detail page of an unsent item. */
+export function useOpenQueueItem(): (item: Pick<QueueItem, 'id' | 'kind'>) => void {
+  const navigation = useAppNavigation();
+  const openersByKind: Record<QueueItem['kind'], (id: string) => void> = {
+    contribution: (contributionId) => navigation.navigate('CleanupDetail', { contributionId }),
+  };
+  return ({ id, kind }) => openersByKind[kind](id);
+}

@@ -1,0 +1,87 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { HeroScreen } from '../../components/common/HeroScreen';
+import { Row } from '../../components/common/Row';
+import { Stack } from '../../components/common/Stack';
+import { CleanupFigures } from '../../components/contributions/CleanupFigures';
+import { CleanupLinks } from '../../components/contributions/CleanupLinks';
+import { DeleteCleanupButton } from '../../components/contributions/DeleteCleanupButton';
+import { MapPreview } from '../../components/map/MapPreview';
+import { QueueItemBadge } from '../../components/offline/QueueItemBadge';
+import { QueueItemNotice } from '../../components/offline/QueueItemNotice';
+import { RefusedItemActions } from '../../components/offline/RefusedItemActions';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { useActiveCampaign } from '../../hooks/useActiveCampaign';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { radii } from '../../styles/tokens';
+import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
+import { useCleanup } from './useCleanup';
+
+export function CleanupDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CleanupDetail'>): ReactElement {
+  const { contributionId } = route.params;
+  const { top: topInset } = useSafeAreaInsets();
+  const campaign = useActiveCampaign();
+  const cleanup = useCleanup(contributionId);
+  if (!('summary' in cleanup)) return <UnloadedCleanupScreen cleanup={cleanup} />;
+
+  const { summary } = cleanup;
+  const item = cleanup.status === 'queued' ? cleanup.item : null;
+  const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
+  const isReadOnly = campaign.status === 'ended' && contribution?.campaignId === campaign.id;
+  const canEdit = contribution !== null && contribution.isMine && !isReadOnly;
+  const openEditor = (): void => navigation.navigate('EditCleanup', { contributionId });
+
+  return (
+    <HeroScreen
+      title={summary.title}
+      onBack={navigation.goBack}
+      hero={
+        <MapPreview
+          aria-label="Where this cleanup happened"
+          position={summary.position}
+          pinKind={item ? 'pending' : 'cleanup'}
+          padding={{ top: topInset, bottom: radii.sheet }}
+        />
+      }
+      actions={
+        canEdit && <DeleteCleanupButton contribution={contribution} onDeleted={navigation.goBack} />
+      }
+      footer={
+        item?.refusalCode ? (
+          <RefusedItemActions item={item} onEdit={openEditor} onDiscard={navigation.goBack} />
+        ) : (
+          <Row>
+            {canEdit && <Button label="Edit" icon={Pencil} variant="tinted" onPress={openEditor} />}
+            <Button label="Done" grow onPress={navigation.goBack} />
+          </Row>
+        )
+      }
+    >
+      <Row align="flex-start">
+        <Stack grow gap="none">
+          <AppText role="heading" variant="heading">
+            {summary.title}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {summary.subtitle}
+          </AppText>
+        </Stack>
+        {item && <QueueItemBadge item={item} />}
+      </Row>
+      {item && <QueueItemNotice item={item} />}
+      <CleanupFigures summary={summary} isQueued={item !== null} />
+      {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
+      <PhotoGrid photos={summary.photos} />
+      {contribution && <CleanupLinks contribution={contribution} />}
+      {isReadOnly && <CampaignEndedNotice />}
+    </HeroScreen>
+  );
+}

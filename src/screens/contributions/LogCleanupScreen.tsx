@@ -1,0 +1,71 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+
+import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { CleanupFields } from '../../components/contributions/CleanupFields';
+import { hasUserInput, type CleanupInput } from '../../components/contributions/cleanupValues';
+import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFooter';
+import { LocationField } from '../../components/location/LocationField';
+import { useActiveCampaign } from '../../hooks/useActiveCampaign';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { enqueueItem } from '../../offline/queueThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { generateId } from '../../utils/generateId';
+import { useCleanupDraft } from './useCleanupDraft';
+
+export function LogCleanupScreen({
+  navigation,
+  route,
+}: RootScreenProps<'LogCleanup'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const campaign = useActiveCampaign();
+  // One id for the life of the form, so that a repeated press cannot create a second cleanup.
+  const [id] = useState(generateId);
+  const { values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(
+    route.params?.position,
+  );
+  const { discardSheet, leaveScreen } = useDiscardConfirmation({
+    hasChanges: hasUserInput(values),
+    title: 'Discard this cleanup?',
+    onDiscard: closeDraft,
+  });
+
+  async function saveCleanup(input: CleanupInput): Promise<void> {
+    await dispatch(enqueueItem({ ...input, id, kind: 'contribution', campaignId: campaign.id }));
+    closeDraft();
+    void notificationAsync(NotificationFeedbackType.Success);
+    leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: id }));
+  }
+
+  if (campaign.status === 'ended') {
+    return (
+      <Screen title="Log a cleanup" onClose={navigation.goBack}>
+        <CampaignEndedNotice />
+        {discardSheet}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Log a cleanup"
+      onClose={navigation.goBack}
+      footer={<SaveCleanupFooter values={values} onSave={saveCleanup} />}
+    >
+      {isRestored && (
+        <Notice
+          tone="contribution"
+          message="We kept the cleanup you started."
+          actionLabel="Start over"
+          onAction={resetValues}
+        />
+      )}
+      <LocationField value={values.location} onChange={(location) => updateValues({ location })} />
+      <CleanupFields values={values} onChange={updateValues} />
+      {discardSheet}
+    </Screen>
+  );
+}
