@@ -47,14 +47,13 @@ export function usePagedList<Name extends PagedQueryName>(
   const loadedPages = query.currentData?.pages;
   const fallbackPage = loadedPages ? undefined : cachedFirstPage;
   const { items, firstPage } = useMemo(() => {
-    const untypedPages = fallbackPage ? [fallbackPage] : loadedPages?.map(({ page }) => page);
-    const pages = untypedPages as PageOf<Name>[] | undefined;
+    const pages = fallbackPage ? [fallbackPage as Page] : loadedPages?.map(({ page }) => page);
     return { items: pages?.flatMap((page) => page.items), firstPage: pages?.[0] };
   }, [loadedPages, fallbackPage]);
 
   return {
-    items,
-    firstPage,
+    items: items as PageOf<Name>['items'] | undefined,
+    firstPage: firstPage as PageOf<Name> | undefined,
     error: query.error,
     isError: query.isError,
     hasNextPage: query.hasNextPage,

@@ -6,11 +6,14 @@ import type { ContributionRead } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListRow } from '../common/ListRow';
 import { Stack } from '../common/Stack';
+import { useGroupRankLabel } from '../leaderboard/useGroupRankLabel';
+import { AreaWeekRow } from '../stats/AreaWeekRow';
 
-/** One row for each thing that a saved cleanup counts toward. */
+/** Rows for the event, the group and the area that a saved cleanup counts toward. */
 export function CleanupLinks({ contribution }: { contribution: ContributionRead }): ReactElement {
   const navigation = useAppNavigation();
-  const { eventId, eventTitle, groupId, groupName } = contribution;
+  const { campaignId, areaIds, areaNames, eventId, eventTitle, groupId, groupName } = contribution;
+  const groupRankLabel = useGroupRankLabel(groupId);
 
   return (
     <Stack gap="xs">
@@ -27,8 +30,15 @@ export function CleanupLinks({ contribution }: { contribution: ContributionRead 
         <ListRow
           icon={Users}
           title={groupName}
-          subtitle="Counts for this group"
+          subtitle={groupRankLabel ?? 'Counts for this group'}
           onPress={() => navigation.navigate('GroupDetail', { groupId })}
+        />
+      ) : null}
+      {areaIds.neighborhood && areaNames.neighborhood ? (
+        <AreaWeekRow
+          campaignId={campaignId}
+          areaId={areaIds.neighborhood}
+          areaName={areaNames.neighborhood}
         />
       ) : null}
     </Stack>
