@@ -2,6 +2,7 @@ import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
 import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
+import { groupScreens } from '../screens/groups/groupScreens';
 import { notificationScreens } from '../screens/notifications/notificationScreens';
 import { contributionScreens } from '../screens/contributions/contributionScreens';
 import type { ScreenDefinitions } from './screenDefinition';
@@ -13,6 +14,7 @@ export const mainScreens: ScreenDefinitions = {
   CommunityRules: { component: CommunityRulesScreen },
   ...statsScreens,
   ...leaderboardScreens,
+  ...groupScreens,
   ...notificationScreens,
   ...contributionScreens,
 };

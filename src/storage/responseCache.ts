@@ -25,7 +25,6 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'getLeaderboard',
   'getMyRank',
 
-
   // Groups and notifications
   'listMyGroups',
   'getGroup',

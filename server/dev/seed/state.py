@@ -9,7 +9,16 @@ from dev.logins import DemoLogin
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.context import Context, open_context
 from stoopsweep.core.runtime import Runtime
+from stoopsweep.groups.models import Group
 from stoopsweep.users.models import User
+
+
+@dataclass(frozen=True)
+class SeedGroup:
+    group: Group
+    organizer: User
+    # Includes the organizer.
+    members: list[User]
 
 
 @dataclass
@@ -24,6 +33,8 @@ class SeedState:
     random: Random = field(default_factory=lambda: Random(1))
     # The test logins first, then the other volunteers.
     users: list[User] = field(default_factory=list)
+    # By group name.
+    groups: dict[str, SeedGroup] = field(default_factory=dict)
 
     def get_login_user(self, login: DemoLogin) -> User:
         return next(user for user in self.users if user.identifier == login.identifier)

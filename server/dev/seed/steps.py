@@ -1,11 +1,13 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.cleanups import seed_cleanups
+from dev.seed.groups import seed_groups
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
 
 # The steps run in this order, each under its progress label.
 SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "users": seed_users,
+    "groups": seed_groups,
     "cleanups": seed_cleanups,
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { GroupSummary } from '../../api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { joinDetails } from '../../utils/formatAmount';
+import { formatCount } from '../../utils/formatNumber';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { Row } from '../common/Row';
+import { GROUP_TYPES } from './groupTypes';
+import { MembershipBadge } from './MembershipBadge';
+
+export function GroupRow({ group }: { group: GroupSummary }): ReactElement {
+  const navigation = useAppNavigation();
+  const { label, icon } = GROUP_TYPES[group.type];
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} size={54} />}
+      title={group.name}
+      subtitle={joinDetails([label, group.homeArea.name])}
+      onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+    >
+      <Row gap="sm" wrap>
+        <AppText variant="caption" color="muted">
+          {formatCount(group.memberCount, 'member')}
+        </AppText>
+        <MembershipBadge group={group} />
+      </Row>
+    </ListRow>
+  );
+}
