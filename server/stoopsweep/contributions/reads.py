@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, select
+from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, bindparam, false, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from stoopsweep.contributions.models import Contribution, ContributionStatus
@@ -68,8 +68,8 @@ async def get_contribution_read(
 
 async def get_author_read(context: Context, *, contribution: Contribution) -> ContributionRead:
     """Return the response to the author's write. After a replay the status can be hidden or deleted."""
-    statement = _select_contributions(contribution.user_id).where(Contribution.id == contribution.id)
-    return build_contribution_read((await context.session.execute(statement)).one())
+    result = await context.session.execute(_select_own_contribution(), {"contribution_id": contribution.id})
+    return build_contribution_read(result.one())
 
 
 def build_contribution_read(row: ContributionRow) -> ContributionRead:
@@ -133,6 +133,16 @@ def _select_contributions(viewer_id: UUID) -> ContributionSelect:
         build_restricted_group_filter(Contribution.group_id, viewer_id=viewer_id).label(
             "is_group_restricted"
         ),
+    )
+
+
+@cache
+def _select_own_contribution() -> ContributionSelect:
+    """Built once, because it runs while the campaign's rollup rows are locked."""
+    return (
+        _select_shared_columns()
+        .add_columns(true().label("is_mine"), false().label("is_group_restricted"))
+        .where(Contribution.id == bindparam("contribution_id"))
     )
 
 
