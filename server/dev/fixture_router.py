@@ -10,6 +10,7 @@ from stoopsweep.auth.sessions import issue_token
 from stoopsweep.campaigns.schemas import CampaignRead, build_campaign_read
 from stoopsweep.campaigns.service import get_campaign
 from stoopsweep.core.context import RequestContext
+from stoopsweep.events.models import Event
 from stoopsweep.users.identifiers import normalize_identifier
 from stoopsweep.users.schemas import UserRead
 from stoopsweep.users.service import get_or_create_user
@@ -32,3 +33,9 @@ async def create_campaign(context: RequestContext, body: DemoCampaign) -> Campai
 async def end_campaign(context: RequestContext, campaign_id: UUID) -> None:
     campaign = await get_campaign(context, campaign_id=campaign_id)
     campaign.ends_at = context.now
+
+
+@router.post("/events/{event_id}/end")
+async def end_event(context: RequestContext, event_id: UUID) -> None:
+    event = await context.session.get_one(Event, event_id)
+    event.ends_at = context.now

@@ -1,3 +1,4 @@
+import { useEventSync } from '../hooks/events/useEventSync';
 import { useMyGroups } from '../hooks/useMyGroups';
 import { useLiveSocket } from '../live/useLiveSocket';
 import { useIncomingNotifications } from '../notifications/useIncomingNotifications';
@@ -9,6 +10,7 @@ export function SessionEffects(): null {
   useLiveSocket();
   useIncomingNotifications();
   useNotificationTaps();
+  useEventSync();
   // Keeps the list cached, so that a cleanup logged offline can count for a group.
   useMyGroups();
   useQueueToasts();

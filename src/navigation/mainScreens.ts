@@ -1,5 +1,6 @@
 import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
 import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
+import { eventScreens } from '../screens/events/eventScreens';
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
 import { groupScreens } from '../screens/groups/groupScreens';
@@ -12,6 +13,7 @@ export const mainScreens: ScreenDefinitions = {
   Tabs: { component: TabNavigator },
   CampaignPicker: { component: CampaignPickerScreen, isModal: true },
   CommunityRules: { component: CommunityRulesScreen },
+  ...eventScreens,
   ...statsScreens,
   ...leaderboardScreens,
   ...groupScreens,

@@ -1,5 +1,5 @@
 import { nextSaturday } from 'date-fns/nextSaturday';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { EventCreate, EventRead, EventUpdate } from '../../../api/generated/endpoints';
 import { zEventRepeat, zEventUpdate, zRepeatRule } from '../../../api/generated/zod';
