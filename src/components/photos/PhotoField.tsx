@@ -16,7 +16,8 @@ import { AddPhotoButton } from './AddPhotoButton';
 import { PhotoGrid } from './PhotoGrid';
 import { usePhotoPicker } from './usePhotoPicker';
 
-const THUMBNAIL_COLUMN_COUNT = 4;
+/** With more columns, the remove button's touch target would cover a thumbnail's center. */
+const THUMBNAIL_COLUMN_COUNT = 3;
 
 interface PhotoFieldProps {
   /** Local file names or server URLs. Removing a photo does not delete its file. */
@@ -72,6 +73,11 @@ export function PhotoField({
 
   return (
     <Stack gap="sm">
+      <PhotoGrid
+        photos={value}
+        columnCount={isSingle ? 1 : THUMBNAIL_COLUMN_COUNT}
+        renderOverlay={renderRemoveButton}
+      />
       {(isEmpty || !isSingle) && (
         <Row align="stretch">
           <AddPhotoButton
@@ -85,11 +91,6 @@ export function PhotoField({
           {children ? <Stack grow>{children}</Stack> : null}
         </Row>
       )}
-      <PhotoGrid
-        photos={value}
-        columnCount={isSingle ? 1 : THUMBNAIL_COLUMN_COUNT}
-        renderOverlay={renderRemoveButton}
-      />
       {isBlocked && (
         <Notice
           icon={CameraOff}
