@@ -29,6 +29,9 @@ export function applyCacheTags(): void {
       signOut: { invalidatesTags: [] },
       joinCampaign: { invalidatesTags: ['account', 'campaigns'] },
 
+      // Map
+      reportPresence: { invalidatesTags: [] },
+
       // Contributions
       createContribution: { invalidatesTags: invalidateOnSuccess(CONTRIBUTION_TAGS) },
       updateContribution: { invalidatesTags: CONTRIBUTION_TAGS },

@@ -15,6 +15,8 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'getServerConfig',
   'getCampaign',
   'listCampaigns',
+  // Map
+  'listFeed',
   // Events
   'listEvents',
   'getEvent',

@@ -2,6 +2,7 @@ from collections.abc import Awaitable, Callable
 
 from dev.seed.cleanups import seed_cleanups
 from dev.seed.groups import seed_groups
+from dev.seed.presences import seed_presences
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
 
@@ -9,5 +10,6 @@ from dev.seed.users import seed_users
 SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "users": seed_users,
     "groups": seed_groups,
+    "presences": seed_presences,
     "cleanups": seed_cleanups,
 }

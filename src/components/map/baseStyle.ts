@@ -12,7 +12,7 @@ import { getMapPalette, type MapPalette } from './mapPalette';
 /** The fonts in `native-assets/map/glyphs/`. They cover Latin-1 only: never draw user text. */
 export const MAP_FONTS = { medium: ['Roboto-Medium'], bold: ['Roboto-Bold'] };
 
-export const FIRST_LABEL_LAYER_ID = 'local-label';
+export const FIRST_LABEL_LAYER_ID = 'tract-label';
 
 type ZoomStop = [zoom: number, value: number];
 

@@ -13,6 +13,7 @@ interface MapDetailColors {
   parkLabel: string;
   station: string;
   route: string;
+  cluster: string;
 }
 
 export type MapPalette = Theme['map'] & MapDetailColors;
@@ -30,6 +31,7 @@ const DETAIL_COLORS: Record<Theme['scheme'], MapDetailColors> = {
     parkLabel: '#356B45',
     station: '#46699B',
     route: '#008B8B',
+    cluster: '#007474',
   },
   dark: {
     surroundingLand: '#131719',
@@ -43,6 +45,7 @@ const DETAIL_COLORS: Record<Theme['scheme'], MapDetailColors> = {
     parkLabel: '#7DB592',
     station: '#8FAEDB',
     route: '#40E0D0',
+    cluster: '#007474',
   },
 };
 

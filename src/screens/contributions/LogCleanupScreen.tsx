@@ -10,6 +10,7 @@ import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFoo
 import { LocationField } from '../../components/location/LocationField';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { usePresenceReporting } from '../../hooks/usePresenceReporting';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { enqueueItem } from '../../offline/queueThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -22,6 +23,7 @@ export function LogCleanupScreen({
 }: RootScreenProps<'LogCleanup'>): ReactElement {
   const dispatch = useAppDispatch();
   const campaign = useActiveCampaign();
+  usePresenceReporting(campaign.status === 'active');
   // One id for the life of the form, so that a repeated press cannot create a second cleanup.
   const [id] = useState(generateId);
   const { values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+
+import { Chip } from '../../components/common/Chip';
+import { OptionSheet } from '../../components/common/OptionSheet';
+import { Row } from '../../components/common/Row';
+import { useIsLargeText } from '../../styles/useIsLargeText';
+import { ITEM_APPEARANCES } from './activityItems';
+import type { MapFilters } from './mapFilters';
+
+const PERIOD_CHIP_LABELS = { '24h': '24 hrs', '7d': '7 days', all: 'All' };
+
+const PERIOD_OPTIONS = [
+  { value: '24h', label: 'Last 24 hours' },
+  { value: '7d', label: 'Last 7 days' },
+  { value: 'all', label: 'All time' },
+] as const;
+
+const KIND_CHIPS = [
+  { filterName: 'includeCleanups', label: 'Cleanups', ...ITEM_APPEARANCES.cleanup },
+  { filterName: 'includeReports', label: 'Reports', ...ITEM_APPEARANCES.report },
+  { filterName: 'includeEvents', label: 'Events', ...ITEM_APPEARANCES.event },
+] as const;
+
+interface FilterChipsProps {
+  filters: MapFilters;
+  onChange: (filters: MapFilters) => void;
+}
+
+export function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const [isPeriodSheetVisible, setIsPeriodSheetVisible] = useState(false);
+  const periodLabel = PERIOD_CHIP_LABELS[filters.period];
+
+  return (
+    <Row gap="xs" wrap={isLargeText}>
+      <Chip
+        label={periodLabel}
+        aria-label={`Period: ${periodLabel}`}
+        dropdown
+        floating
+        compact
+        onPress={() => setIsPeriodSheetVisible(true)}
+      />
+      {KIND_CHIPS.map(({ filterName, ...chipProps }) => (
+        <Chip
+          {...chipProps}
+          key={filterName}
+          selected={filters[filterName]}
+          floating
+          compact
+          onPress={() => onChange({ ...filters, [filterName]: !filters[filterName] })}
+        />
+      ))}
+      <OptionSheet
+        visible={isPeriodSheetVisible}
+        title="Show cleanups and reports from"
+        options={PERIOD_OPTIONS}
+        value={filters.period}
+        onSelect={(period) => onChange({ ...filters, period })}
+        onClose={() => setIsPeriodSheetVisible(false)}
+      />
+    </Row>
+  );
+}
