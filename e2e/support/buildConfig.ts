@@ -7,7 +7,8 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './addresses';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first because it uses the least CPU. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 /** Covers the first run, which imports the region and builds the tiles. */
 const STARTUP_TIMEOUT_MS = 20 * 60_000;
 

@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable, Coroutine
 from typing import Any, NoReturn, TypeVar
 
 import typer
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopsweep.core.context import Context, open_context
@@ -56,3 +57,5 @@ def _run_coroutine(coroutine: Coroutine[Any, Any, Result]) -> Result:
         return asyncio.run(coroutine)
     except (ApiError, OSError) as error:
         exit_with_error(str(error))
+    except DBAPIError as error:
+        exit_with_error(f"PostgreSQL: {error.orig}")
