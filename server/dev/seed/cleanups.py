@@ -20,12 +20,10 @@ from stoopsweep.contributions.schemas import ContributionCreate
 from stoopsweep.contributions.service import create_contribution
 from stoopsweep.core.context import open_context
 from stoopsweep.geo.models import Area, AreaKind
-from stoopsweep.groups.models import Group, Membership
 from stoopsweep.users.models import User
 
-CLEANUP_COUNT = 650
+CLEANUP_COUNT = 480
 HISTORY_DURATION = timedelta(weeks=12)
-HOME_NEIGHBORHOOD_NAME = "Park Slope"
 # Weights of a volunteer's own neighborhood and of the nearest ones.
 NEIGHBORHOOD_WEIGHTS = [10, 3, 2, 2, 1, 1, 1, 1]
 PHOTO_SHARE = 0.12
@@ -69,24 +67,20 @@ async def seed_cleanups(state: SeedState) -> None:
 
 
 async def _load_volunteers(session: AsyncSession, state: SeedState) -> list[Volunteer]:
-    """A volunteer cleans around the home area of their first group, or around a random neighborhood."""
+    """A volunteer cleans around the home area of a group, or around a random neighborhood."""
     area_statement = select(Area).filter_by(campaign_id=state.campaign.id).order_by(Area.name)
     areas_by_id = {area.id: area for area in await session.scalars(area_statement)}
     neighborhoods = [area for area in areas_by_id.values() if area.kind is AreaKind.NEIGHBORHOOD]
-    memberships = await session.execute(
-        select(Membership.user_id, Group).join(Group).order_by(Membership.joined_at.desc(), Group.name.desc())
-    )
-    groups_by_user_id = {row.user_id: row.Group for row in memberships}
 
-    volunteers = []
+    volunteers: list[Volunteer] = []
     for index, user in enumerate(state.users):
-        group = groups_by_user_id.get(user.id)
-        if index < len(DEMO_LOGINS):
-            home = next(area for area in neighborhoods if area.name == HOME_NEIGHBORHOOD_NAME)
-        else:
-            home = areas_by_id[group.home_area_id] if group else state.random.choice(neighborhoods)
+        groups = [item.group for item in state.groups.values() if user in (item.organizer, *item.members)]
+        # The test logins take their first group; the others the one with the fewest volunteers so far.
+        if index >= len(DEMO_LOGINS):
+            groups.sort(key=lambda group: sum(volunteer.group_id == group.id for volunteer in volunteers))
+        home = areas_by_id[groups[0].home_area_id] if groups else state.random.choice(neighborhoods)
         volunteers.append(
-            Volunteer(user, group.id if group else None, _list_nearest_ids(home, neighborhoods))
+            Volunteer(user, groups[0].id if groups else None, _list_nearest_ids(home, neighborhoods))
         )
     return volunteers
 
@@ -100,7 +94,7 @@ def _list_nearest_ids(home: Area, neighborhoods: list[Area]) -> list[UUID]:
 
 def _choose_activity_weights(state: SeedState) -> list[float]:
     regulars = [state.get_login_user(login) for login in (VOLUNTEER_LOGIN, ORGANIZER_LOGIN)]
-    return [2.5 if user in regulars else 0.5 + 3 * state.random.random() ** 2 for user in state.users]
+    return [3.5 if user in regulars else 0.5 + 3 * state.random.random() ** 2 for user in state.users]
 
 
 def _choose_time(state: SeedState) -> datetime:
