@@ -12,7 +12,9 @@ import { LayerContext } from '../../context/LayerContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { BackButton } from './BackButton';
 import { ModalOverlay } from './ModalOverlay';
+import { Row } from './Row';
 import { SheetBackdrop } from './SheetBackdrop';
 import { Stack } from './Stack';
 
@@ -44,22 +46,32 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
   return <View style={[style, styles.background]} />;
 }
 
-function SheetContent({ title, subtitle, fullHeight, header, children }: SheetProps): ReactElement {
+function SheetContent({
+  title,
+  subtitle,
+  fullHeight,
+  header,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const heading = (
     <>
       {title ? (
-        <Stack gap="none">
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="muted">
-              {subtitle}
+        <Row>
+          <Stack grow gap="none">
+            <AppText role="heading" variant="heading">
+              {title}
             </AppText>
-          ) : null}
-        </Stack>
+            {subtitle ? (
+              <AppText variant="caption" color="muted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </Stack>
+          {fullHeight && <BackButton onClose={onClose} />}
+        </Row>
       ) : null}
       {header}
     </>
@@ -116,7 +128,7 @@ function MountedSheet(props: SheetProps): ReactElement {
               accessibilityRole={null}
               accessibilityLabel={null}
               animatedIndex={animatedIndex}
-              topInset={topInset + spacing.xxl}
+              topInset={topInset + spacing.sm}
               snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
               enableDynamicSizing={!fullHeight}
               enablePanDownToClose={dismissible}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildId } from '../../../test/factories/ids';
 import { buildPage } from '../../../test/factories/pages';
@@ -30,6 +31,12 @@ function renderLeaderboard(page = {}, params = undefined) {
   api.on('GET /leaderboard/boroughs', buildPage([BROOKLYN]));
   return renderScreen('Leaderboard', params, { api });
 }
+
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(1));
 
 test('pins the own entry with the gap to the next rank', async () => {
   await renderLeaderboard();
@@ -63,9 +70,17 @@ test('names the period in the empty state', async () => {
 test('displays no empty state when every entry is on the podium', async () => {
   await renderLeaderboard();
 
-  await screen.findByText('Ben');
+  await screen.findByLabelText('Rank 1, Ben, 3,180 points');
 
   expect(screen.queryByText('No points yet this week')).toBeNull();
+});
+
+test('replaces the podium with rows at a large text size', async () => {
+  setFontScale(2);
+
+  await renderLeaderboard();
+
+  expect(await screen.findByText('318 bags')).toBeOnTheScreen();
 });
 
 test('offers to find a group to a user without one', async () => {

@@ -11,6 +11,9 @@ import { spacing } from '../../styles/tokens';
 import { formatCount, formatNumber, formatRank } from '../../utils/formatNumber';
 import { AreaMap } from './AreaMap';
 
+/** Longer names use a smaller variant, so that compound names fit in two lines. */
+const MAX_HEADING_LENGTH = 18;
+
 interface AreaCardProps {
   kind: AreaKind;
   areas: RankedArea[];
@@ -31,14 +34,18 @@ function describeRank({ kind, areas, area }: AreaCardProps): string {
 export function AreaCard(props: AreaCardProps): ReactElement {
   const { kind, areas, area, action } = props;
   const campaign = useActiveCampaign();
+  const name = area?.name ?? campaign.name;
 
   return (
     <Card padded={false}>
       <AreaMap kind={kind} areas={areas} selectedAreaId={area?.id} />
       <Row wrap gap="sm" style={styles.caption}>
         <View style={styles.text}>
-          <AppText role="heading" variant="heading">
-            {area?.name ?? campaign.name}
+          <AppText
+            role="heading"
+            variant={name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+          >
+            {name}
           </AppText>
           <AppText variant="caption" color="muted">
             {describeRank(props)}

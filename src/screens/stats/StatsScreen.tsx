@@ -11,6 +11,7 @@ import { Notice } from '../../components/common/Notice';
 import type { Option } from '../../components/common/option';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SyncBanner } from '../../components/offline/SyncBanner';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { TabScreenProps } from '../../navigation/routeTypes';
@@ -116,6 +117,7 @@ export function StatsScreen({ navigation, route }: TabScreenProps<'Stats'>): Rea
         />
       }
     >
+      <SyncBanner />
       <SegmentedControl
         aria-label="Area size"
         options={SCOPE_OPTIONS}

@@ -7,7 +7,7 @@ import type { MapOverlay } from '../../platform/mapTypes';
 import type { Theme } from '../../styles/theme';
 
 export const MIN_SHADE_OPACITY = 0.12;
-export const MAX_SHADE_OPACITY = 0.8;
+export const MAX_SHADE_OPACITY = 0.68;
 
 /** The square root keeps the differences among typical areas visible next to an outlier. */
 export function getShadeOpacity({ rank, bags }: RankedArea, maxBags: number): number {
@@ -66,7 +66,10 @@ export function buildSelectionOverlay(outline: AreaOutline | undefined, theme: T
         id: 'area-selection-border',
         type: 'line',
         layout: { 'line-join': 'round' },
-        paint: { 'line-color': theme.colors.text, 'line-width': 1.8 },
+        paint: {
+          'line-color': theme.colors.text,
+          'line-width': ['interpolate', ['linear'], ['zoom'], 8, 0.7, 12, 2],
+        },
       },
     ],
   };

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+import type { Account } from './support/api';
+import { test } from './support/fixtures';
+
+async function logBags(account: Account, bags: number): Promise<void> {
+  await account.callApi('POST /contributions', {
+    id: randomUUID(),
+    campaignId: account.user.activeCampaignId,
+    kind: 'pin',
+    lat: 40.6727,
+    lng: -73.9833,
+    bags,
+  });
+}
+
+test('logging 2 bags raises the ZIP total by 2', async ({ createAccount, openDevice }) => {
+  await logBags(await createAccount('Ben'), 5);
+  const page = await openDevice({ account: await createAccount('Ada') });
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await page.getByRole('tab', { name: 'ZIP' }).click();
+  await expect(page.getByRole('group', { name: '5 bags', exact: true })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByRole('button', { name: 'Add to the map' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Log a cleanup' }).click();
+  await page.getByLabel('Number of bags').fill('2');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('tab', { name: 'Stats' }).click();
+
+  await expect(page.getByRole('heading', { name: '11215' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '7 bags', exact: true })).toBeVisible();
+});
+
+test('an area is found by search without location', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({
+    account: await createAccount('Ada'),
+    controls: { permissions: { location: 'blocked' } },
+  });
+  await page.getByRole('tab', { name: 'Stats' }).click();
+
+  await page.getByRole('button', { name: 'Change neighborhood' }).click();
+  await page.getByLabel('Search neighborhoods').fill(' GREEN point');
+  await page.getByRole('button', { name: 'Greenpoint' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Greenpoint' })).toBeVisible();
+});
+
+test('the leaderboard pins the own row with its gap', async ({ createAccount, openDevice }) => {
+  const account = await createAccount('Ada');
+  await logBags(account, 2);
+  await logBags(await createAccount('Ben'), 5);
+
+  const page = await openDevice({ account, path: '/leaderboard' });
+  await page.getByRole('radio', { name: 'All time' }).click();
+
+  await expect(page.getByRole('group', { name: 'Your position' })).toContainText(
+    '30 points from #1',
+  );
+});
