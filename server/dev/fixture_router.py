@@ -1,5 +1,6 @@
 """Endpoints with which the browser tests set up their data."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -11,6 +12,7 @@ from stoopsweep.campaigns.schemas import CampaignRead, build_campaign_read
 from stoopsweep.campaigns.service import get_campaign
 from stoopsweep.core.context import RequestContext
 from stoopsweep.events.models import Event
+from stoopsweep.reports.models import Report
 from stoopsweep.users.identifiers import normalize_identifier
 from stoopsweep.users.schemas import UserRead
 from stoopsweep.users.service import get_or_create_user
@@ -39,3 +41,14 @@ async def end_campaign(context: RequestContext, campaign_id: UUID) -> None:
 async def end_event(context: RequestContext, event_id: UUID) -> None:
     event = await context.session.get_one(Event, event_id)
     event.ends_at = context.now
+
+
+@router.post("/reports/{report_id}/backdate")
+async def backdate_report(context: RequestContext, report_id: UUID, hours: int) -> None:
+    """Move the report's times into the past, as if `hours` had elapsed."""
+    report = await context.session.get_one(Report, report_id)
+    elapsed_time = timedelta(hours=hours)
+    report.created_at -= elapsed_time
+    report.expires_at -= elapsed_time
+    if report.claim_expires_at is not None:
+        report.claim_expires_at -= elapsed_time

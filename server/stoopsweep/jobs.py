@@ -9,6 +9,7 @@ from stoopsweep.core.worker import Job
 from stoopsweep.geo.tasks import assign_pending_item_areas
 from stoopsweep.media.tasks import purge_media
 from stoopsweep.notifications.tasks import delete_old_notifications, deliver_notifications
+from stoopsweep.reports.tasks import send_claim_reminders
 from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
@@ -19,6 +20,7 @@ JOB_INTERVALS: dict[Job, timedelta | None] = {
     delete_stale_presences: timedelta(minutes=5),
     deliver_notifications: timedelta(minutes=1),
     send_account_message: None,
+    send_claim_reminders: timedelta(minutes=5),
     purge_media: timedelta(hours=1),
     assign_pending_contribution_areas: timedelta(minutes=5),
 }

@@ -13,6 +13,7 @@ from stoopsweep.live.router import router as live_router
 from stoopsweep.media.router import router as media_router
 from stoopsweep.notifications.router import router as notifications_router
 from stoopsweep.public_pages.router import router as public_pages_router
+from stoopsweep.report_api.router import router as reports_router
 from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
@@ -29,6 +30,7 @@ ROUTERS = [
     live_router,
     notifications_router,
     public_pages_router,
+    reports_router,
     media_router,
     stats_router,
     contributions_router,

@@ -33,6 +33,7 @@ export function buildCleanupActivity(overrides: Partial<CleanupActivity> = {}): 
     bags: 3,
     pounds: 0,
     distanceM: null,
+    routeOutline: null,
     ...overrides,
   };
 }

@@ -21,6 +21,7 @@ export function buildContribution(overrides: Partial<ContributionRead> = {}): Co
     bags: 3,
     pounds: 0,
     distanceM: null,
+    routeOutline: null,
     note: null,
     photoUrls: [],
     thumbnailUrls: [],

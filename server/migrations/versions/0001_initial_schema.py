@@ -514,19 +514,26 @@ def upgrade() -> None:
             sa.Enum("small", "medium", "large", name="reportsize", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("photo_url", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("claimed_by", sa.Uuid(), nullable=True),
         sa.Column("claim_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claim_reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cleaned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("location_label", sa.Text(), nullable=True),
         sa.Column("neighborhood_id", sa.Uuid(), nullable=True),
         sa.Column("zip_id", sa.Uuid(), nullable=True),
         sa.Column("borough_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(claimed_by IS NULL) = (claim_expires_at IS NULL)", name=op.f("ck_reports_claim_has_expiry")
+        ),
+        sa.CheckConstraint(
+            "deleted_at IS NULL OR hidden_at IS NOT NULL", name=op.f("ck_reports_deleted_is_hidden")
+        ),
         sa.ForeignKeyConstraint(["borough_id"], ["areas.id"], name=op.f("fk_reports_borough_id")),
         sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_reports_campaign_id")),
         sa.ForeignKeyConstraint(["claimed_by"], ["users.id"], name=op.f("fk_reports_claimed_by")),
@@ -536,11 +543,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_index(
+        op.f("ix_reports_claim_expires_at"),
+        "reports",
+        ["claim_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("claim_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_reports_claimed_by"),
+        "reports",
+        ["claimed_by"],
+        unique=False,
+        postgresql_where=sa.text("claimed_by IS NOT NULL"),
+    )
+    op.create_index(
         "ix_reports_recent",
         "reports",
         ["campaign_id", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("hidden_at IS NULL AND cleaned_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_created_at_id"),
+        "reports",
+        ["reporter_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         "ix_reports_unresolved",
@@ -843,9 +870,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "route_tracks",
+        sa.Column("contribution_id", sa.Uuid(), nullable=False),
+        sa.Column("segments", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contribution_id"], ["contributions.id"], name=op.f("fk_route_tracks_contribution_id")
+        ),
+        sa.PrimaryKeyConstraint("contribution_id", name=op.f("pk_route_tracks")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("route_tracks")
     op.drop_table("rsvps")
     op.drop_table("contributions")
     op.drop_table("memberships")

@@ -72,6 +72,7 @@ DETAIL_COLUMNS: dict[ActivityKind, dict[str, ColumnElement[Any] | InstrumentedAt
         "bags": Contribution.bags,
         "pounds": Contribution.pounds,
         "distance_m": Contribution.distance_m,
+        "route_outline": Contribution.map_line,
     },
     ActivityKind.REPORT: {"size": Report.size, "is_claimed": build_active_claim_filter(NOW)},
     ActivityKind.EVENT: {"title": Event.title, "group_name": Group.name, "starts_at": Event.starts_at},

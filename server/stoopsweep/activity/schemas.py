@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
+from stoopsweep.contributions.schemas import RouteOutline
 from stoopsweep.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page
 from stoopsweep.core.schemas import ApiModel, Bounds, DecimalNumber, Latitude, Longitude
 from stoopsweep.reports.models import ReportSize
@@ -107,6 +108,7 @@ class CleanupActivity(ActivityItemBase):
     bags: int
     pounds: DecimalNumber
     distance_m: float | None
+    route_outline: RouteOutline | None
 
 
 class ReportActivity(ActivityItemBase):

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -31,6 +31,11 @@ async def get_active_campaign(context: Context, *, campaign_id: UUID) -> Campaig
     if campaign.get_status(context.now) is CampaignStatus.ENDED:
         raise ConflictError(f"Campaign {campaign_id} has ended", code=ErrorCode.CAMPAIGN_ENDED)
     return campaign
+
+
+def clamp_save_time(context: Context, *, user: User, saved_at: datetime | None) -> datetime:
+    """Return the time of Save that a device reported, limited to the lifetime of the account."""
+    return min(max(saved_at or context.now, user.created_at), context.now).astimezone(UTC)
 
 
 async def get_campaign_for_queued_item(

@@ -75,3 +75,13 @@ class Contribution(LocatedMixin, Base):
     # The day whose cap the points count against.
     cap_date: Mapped[date]
     created_at: Mapped[datetime]
+
+
+class RouteTrack(Base):
+    """The accepted fixes of a route contribution. Only the author may see them untrimmed."""
+
+    __tablename__ = "route_tracks"
+
+    contribution_id: Mapped[UUID] = mapped_column(ForeignKey("contributions.id"), primary_key=True)
+    # Each point is [lat, lng, epoch milliseconds].
+    segments: Mapped[list[list[list[float]]]] = mapped_column(JSON)

@@ -91,6 +91,7 @@ def build_contribution_read(row: ContributionRow) -> ContributionRead:
         bags=contribution.bags,
         pounds=contribution.pounds,
         distance_m=contribution.distance_m,
+        route_outline=row.map_line,
         points=contribution.points,
         bonus_points=contribution.bonus_points,
         points_cap=contribution.points_cap if row.is_mine else None,
@@ -152,6 +153,7 @@ def _select_shared_columns() -> ContributionSelect:
     return (
         select(
             Contribution,
+            Contribution.map_line,
             User.display_name,
             User.avatar_url,
             User.deletion_requested_at.is_not(None).label("is_author_deleted"),

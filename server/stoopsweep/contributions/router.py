@@ -7,6 +7,8 @@ from fastapi import APIRouter, Query
 from stoopsweep.auth.dependencies import CurrentUser
 from stoopsweep.contributions import reads, service
 from stoopsweep.contributions.models import Contribution
+from stoopsweep.contributions.routes.schemas import RouteRead
+from stoopsweep.contributions.routes.service import get_route_read
 from stoopsweep.contributions.schemas import (
     ContributionCreate,
     ContributionPage,
@@ -33,6 +35,11 @@ async def get_contribution(
     context: RequestContext, user: CurrentUser, contribution_id: UUID
 ) -> ContributionRead:
     return await reads.get_contribution_read(context, viewer_id=user.id, contribution_id=contribution_id)
+
+
+@router.get("/contributions/{contribution_id}/route")
+async def get_route(context: RequestContext, user: CurrentUser, contribution_id: UUID) -> RouteRead:
+    return await get_route_read(context, viewer_id=user.id, contribution_id=contribution_id)
 
 
 @router.patch("/contributions/{contribution_id}")

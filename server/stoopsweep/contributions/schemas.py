@@ -1,15 +1,17 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
-from typing import Annotated, Literal, Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, WithJsonSchema, model_validator
 
 from stoopsweep.contributions.models import ContributionKind, ContributionStatus
+from stoopsweep.contributions.routes.schemas import RecordedRoute
 from stoopsweep.core.pagination import Page
 from stoopsweep.core.schemas import ApiModel, DecimalNumber, Latitude, Longitude
 from stoopsweep.geo.schemas import LocatedRead
+from stoopsweep.media.schemas import PhotoUrl
 from stoopsweep.points.formula import PointsCap
 from stoopsweep.users.schemas import UserSummary
 
@@ -25,7 +27,10 @@ Pounds = Annotated[
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": MAX_POUNDS}),
 ]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH)]
-PhotoUrls = Annotated[list[Annotated[str, Field(max_length=200)]], Field(max_length=MAX_PHOTO_COUNT)]
+PhotoUrls = Annotated[list[PhotoUrl], Field(max_length=MAX_PHOTO_COUNT)]
+RouteOutline = Annotated[
+    list[list[list[float]]], Field(description="Trimmed and simplified GeoJSON MultiLineString coordinates.")
+]
 
 
 class ContributionFields(ApiModel):
@@ -37,11 +42,28 @@ class ContributionFields(ApiModel):
 
 
 class ContributionCreate(ContributionFields):
+    """A pin needs `lat` and `lng`. A route needs `route` and a photo, and its pin is the route's midpoint."""
+
     id: UUID
     campaign_id: UUID
-    kind: Literal[ContributionKind.PIN]
-    lat: Latitude
-    lng: Longitude
+    kind: ContributionKind
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    route: RecordedRoute | None = Field(default=None, description="Segments; a pause starts a new one.")
+    logged_at: AwareDatetime | None = None
+
+    @model_validator(mode="after")
+    def check_route_matches_kind(self) -> Self:
+        if (self.kind is ContributionKind.ROUTE) != (self.route is not None):
+            raise ValueError("route must be given if and only if kind is 'route'")
+        return self
+
+
+class ReportCleanupCreate(ContributionFields):
+    """`photoUrls` are the after photos, of which one is required."""
+
+    id: UUID
+    before_photo_url: PhotoUrl | None = None
     logged_at: AwareDatetime | None = None
 
 
@@ -72,6 +94,7 @@ class ContributionRead(LocatedRead):
     bags: int
     pounds: DecimalNumber
     distance_m: float | None
+    route_outline: RouteOutline | None
     points: int = Field(description="Includes bonusPoints.")
     bonus_points: int
     points_cap: PointsCap | None = Field(description="The cap that lowered the points; for the author only.")

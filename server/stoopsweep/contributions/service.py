@@ -1,6 +1,7 @@
 """Creates, edits, deletes, hides and restores contributions."""
 
-from datetime import UTC, datetime, timedelta
+import asyncio
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,10 +9,12 @@ from asyncpg import UniqueViolationError
 from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
-from stoopsweep.campaigns.service import get_active_campaign, get_campaign_for_queued_item
+from stoopsweep.campaigns.service import clamp_save_time, get_active_campaign, get_campaign_for_queued_item
 from stoopsweep.contributions.attribution import assign_event_and_group, find_valid_group_id
 from stoopsweep.contributions.changes import lock_contribution, record_changes, take_snapshot
-from stoopsweep.contributions.models import Contribution, ContributionKind, ContributionStatus
+from stoopsweep.contributions.models import Contribution, ContributionKind, ContributionStatus, RouteTrack
+from stoopsweep.contributions.routes.schemas import RecordedRoute
+from stoopsweep.contributions.routes.service import erase_route, measure_route
 from stoopsweep.contributions.schemas import ContributionCreate, ContributionFields, ContributionUpdate
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
@@ -20,16 +23,19 @@ from stoopsweep.core.errors import (
     ForbiddenError,
     InvalidInputError,
     NotFoundError,
-    UnauthorizedError,
 )
 from stoopsweep.geo.locations import resolve_location
 from stoopsweep.media.attachments import attach_media, delete_item_media, set_item_media_hidden
 from stoopsweep.media.models import MediaPurpose
 from stoopsweep.points.formula import compute_points
 from stoopsweep.points.models import LedgerEntryKind
+from stoopsweep.reports.changes import lock_report
+from stoopsweep.reports.models import ReportStatus
+from stoopsweep.reports.notifications import delete_cleaned_notification
+from stoopsweep.reports.resolution import close_report, reopen_report
 from stoopsweep.stats.periods import get_local_date
 from stoopsweep.users.models import User
-from stoopsweep.users.service import lock_user
+from stoopsweep.users.service import lock_author
 
 # A contribution that arrives later than this counts against the cap of its arrival day.
 MAX_CAP_BACKDATING = timedelta(hours=48)
@@ -44,18 +50,36 @@ async def create_contribution(context: Context, *, user: User, body: Contributio
     contribution = await build_contribution(
         context, user=user, contribution_id=body.id, campaign_id=body.campaign_id, logged_at=body.logged_at
     )
-    contribution.set_location(
-        await resolve_location(context, campaign_id=body.campaign_id, lat=body.lat, lng=body.lng)
-    )
-    await save_new_contribution(context, user=user, contribution=contribution, fields=body)
+    if body.route is not None:
+        await _save_new_route(context, user, contribution, body, body.route)
+    elif body.lat is not None and body.lng is not None:
+        await _move_pin(context, contribution, lat=body.lat, lng=body.lng)
+        await save_new_contribution(context, user=user, contribution=contribution, fields=body)
+    else:
+        raise InvalidInputError("lat and lng are required when kind is 'pin'", field="lat")
     return contribution
 
 
-async def lock_author(context: Context, *, user_id: UUID) -> User:
-    user = await lock_user(context, user_id=user_id)
-    if user.deletion_requested_at is not None:
-        raise UnauthorizedError(f"User {user_id} was deleted during the request")
-    return user
+async def _save_new_route(
+    context: Context, user: User, contribution: Contribution, fields: ContributionFields, route: RecordedRoute
+) -> None:
+    require_photo(fields.photo_urls)
+    measured_route = await asyncio.to_thread(measure_route, route)
+    contribution.kind = ContributionKind.ROUTE
+    contribution.distance_m = measured_route.distance_m
+    contribution.map_line = measured_route.map_line
+    await _move_pin(context, contribution, lat=measured_route.midpoint.lat, lng=measured_route.midpoint.lng)
+    await save_new_contribution(context, user=user, contribution=contribution, fields=fields)
+    context.session.add(RouteTrack(contribution_id=contribution.id, segments=measured_route.track_segments))
+
+
+def require_photo(photo_urls: list[str] | None) -> None:
+    if not photo_urls:
+        raise InvalidInputError(
+            "photoUrls must not be empty for a route or a report cleanup",
+            field="photoUrls",
+            code=ErrorCode.PHOTO_REQUIRED,
+        )
 
 
 async def find_replayed_contribution(
@@ -72,7 +96,7 @@ async def build_contribution(
     context: Context, *, user: User, contribution_id: UUID, campaign_id: UUID, logged_at: datetime | None
 ) -> Contribution:
     """Return an unsaved, empty pin. The caller sets its location and calls `save_new_contribution`."""
-    logged_at = min(max(logged_at or context.now, user.created_at), context.now).astimezone(UTC)
+    logged_at = clamp_save_time(context, user=user, saved_at=logged_at)
     campaign = await get_campaign_for_queued_item(context, campaign_id=campaign_id, saved_at=logged_at)
     cap_instant = logged_at if context.now - logged_at <= MAX_CAP_BACKDATING else context.now
     return Contribution(
@@ -114,6 +138,8 @@ async def update_contribution(
     if contribution.status is not ContributionStatus.ACTIVE:
         raise NotFoundError(f"Contribution {contribution_id} is {contribution.status}")
     await get_active_campaign(context, campaign_id=contribution.campaign_id)
+    if contribution.kind is ContributionKind.ROUTE or contribution.report_id is not None:
+        _check_position_and_photo_kept(contribution, body)
 
     old_snapshot = take_snapshot(contribution)
     if body.lat is not None and body.lng is not None:
@@ -134,7 +160,11 @@ async def delete_contribution(context: Context, *, user: User, contribution_id: 
     if contribution.status is ContributionStatus.DELETED:
         return
     contribution.note = None
-    await delete_item_media(context, item_id=contribution.id)
+    if contribution.kind is ContributionKind.ROUTE:
+        await erase_route(context, contribution_id=contribution.id)
+    if contribution.status is ContributionStatus.ACTIVE:
+        await _reopen_linked_report(context, contribution)
+    await delete_item_media(context, user_id=user.id, item_id=contribution.id)
     await _change_status(context, user, contribution, ContributionStatus.DELETED)
 
 
@@ -142,7 +172,8 @@ async def hide_contribution(context: Context, *, contribution_id: UUID) -> Contr
     """Remove an active contribution from every read and total. Any other status is left as it is."""
     user, contribution = await lock_contribution(context, contribution_id=contribution_id)
     if contribution.status is ContributionStatus.ACTIVE:
-        await set_item_media_hidden(context, item_id=contribution.id, is_hidden=True)
+        await _reopen_linked_report(context, contribution)
+        await set_item_media_hidden(context, user_id=user.id, item_id=contribution.id, is_hidden=True)
         await _change_status(context, user, contribution, ContributionStatus.HIDDEN)
     return contribution
 
@@ -151,7 +182,8 @@ async def restore_contribution(context: Context, *, contribution_id: UUID) -> Co
     """Make a hidden contribution active again. Any other status is left as it is."""
     user, contribution = await lock_contribution(context, contribution_id=contribution_id)
     if contribution.status is ContributionStatus.HIDDEN:
-        await set_item_media_hidden(context, item_id=contribution.id, is_hidden=False)
+        await _close_or_unlink_report(context, contribution)
+        await set_item_media_hidden(context, user_id=user.id, item_id=contribution.id, is_hidden=False)
         await _change_status(context, user, contribution, ContributionStatus.ACTIVE)
     return contribution
 
@@ -165,6 +197,31 @@ async def _change_status(
         await _award_points(context, contribution)
     contribution.status = status
     await record_changes(context, user=user, old_snapshots={contribution: old_snapshot})
+
+
+async def _reopen_linked_report(context: Context, contribution: Contribution) -> None:
+    if contribution.report_id is not None:
+        report = await lock_report(context, report_id=contribution.report_id)
+        reopen_report(context, report=report)
+        await delete_cleaned_notification(context, report=report)
+
+
+async def _close_or_unlink_report(context: Context, contribution: Contribution) -> None:
+    """A restored cleanup becomes an ordinary one when its report was claimed or cleaned in the meantime."""
+    if contribution.report_id is None:
+        return
+    report = await lock_report(context, report_id=contribution.report_id)
+    if report.cleaned_at is None and report.get_status(context.now) is not ReportStatus.CLAIMED:
+        close_report(context, report=report)
+    else:
+        contribution.report_id = None
+
+
+def _check_position_and_photo_kept(contribution: Contribution, body: ContributionUpdate) -> None:
+    if body.lat is not None and (body.lat, body.lng) != (contribution.lat, contribution.lng):
+        raise InvalidInputError("lat and lng of a route or a report cleanup cannot change", field="lat")
+    if "photo_urls" in body.model_fields_set:
+        require_photo(body.photo_urls)
 
 
 async def _get_own_contribution(context: Context, user: User, contribution_id: UUID) -> Contribution:

@@ -36,10 +36,16 @@ class ErrorCode(StrEnum):
 
     # Contributions
     AMOUNT_REQUIRED = auto()
+    PHOTO_REQUIRED = auto()
 
     # Routes
+    ROUTE_TOO_SHORT = auto()
 
     # Reports
+    REPORT_CLAIMED = auto()
+    REPORT_CLEANED = auto()
+    REPORT_EXPIRED = auto()
+    CLAIM_LIMIT_REACHED = auto()
 
     # Groups
     ORGANIZER_REQUIRED = auto()

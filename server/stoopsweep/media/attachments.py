@@ -67,16 +67,16 @@ async def set_photo_hidden(context: Context, *, url: str, is_hidden: bool) -> Me
     return media
 
 
-async def set_item_media_hidden(context: Context, *, item_id: UUID, is_hidden: bool) -> None:
+async def set_item_media_hidden(context: Context, *, user_id: UUID, item_id: UUID, is_hidden: bool) -> None:
     await context.session.execute(
-        update(Media).where(Media.item_id == item_id).values(is_item_hidden=is_hidden)
+        update(Media).where(_build_item_filter(user_id, item_id)).values(is_item_hidden=is_hidden)
     )
 
 
-async def delete_item_media(context: Context, *, item_id: UUID) -> None:
+async def delete_item_media(context: Context, *, user_id: UUID, item_id: UUID) -> None:
     """Stop serving the item's photos. `purge_media` erases the files."""
     await context.session.execute(
-        update(Media).where(Media.item_id == item_id).values(deleted_at=context.now)
+        update(Media).where(_build_item_filter(user_id, item_id)).values(deleted_at=context.now)
     )
 
 
@@ -85,3 +85,8 @@ async def delete_user_media(context: Context, *, user_id: UUID) -> None:
     await context.session.execute(
         update(Media).where(Media.user_id == user_id).values(deleted_at=context.now)
     )
+
+
+def _build_item_filter(user_id: UUID, item_id: UUID) -> ColumnElement[bool]:
+    """Clients choose item ids, so `item_id` alone can also match another user's item in another table."""
+    return and_(Media.item_id == item_id, Media.user_id == user_id)

@@ -1,6 +1,11 @@
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from stoopsweep.core.schemas import ApiModel
+
+PhotoUrl = Annotated[str, Field(max_length=200)]
 
 
 class MediaRead(ApiModel):

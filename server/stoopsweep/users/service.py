@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import InvalidInputError
+from stoopsweep.core.errors import InvalidInputError, UnauthorizedError
 from stoopsweep.users.identifiers import contains_identifier
 from stoopsweep.users.models import User
 from stoopsweep.users.schemas import UserUpdate
@@ -25,6 +25,14 @@ async def lock_user(context: Context, *, user_id: UUID) -> User:
     return await context.session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+async def lock_author(context: Context, *, user_id: UUID) -> User:
+    """Like `lock_user`, for a request that creates or changes the user's content."""
+    user = await lock_user(context, user_id=user_id)
+    if user.deletion_requested_at is not None:
+        raise UnauthorizedError(f"User {user_id} was deleted during the request")
+    return user
 
 
 def update_user(*, user: User, update: UserUpdate) -> None:

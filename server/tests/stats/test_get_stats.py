@@ -1,8 +1,7 @@
 from datetime import UTC, datetime
 
-from tests.contributions.factories import log_contribution
-
 from tests.campaigns.factories import create_campaign
+from tests.contributions.factories import log_contribution
 from tests.geo.factories import GOWANUS_POINT, PARK_SLOPE_POINT, PENDING_POINT
 from tests.support.database import update_row
 

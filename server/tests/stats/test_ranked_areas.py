@@ -1,6 +1,6 @@
 import pytest
-from tests.contributions.factories import log_contribution
 
+from tests.contributions.factories import log_contribution
 from tests.geo.factories import GOWANUS_POINT, PARK_SLOPE_POINT, WEST_VILLAGE_POINT
 from tests.support.database import update_row
 

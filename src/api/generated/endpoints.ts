@@ -8,6 +8,7 @@ export const addTagTypes = [
   "groups",
   "leaderboards",
   "notifications",
+  "reports",
   "media",
   "stats",
   "contributions",
@@ -695,6 +696,91 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportCreate,
+          }),
+          invalidatesTags: ["reports"],
+        },
+      ),
+      listUnresolvedReports: build.query<
+        ListUnresolvedReportsApiResponse,
+        ListUnresolvedReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            west: queryArg.west,
+            south: queryArg.south,
+            east: queryArg.east,
+            north: queryArg.north,
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        }),
+        providesTags: ["reports"],
+      }),
+      deleteReport: build.mutation<DeleteReportApiResponse, DeleteReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.reportId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["reports"],
+        },
+      ),
+      claimReport: build.mutation<ClaimReportApiResponse, ClaimReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/claim`,
+          method: "POST",
+        }),
+        invalidatesTags: ["reports"],
+      }),
+      releaseClaim: build.mutation<ReleaseClaimApiResponse, ReleaseClaimApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/claim`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["reports"],
+        },
+      ),
+      createReportCleanup: build.mutation<
+        CreateReportCleanupApiResponse,
+        CreateReportCleanupApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/cleanup`,
+          method: "POST",
+          body: queryArg.reportCleanupCreate,
+        }),
+        invalidatesTags: ["reports"],
+      }),
+      listMyReports: build.query<ListMyReportsApiResponse, ListMyReportsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/reports`,
+            params: {
+              campaignId: queryArg.campaignId,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["reports"],
+        },
+      ),
+      listMyClaims: build.query<ListMyClaimsApiResponse, ListMyClaimsApiArg>({
+        query: () => ({ url: `/me/claims` }),
+        providesTags: ["reports"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -766,6 +852,12 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["contributions"],
+      }),
+      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/contributions/${encodeURIComponent(String(queryArg.contributionId))}/route`,
+        }),
+        providesTags: ["contributions"],
       }),
       listMyContributions: build.query<
         ListMyContributionsApiResponse,
@@ -1169,6 +1261,55 @@ export type UpdateNotificationPreferencesApiResponse = unknown;
 export type UpdateNotificationPreferencesApiArg = {
   notificationPreferencesUpdate: NotificationPreferencesUpdate;
 };
+export type CreateReportApiResponse =
+  /** status 201 Successful Response */ ReportRead;
+export type CreateReportApiArg = {
+  reportCreate: ReportCreate;
+};
+export type ListUnresolvedReportsApiResponse =
+  /** status 200 Successful Response */ ReportPage;
+export type ListUnresolvedReportsApiArg = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  campaignId: string;
+};
+export type GetReportApiResponse =
+  /** status 200 Successful Response */ ReportRead;
+export type GetReportApiArg = {
+  reportId: string;
+};
+export type DeleteReportApiResponse = unknown;
+export type DeleteReportApiArg = {
+  reportId: string;
+};
+export type ClaimReportApiResponse =
+  /** status 200 Successful Response */ ReportRead;
+export type ClaimReportApiArg = {
+  reportId: string;
+};
+export type ReleaseClaimApiResponse =
+  /** status 200 Successful Response */ ReportRead;
+export type ReleaseClaimApiArg = {
+  reportId: string;
+};
+export type CreateReportCleanupApiResponse =
+  /** status 201 Successful Response */ ContributionRead;
+export type CreateReportCleanupApiArg = {
+  reportId: string;
+  reportCleanupCreate: ReportCleanupCreate;
+};
+export type ListMyReportsApiResponse =
+  /** status 200 Successful Response */ ReportPage;
+export type ListMyReportsApiArg = {
+  campaignId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListMyClaimsApiResponse =
+  /** status 200 Successful Response */ ReportPage;
+export type ListMyClaimsApiArg = void;
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
 export type UploadMediaApiArg = {
@@ -1204,6 +1345,11 @@ export type UpdateContributionApiArg = {
 };
 export type DeleteContributionApiResponse = unknown;
 export type DeleteContributionApiArg = {
+  contributionId: string;
+};
+export type GetRouteApiResponse =
+  /** status 200 Successful Response */ RouteRead;
+export type GetRouteApiArg = {
   contributionId: string;
 };
 export type ListMyContributionsApiResponse =
@@ -1260,6 +1406,12 @@ export type ErrorCode =
   | "photo_too_many_pixels"
   | "photo_not_found"
   | "amount_required"
+  | "photo_required"
+  | "route_too_short"
+  | "report_claimed"
+  | "report_cleaned"
+  | "report_expired"
+  | "claim_limit_reached"
   | "organizer_required"
   | "membership_required"
   | "last_organizer"
@@ -1303,6 +1455,7 @@ export type CleanupActivity = {
   bags: number;
   pounds: number;
   distanceM: number | null;
+  routeOutline: number[][][] | null;
 };
 export type EventActivity = {
   id: string;
@@ -1483,6 +1636,7 @@ export type ContributionRead = {
   bags: number;
   pounds: number;
   distanceM: number | null;
+  routeOutline: number[][][] | null;
   /** Includes bonusPoints. */
   points: number;
   bonusPoints: number;
@@ -1867,6 +2021,86 @@ export type NotificationPreferencesUpdate = {
   kinds: NotificationKind[];
   isMuted: boolean;
 };
+export type ReportStatus =
+  "open" | "claimed" | "cleaned" | "expired" | "hidden";
+export type ReportRead = {
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  areaIds: AreaIds;
+  areaNames: AreaNames;
+  id: string;
+  campaignId: string;
+  size: ReportSize;
+  status: ReportStatus;
+  /** Null once the photo is hidden or its account is deleted. */
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  isMine: boolean;
+  isClaimedByMe: boolean;
+  createdAt: string;
+  expiresAt: string;
+  /** Set while the status is claimed. */
+  claimExpiresAt: string | null;
+  cleanedAt: string | null;
+  reporterId: string | null;
+  /** Null for a deleted account. */
+  reporter: UserSummary | null;
+  claimedBy: string | null;
+  /** Set while claimed, unless the viewer blocked that user. */
+  claimer: UserSummary | null;
+  claimedAt: string | null;
+  contributionId: string | null;
+  cleanup: ContributionRead | null;
+  /** The claimer's newer photo of the trash. */
+  beforePhotoUrl: string | null;
+  afterPhotoUrl: string | null;
+};
+export type ReportCreate = {
+  id: string;
+  campaignId: string;
+  lat: number;
+  lng: number;
+  photoUrl: string;
+  size: ReportSize;
+  /** Time of Save on the device. */
+  loggedAt?: string | null;
+};
+export type ReportSummary = {
+  lat: number;
+  lng: number;
+  locationLabel: string | null;
+  areaIds: AreaIds;
+  areaNames: AreaNames;
+  id: string;
+  campaignId: string;
+  size: ReportSize;
+  status: ReportStatus;
+  /** Null once the photo is hidden or its account is deleted. */
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  isMine: boolean;
+  isClaimedByMe: boolean;
+  createdAt: string;
+  expiresAt: string;
+  /** Set while the status is claimed. */
+  claimExpiresAt: string | null;
+  cleanedAt: string | null;
+};
+export type ReportPage = {
+  items: ReportSummary[];
+  nextCursor: string | null;
+};
+export type ReportCleanupCreate = {
+  bags?: number | null;
+  pounds?: number | null;
+  note?: string | null;
+  photoUrls?: string[] | null;
+  groupId?: string | null;
+  id: string;
+  beforePhotoUrl?: string | null;
+  loggedAt?: string | null;
+};
 export type MediaRead = {
   id: string;
   url: string;
@@ -1902,6 +2136,13 @@ export type RankedAreaPage = {
   items: RankedArea[];
   nextCursor: string | null;
 };
+export type RouteFix = {
+  lat: number;
+  lng: number;
+  /** Epoch milliseconds. */
+  t: number;
+  accuracyM?: number;
+};
 export type ContributionCreate = {
   bags?: number | null;
   pounds?: number | null;
@@ -1910,9 +2151,11 @@ export type ContributionCreate = {
   groupId?: string | null;
   id: string;
   campaignId: string;
-  kind: "pin";
-  lat: number;
-  lng: number;
+  kind: ContributionKind;
+  lat?: number | null;
+  lng?: number | null;
+  /** Segments; a pause starts a new one. */
+  route?: RouteFix[][] | null;
   loggedAt?: string | null;
 };
 export type ContributionUpdate = {
@@ -1923,6 +2166,17 @@ export type ContributionUpdate = {
   groupId?: string | null;
   lat?: number | null;
   lng?: number | null;
+};
+export type RoutePoint = {
+  lat: number;
+  lng: number;
+  /** Epoch milliseconds; for the author only. */
+  t: number | null;
+};
+export type RouteRead = {
+  segments: RoutePoint[][];
+  /** Whether both ends are cut off, as for everyone but the author. */
+  isTrimmed: boolean;
 };
 export const {
   useGetMapActivityQuery,
@@ -2030,6 +2284,19 @@ export const {
   useGetNotificationPreferencesQuery,
   useLazyGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
+  useCreateReportMutation,
+  useListUnresolvedReportsQuery,
+  useLazyListUnresolvedReportsQuery,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useDeleteReportMutation,
+  useClaimReportMutation,
+  useReleaseClaimMutation,
+  useCreateReportCleanupMutation,
+  useListMyReportsQuery,
+  useLazyListMyReportsQuery,
+  useListMyClaimsQuery,
+  useLazyListMyClaimsQuery,
   useUploadMediaMutation,
   useGetStatsQuery,
   useLazyGetStatsQuery,
@@ -2040,6 +2307,8 @@ export const {
   useLazyGetContributionQuery,
   useUpdateContributionMutation,
   useDeleteContributionMutation,
+  useGetRouteQuery,
+  useLazyGetRouteQuery,
   useListMyContributionsQuery,
   useLazyListMyContributionsQuery,
 } = injectedRtkApi;
