@@ -31,6 +31,9 @@ module.exports = {
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/lib/module' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // StatusBar keeps its immediate between tests. Passing a fake one to Node's clearImmediate
+  // corrupts the event loop's count, and later immediates of the process never run.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   // The first render of a file also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

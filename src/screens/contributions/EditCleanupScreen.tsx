@@ -11,6 +11,7 @@ import {
 } from '../../components/contributions/cleanupValues';
 import { buildUpdateToast } from '../../components/contributions/pointsText';
 import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFooter';
+import { GroupSelectField } from '../../components/groups/GroupSelectField';
 import { LocationField } from '../../components/location/LocationField';
 import { useToast } from '../../context/ToastContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -25,6 +26,7 @@ import { useCleanup, type LoadedCleanup } from './useCleanup';
 
 function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement {
   const { summary } = cleanup;
+  const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -56,12 +58,12 @@ function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement 
         <SaveCleanupFooter
           values={values}
           origin={summary}
-          isAlreadyAwarded={cleanup.status === 'saved'}
+          isAlreadyAwarded={contribution !== null}
           onSave={saveCleanup}
         />
       }
     >
-      {cleanup.status === 'saved' && !isOnline && (
+      {contribution && !isOnline && (
         <OfflineBanner message="You're offline. Connect to save changes to this cleanup." />
       )}
       {isPlainPin(summary) && (
@@ -75,6 +77,13 @@ function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement 
         onChange={updateValues}
         isPhotoRequired={!isPlainPin(summary)}
       />
+      {!contribution?.eventId && (
+        <GroupSelectField
+          value={values.groupId ?? null}
+          onChange={(groupId) => updateValues({ groupId })}
+          fallbackName={contribution?.groupName}
+        />
+      )}
       {discardSheet}
     </Screen>
   );

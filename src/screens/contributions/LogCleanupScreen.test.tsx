@@ -2,6 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCampaign } from '../../../test/factories/campaigns';
+import { buildGroup } from '../../../test/factories/groups';
+import { buildId } from '../../../test/factories/ids';
+import { buildPage } from '../../../test/factories/pages';
+import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { enterText, pressButton } from '../../../test/userActions';
@@ -112,4 +116,17 @@ test('an ended campaign offers no form', async () => {
 
   expect(screen.getByText('This campaign has ended')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull();
+});
+
+test("a cleanup counts for the user's group without a tap on the field", async () => {
+  const api = createFakeApi();
+  api.on('GET /me/groups', buildPage([buildGroup({ id: buildId(1), name: 'Eco Club' })]));
+  api.onNetworkError('POST /contributions');
+  const { store } = await renderScreen('LogCleanup', undefined, { api });
+  await screen.findByText('Eco Club');
+
+  await pressButton('More bags');
+  await pressButton('Save · +10 points');
+
+  expect(selectQueueItems(store.getState())).toMatchObject([{ groupId: buildId(1) }]);
 });

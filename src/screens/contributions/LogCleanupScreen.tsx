@@ -7,8 +7,10 @@ import { Screen } from '../../components/common/Screen';
 import { CleanupFields } from '../../components/contributions/CleanupFields';
 import { hasUserInput, type CleanupInput } from '../../components/contributions/cleanupValues';
 import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFooter';
+import { CountForField } from '../../components/groups/CountForField';
 import { LocationField } from '../../components/location/LocationField';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
+import { useDefaultGroup } from '../../hooks/useDefaultGroup';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { usePresenceReporting } from '../../hooks/usePresenceReporting';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -29,6 +31,8 @@ export function LogCleanupScreen({
   const { values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(
     route.params?.position,
   );
+  const { defaultGroupId, rememberGroup } = useDefaultGroup();
+  const groupId = values.groupId === undefined ? defaultGroupId : values.groupId;
   const { discardSheet, leaveScreen } = useDiscardConfirmation({
     hasChanges: hasUserInput(values),
     title: 'Discard this cleanup?',
@@ -38,6 +42,7 @@ export function LogCleanupScreen({
   async function saveCleanup(input: CleanupInput): Promise<void> {
     await dispatch(enqueueItem({ ...input, id, kind: 'contribution', campaignId: campaign.id }));
     closeDraft();
+    rememberGroup(groupId);
     void notificationAsync(NotificationFeedbackType.Success);
     leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: id }));
   }
@@ -55,7 +60,7 @@ export function LogCleanupScreen({
     <Screen
       title="Log a cleanup"
       onClose={navigation.goBack}
-      footer={<SaveCleanupFooter values={values} onSave={saveCleanup} />}
+      footer={<SaveCleanupFooter values={{ ...values, groupId }} onSave={saveCleanup} />}
     >
       {isRestored && (
         <Notice
@@ -67,6 +72,7 @@ export function LogCleanupScreen({
       )}
       <LocationField value={values.location} onChange={(location) => updateValues({ location })} />
       <CleanupFields values={values} onChange={updateValues} />
+      <CountForField value={groupId} onChange={(value) => updateValues({ groupId: value })} />
       {discardSheet}
     </Screen>
   );
