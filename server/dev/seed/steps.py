@@ -1,6 +1,7 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.cleanups import seed_cleanups
+from dev.seed.events import seed_events
 from dev.seed.groups import seed_groups
 from dev.seed.presences import seed_presences
 from dev.seed.state import SeedState
@@ -12,4 +13,5 @@ SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "groups": seed_groups,
     "presences": seed_presences,
     "cleanups": seed_cleanups,
+    "events": seed_events,
 }
