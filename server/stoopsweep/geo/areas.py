@@ -70,7 +70,7 @@ async def list_areas(
 
 def _fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
     """Remove case, accents, spaces and punctuation."""
-    return func.regexp_replace(func.lower(func.unaccent(text)), "[[:space:][:punct:]]", "", "g")
+    return func.translate(func.lower(func.unaccent(text)), " '(),-./", "")
 
 
 async def list_area_outlines(context: Context, *, campaign_id: UUID, kind: AreaKind) -> list[AreaOutline]:

@@ -92,7 +92,14 @@ async def test_search_returns_position_and_locality_of_address(client, campaign)
             ["1221 6th Ave", "1221 avenue of americas"], "1221 Avenue of the Americas", id="alternate name"
         ),
         pytest.param(
-            ["5th Ave & 3rd St", "fifth and third", "5 av/3 st", "5th ave 3rd st", "corner of 5th at 3rd"],
+            [
+                "5th Ave & 3rd St",
+                "fifth and third",
+                "5 av/3 st",
+                "5th ave 3rd st",
+                "5th ave, 3rd st",
+                "corner of 5th at 3rd",
+            ],
             "5th Ave & 3rd St",
             id="intersection",
         ),
@@ -129,6 +136,18 @@ async def test_search_lists_ambiguous_address_in_each_borough(client, campaign):
         "Park Slope, Brooklyn",
         "Midtown-Times Square, Manhattan",
     ]
+
+
+async def test_search_prefers_street_name_to_street_and_neighborhood(
+    runtime, campaign, tmp_path, find_first_labels
+):
+    address_points = [
+        *build_addresses("GRAND AVE", "4", {"10": [-73.93, 40.76]}),
+        *build_addresses("GRAND ASTORIA", "4", {"14": [-73.91, 40.77]}),
+    ]
+    await import_campaign_region(runtime, campaign, write_region(tmp_path, address_points=address_points))
+
+    assert await find_first_labels("10 grand astoria") == {"10 Grand Astoria"}
 
 
 async def test_search_interpolates_unknown_house_number(client, campaign):

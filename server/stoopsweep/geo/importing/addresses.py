@@ -3,7 +3,6 @@
 from collections import defaultdict
 from functools import cache
 from pathlib import Path
-from sys import intern
 from typing import NamedTuple
 
 from stoopsweep.geo.importing.geojson import InvalidFileError, stream_features
@@ -41,7 +40,7 @@ def read_addresses(path: Path) -> dict[StreetKey, StreetAddresses]:
         source_names[street_key] = source_name
         for position in read_positions(feature):
             require_wgs84(feature, position)
-            rows_by_street[street_key].append((house_key, intern(house_number), position[1], position[0]))
+            rows_by_street[street_key].append((house_key, house_number, position[1], position[0]))
     if not rows_by_street:
         raise InvalidFileError(
             f"{path.name} has no point with the attributes house_number and full_street_name"

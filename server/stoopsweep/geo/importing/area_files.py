@@ -16,6 +16,7 @@ from stoopsweep.geo.importing.geojson import Feature, FeatureFile, InvalidFileEr
 from stoopsweep.geo.importing.layers import PLACEHOLDER_ZIP, convert_polygons
 from stoopsweep.geo.importing.staging import StagedFeature, build_valid_polygons, lock_imports, stage_features
 from stoopsweep.geo.models import Area, AreaKind
+from stoopsweep.geo.names import fold_text
 
 ZIP_LENGTH = 5
 MAX_ATTRIBUTE_LENGTH = 120
@@ -119,7 +120,7 @@ def _convert_area(feature: Feature, options: AreaFileOptions) -> list[StagedFeat
     if options.kind is AreaKind.ZIP and name == PLACEHOLDER_ZIP:
         return []
     code = _read_attribute(feature, options.code_attribute or options.name_attribute, options.kind)
-    return list(convert_polygons(feature, code=code.upper(), name=name))
+    return list(convert_polygons(feature, code=fold_text(code).upper(), name=name))
 
 
 def _read_attribute(feature: Feature, attribute: str, kind: AreaKind) -> str:

@@ -46,6 +46,8 @@ def find_dataset_path(directory: Path | None, dataset: Dataset) -> Path | None:
     if directory is None:
         return None
     paths = [directory / f"{dataset.file_stem}{suffix}" for suffix in (".geojson", ".geojson.gz")]
+    if all(path.is_file() for path in paths):
+        raise InvalidFileError(f"{directory} has both {paths[0].name} and {paths[1].name}; remove one")
     return next((path for path in paths if path.is_file()), None)
 
 

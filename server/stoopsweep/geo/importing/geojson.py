@@ -8,6 +8,7 @@ import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import lru_cache
 from io import BufferedReader
 from pathlib import Path
 from typing import Any
@@ -22,6 +23,12 @@ from stoopsweep.geo.spatial import WGS84_SRID
 class InvalidFileError(InvalidInputError):
     def __init__(self, message: str) -> None:
         super().__init__(message, field="file")
+
+
+# A million addresses repeat a few thousand values. The cache also stores each of them only once.
+@lru_cache(maxsize=100_000)
+def _clean_text(text: str) -> str | None:
+    return collapse_whitespace(text.replace("\0", "")) or None
 
 
 @dataclass(slots=True)
@@ -44,7 +51,7 @@ class Feature:
         value = self.get_value(attribute)
         if isinstance(value, float) and value.is_integer():
             value = int(value)
-        return None if value is None else collapse_whitespace(str(value).replace("\0", "")) or None
+        return None if value is None else _clean_text(str(value))
 
     def get_required_text(self, attribute: str) -> str:
         text = self.get_text(attribute)

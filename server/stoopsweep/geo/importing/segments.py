@@ -22,11 +22,24 @@ MAJOR_PATTERN = re.compile(r"\b(BOULEVARD|BLVD|BROADWAY|CONCOURSE|HIGHWAY|PARKWA
 
 CREATE_BOROUGH_PARTS = """
     CREATE TEMPORARY TABLE borough_parts AS
-    SELECT code, ST_Subdivide(geometry, 32) AS geometry FROM map_features WHERE kind = 'borough'
+    SELECT code, ST_Subdivide(geometry, 128) AS geometry FROM map_features WHERE kind = 'borough'
 """
+# Most grid cells of about 500 m touch one borough, which saves the nearest-neighbor search for their points.
 SELECT_NEAREST_BOROUGH_CODES = """
-    SELECT (SELECT code FROM borough_parts ORDER BY geometry <-> ST_Point(lng, lat, 4326) LIMIT 1)
-    FROM unnest(CAST(:lngs AS float8[]), CAST(:lats AS float8[])) WITH ORDINALITY AS point (lng, lat, index)
+    WITH points AS (
+        SELECT *, round(lng * 200) AS x, round(lat * 200) AS y
+        FROM unnest(CAST(:lngs AS float8[]), CAST(:lats AS float8[]))
+            WITH ORDINALITY AS point (lng, lat, index)
+    ), cells AS MATERIALIZED (
+        SELECT x, y, min(code) AS code
+        FROM (SELECT DISTINCT x, y FROM points) AS cell
+        JOIN borough_parts ON geometry && ST_Expand(ST_Point(x / 200, y / 200, 4326), 0.5 / 200)
+        GROUP BY x, y HAVING min(code) = max(code)
+    )
+    SELECT coalesce(
+        cells.code, (SELECT code FROM borough_parts ORDER BY geometry <-> ST_Point(lng, lat, 4326) LIMIT 1)
+    )
+    FROM points LEFT JOIN cells USING (x, y)
     ORDER BY index
 """
 

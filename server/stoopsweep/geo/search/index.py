@@ -20,7 +20,7 @@ from stoopsweep.geo.search.name_index import NameIndex
 # About three citywide campaigns. Beyond it, the least recently used indexes are evicted.
 MAX_CACHED_ENTRY_COUNT = 40_000
 
-SELECT_REVISION = select(GeodataRevision.id)
+SELECT_REVISION = select(GeodataRevision.id).limit(1)
 
 # Weights are on the scale of a street's: a park counts 1 for about 200 square meters.
 SELECT_ENTRIES = text("""
@@ -57,7 +57,8 @@ SELECT_ENTRIES = text("""
 
 
 class SearchIndex:
-    def __init__(self, rows: Sequence[Row[Any]]) -> None:
+    def __init__(self, rows: Sequence[Row[Any]], revision_id: UUID | None) -> None:
+        self.revision_id = revision_id
         entries = [_build_entry(row) for row in rows]
         localities = LocalityIndex(entries)
         self.entry_count = len(entries)
@@ -87,7 +88,7 @@ async def get_search_index(session: AsyncSession, *, campaign_id: UUID) -> Searc
     async with cached.lock:
         if cached.index is None:
             rows = (await session.execute(SELECT_ENTRIES, {"campaign_id": campaign_id})).all()
-            cached.index = await asyncio.to_thread(SearchIndex, rows)
+            cached.index = await asyncio.to_thread(SearchIndex, rows, revision_id)
             while len(_cached_indexes) > 1 and _count_cached_entries() > MAX_CACHED_ENTRY_COUNT:
                 _cached_indexes.popitem(last=False)
     return cached.index

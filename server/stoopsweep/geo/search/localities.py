@@ -22,6 +22,8 @@ MIN_LENGTH_FOR_TYPO = 5
 
 LOCALITY_COST = 0.05
 INEXACT_LOCALITY_COST = 0.45
+# "Grand Concourse" is that street rather than Grand Ave in the neighborhood Concourse.
+UNSEPARATED_LOCALITY_COST = 0.7
 # An unknown word after a comma or a unit word, after the street's type, and anywhere else.
 UNIT_COST = 0.02
 SUFFIX_COST = 0.5
@@ -84,18 +86,26 @@ class LocalityIndex:
         """Interpret the words of `phrase` from index `start`, which is at least 1."""
         tokens = [get_canonical_word(word) for word in phrase.words]
         cost, index, is_unit = 0.0, start, False
+        follows_street_type = start > 1 and tokens[start - 1] in STREET_TYPES
         locality_options = []
         while index < len(tokens):
             is_unit = is_unit or index >= phrase.max_name_length or tokens[index] in UNIT_WORDS
             if match := self._match_locality(tokens[index:], "".join(phrase.words[index:])):
                 name, word_count, match_cost = match
                 locality_options.append(self._localities[name])
-                cost += min(match_cost, LOCALITY_COST) if is_unit else match_cost
+                cost += LOCALITY_COST if is_unit else match_cost
+                if (
+                    index == start
+                    and not is_unit
+                    and not follows_street_type
+                    and self._localities[name][0].center
+                ):
+                    cost += UNSEPARATED_LOCALITY_COST
                 index += word_count
                 continue
             if is_unit:
-                cost += UNIT_COST
-            elif tokens[start - 1] in STREET_TYPES and start > 1 and tokens[index] not in GENERIC_WORDS:
+                cost += SUFFIX_COST if tokens[index] in STREET_TYPES else UNIT_COST
+            elif follows_street_type and tokens[index] not in GENERIC_WORDS:
                 cost += SUFFIX_COST
             else:
                 cost += max(MIN_SURPLUS_COST, get_surplus_cost(tokens[index]))

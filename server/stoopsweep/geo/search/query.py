@@ -20,6 +20,10 @@ HOUSE_NUMBER_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
+# A business, unit or borough before the address, as in "Joe's Pizza, 7 Carmine St".
+LEADING_QUALIFIER_PATTERN = re.compile(
+    r"([^0-9,]+|(?:apt|suite|unit)\b[^,]*),\s*(?=[0-9-]+[a-z]?\s+\w)(?![0-9]{5}\b)"
+)
 CONNECTOR_PATTERN = re.compile(r"[&@/+]|\b(?:and|at|between|btwn?|near)\b")
 
 
@@ -48,10 +52,8 @@ class AddressQuery:
 def normalize_query(query: str) -> str:
     text = fold_text(query.replace("\u00bd", " ")).strip()
     text = re.sub(r"^(?:(?:at|on|near) )?(?:the )?(?:corner|intersection) of |^(?:at|near) ", "", text)
-    # A business name or unit before the address, as in "Joe's Pizza, 7 Carmine St".
-    return re.sub(
-        r"^(?:[^0-9,]+|(?:apt|suite|unit)\b[^,]*),\s*(?=[0-9-]+[a-z]?\s+\w)(?![0-9]{5}\b)", "", text
-    )
+    match = LEADING_QUALIFIER_PATTERN.match(text)
+    return f"{text[match.end() :]}, {match[1]}" if match else text
 
 
 def parse_phrase(text: str) -> Phrase:

@@ -19,7 +19,7 @@ from stoopsweep.geo.search.candidates import (
     find_intersection_candidates,
     find_name_candidates,
 )
-from stoopsweep.geo.search.index import get_search_index
+from stoopsweep.geo.search.index import SELECT_REVISION, SearchIndex, get_search_index
 from stoopsweep.geo.search.localities import AREA_KINDS
 from stoopsweep.geo.search.name_index import MAX_COST
 from stoopsweep.geo.search.query import normalize_query
@@ -33,11 +33,13 @@ MAX_COST_SPREAD = 1.0
 
 
 async def search_addresses(context: Context, *, campaign_id: UUID, query: str) -> list[GeocodeResult]:
-    candidates = await _find_best_candidates(context, campaign_id, normalize_query(query))
+    index = await get_search_index(context.session, campaign_id=campaign_id)
+    candidates = await _find_best_candidates(context, index, normalize_query(query))
     if not candidates:
         return []
     parameters = {
         "campaign_id": campaign_id,
+        "revision_id": index.revision_id,
         "lats": [candidate.point.lat for candidate in candidates],
         "lngs": [candidate.point.lng for candidate in candidates],
     }
@@ -48,8 +50,7 @@ async def search_addresses(context: Context, *, campaign_id: UUID, query: str) -
     return list(results.values())[:MAX_RESULT_COUNT]
 
 
-async def _find_best_candidates(context: Context, campaign_id: UUID, query: str) -> list[Candidate]:
-    index = await get_search_index(context.session, campaign_id=campaign_id)
+async def _find_best_candidates(context: Context, index: SearchIndex, query: str) -> list[Candidate]:
     # Each reading lowers the cost that the next must beat, which lets it skip most names.
     candidates = await find_address_candidates(context.session, index, query)
     candidates += find_name_candidates(index, query, max_cost=_get_max_cost(candidates))
@@ -91,5 +92,7 @@ def _get_neighborhood_statement() -> Select[Any, str | None]:
         select(points.c.number, select_area_name(build_area_id(AreaKind.NEIGHBORHOOD, Campaign.id, point)))
         .join_from(Campaign, points, func.ST_Intersects(Campaign.region, point))
         .where(Campaign.id == bindparam("campaign_id"))
+        # An import that commits during the search renumbers the streets, which invalidates the points.
+        .where(SELECT_REVISION.scalar_subquery().is_not_distinct_from(bindparam("revision_id")))
         .order_by(points.c.number)
     )
