@@ -62,7 +62,9 @@ async def import_area_file(
     report_progress(f"Read features: {len(file.features):,}")
     rows = [row for feature in file.features for row in _convert_area(feature, options)]
     if len(rows) < len(file.features):
-        report_progress(f"Skipped features without a polygon or name: {len(file.features) - len(rows):,}")
+        report_progress(
+            f"Skipped features without a polygon or usable name: {len(file.features) - len(rows):,}"
+        )
 
     await lock_imports(session)
     polygons = await _stage_polygons(session, file, rows)
