@@ -1,6 +1,6 @@
 """Paged lists of cleanups, reports and events, newest first: the campaign's feed and a stacked pin."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -31,6 +31,7 @@ from stoopsweep.activity.map_statements import build_cell_indexes, build_cell_ke
 from stoopsweep.activity.schemas import ActivityKind, ActivityPage, FeedQuery, MapPeriod, StackQuery
 from stoopsweep.activity.sources import (
     ACTIVITY_SOURCES,
+    ALL_TIME_END,
     NOW,
     VIEWER_ID,
     AnySelect,
@@ -53,7 +54,7 @@ from stoopsweep.stats.map_grid import CellRange, GridCell
 from stoopsweep.users.models import User
 
 MAX_STACK_AREA_CELLS = 25
-FIRST_PAGE_CURSOR = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
+FIRST_PAGE_CURSOR = (ALL_TIME_END, UUID(int=0))
 
 AUTHOR_NAME = (
     select(User.display_name)

@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    Date,
     Double,
     Integer,
     SQLColumnExpression,
@@ -72,14 +73,18 @@ def build_cell_key(y: ColumnElement[int], x: ColumnElement[int]) -> ColumnElemen
 def get_marker_statement(kinds: tuple[ActivityKind, ...], *, is_all_time: bool) -> AnySelect:
     """Return a statement whose rows have the fields of `MapMarker`.
 
-    Only the all-time cleanups grow without bound, so only they are read from the rollup.
+    Cleanups logged from `rollup_start` on are read from the rollup, and all other items directly.
     """
     branches: list[AnySelect] = []
     for kind in kinds:
-        if kind is ActivityKind.CLEANUP and is_all_time:
-            branches += [_select_rollup_cells(), _select_blocked_cells()]
-        else:
+        if kind is not ActivityKind.CLEANUP:
             branches.append(_select_item_cells(kind))
+            continue
+        branches += [_select_rollup_cells(), _select_blocked_cells()]
+        if not is_all_time:
+            branches.append(
+                _select_item_cells(kind).where(Contribution.logged_at < bindparam("rollup_start"))
+            )
     cells = union_all(*branches).subquery().c
     item_count = func.sum(cells.cleanup_count + cells.report_count + cells.event_count)
     return (
@@ -142,6 +147,7 @@ def _select_rollup_cells() -> AnySelect:
     ).where(
         MapCell.campaign_id == CAMPAIGN_ID,
         MapCell.zoom == bindparam("zoom"),
+        MapCell.logged_date == any_(bindparam("rollup_dates", type_=ARRAY(Date))),
         # A list of rows, unlike a range, lets the index scan skip to `min_x` in each row.
         MapCell.y == any_(bindparam("y_values", type_=ARRAY(Integer))),
         MapCell.x.between(bindparam("min_x"), bindparam("max_x")),
@@ -155,7 +161,10 @@ def _select_blocked_cells() -> AnySelect:
         .select_from(UserBlock)
         .join(Contribution, Contribution.user_id == UserBlock.blocked_id)
         .where(
-            UserBlock.blocker_id == VIEWER_ID, Contribution.campaign_id == CAMPAIGN_ID, IS_CONTRIBUTION_ACTIVE
+            UserBlock.blocker_id == VIEWER_ID,
+            Contribution.logged_at >= bindparam("rollup_start"),
+            Contribution.campaign_id == CAMPAIGN_ID,
+            IS_CONTRIBUTION_ACTIVE,
         )
     )
     return _group_by_cell(blocked_rows, Contribution).add_columns(

@@ -30,6 +30,7 @@ PERIOD_START: BindParameter[datetime] = bindparam("period_start", type_=DateTime
 
 PERIOD_DURATIONS = {MapPeriod.DAY: timedelta(hours=24), MapPeriod.WEEK: timedelta(days=7)}
 ALL_TIME_START = datetime(1970, 1, 1, tzinfo=UTC)
+ALL_TIME_END = datetime(9999, 1, 1, tzinfo=UTC)
 
 AnySelect = Select[*tuple[Any, ...]]
 

@@ -1,8 +1,10 @@
 """The markers and route lines of a map viewport."""
 
 from collections.abc import Sequence
+from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from stoopsweep.activity.map_statements import (
     MAX_MARKER_COUNT,
@@ -11,10 +13,18 @@ from stoopsweep.activity.map_statements import (
     get_route_statement,
 )
 from stoopsweep.activity.schemas import MapActivity, MapPeriod, MapQuery
-from stoopsweep.activity.sources import AnySelect, build_visibility_parameters, fetch_dicts
+from stoopsweep.activity.sources import (
+    ALL_TIME_END,
+    ALL_TIME_START,
+    PERIOD_DURATIONS,
+    AnySelect,
+    build_visibility_parameters,
+    fetch_dicts,
+)
 from stoopsweep.campaigns.service import get_campaign
 from stoopsweep.core.context import Context
 from stoopsweep.core.schemas import Bounds
+from stoopsweep.stats.map_cell_models import ALL_TIME_DATE, MAX_DAILY_ZOOM
 from stoopsweep.stats.map_grid import MAX_GRID_ZOOM, MIN_GRID_ZOOM, find_cell_range
 
 MIN_ROUTE_ZOOM = 13
@@ -33,7 +43,10 @@ async def fetch_map_activity(context: Context, *, viewer_id: UUID, query: MapQue
 
     async def fetch_rows(statement: AnySelect, zoom: int) -> list[dict[str, Any]]:
         cell_parameters = build_cell_range_parameters(find_cell_range(bounds, zoom=zoom))
-        return await fetch_dicts(context, statement, parameters | cell_parameters)
+        rollup_parameters = _build_rollup_parameters(
+            query.period, zoom=zoom, now=context.now, time_zone=campaign.time_zone
+        )
+        return await fetch_dicts(context, statement, parameters | cell_parameters | rollup_parameters)
 
     marker_statement = get_marker_statement(query.kinds, is_all_time=query.period is MapPeriod.ALL)
     coarse_zoom = _find_zoom_within_limit(bounds, max_zoom=requested_zoom)
@@ -45,6 +58,23 @@ async def fetch_map_activity(context: Context, *, viewer_id: UUID, query: MapQue
     has_routes = query.include_cleanups and query.zoom >= MIN_ROUTE_ZOOM
     routes = await fetch_rows(get_route_statement(), MIN_ROUTE_ZOOM) if has_routes else []
     return MapActivity.model_validate({"grid_zoom": grid_zoom, "markers": markers, "routes": routes})
+
+
+def _build_rollup_parameters(
+    period: MapPeriod, *, zoom: int, now: datetime, time_zone: str
+) -> dict[str, object]:
+    """Select the rollup rows that lie wholly within `period`, and the time from which they cover it."""
+    if period is MapPeriod.ALL:
+        return {"rollup_dates": [ALL_TIME_DATE], "rollup_start": ALL_TIME_START}
+    if zoom > MAX_DAILY_ZOOM:
+        return {"rollup_dates": [], "rollup_start": ALL_TIME_END}
+    zone = ZoneInfo(time_zone)
+    first_date = (now - PERIOD_DURATIONS[period]).astimezone(zone).date() + timedelta(days=1)
+    date_count = (now.astimezone(zone).date() - first_date).days + 1
+    return {
+        "rollup_dates": [first_date + timedelta(days=offset) for offset in range(date_count)],
+        "rollup_start": datetime.combine(first_date, time.min, zone),
+    }
 
 
 def _intersect_bounds(first: Bounds, second: Bounds) -> Bounds | None:

@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import SmallInteger
@@ -8,6 +9,11 @@ from stoopsweep.core.database import Base
 
 UUID_BIT_COUNT = 128
 
+# The `logged_date` of the rows that cover every date.
+ALL_TIME_DATE = date(1970, 1, 1)
+# Up to this zoom a viewport spans much of a city, so cells also have one row per date.
+MAX_DAILY_ZOOM = 12
+
 
 class MapCell(Base):
     """Rollup of the active contributions in one cell of `map_grid`. A row can remain at zero."""
@@ -16,6 +22,7 @@ class MapCell(Base):
 
     campaign_id: Mapped[UUID] = mapped_column(primary_key=True)
     zoom: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
+    logged_date: Mapped[date] = mapped_column(primary_key=True)
     y: Mapped[int] = mapped_column(primary_key=True)
     x: Mapped[int] = mapped_column(primary_key=True)
     contribution_count: Mapped[int]

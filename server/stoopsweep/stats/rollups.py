@@ -100,13 +100,15 @@ async def apply_contribution_delta(
     await _write_participants(session, delta)
     await delta.group_scores.write_rows(session)
     for change in changes:
-        await apply_map_cell_delta(
-            session,
-            campaign_id=change.campaign_id,
-            contribution_id=change.contribution_id,
-            old_position=_get_position(change.old),
-            new_position=_get_position(change.new),
-        )
+        if any_snapshot := change.old or change.new:
+            await apply_map_cell_delta(
+                session,
+                campaign_id=change.campaign_id,
+                contribution_id=change.contribution_id,
+                logged_date=any_snapshot.logged_date,
+                old_position=_get_position(change.old),
+                new_position=_get_position(change.new),
+            )
     await delta.weeks.write_rows(session)
     await delta.totals.write_rows(session)
 

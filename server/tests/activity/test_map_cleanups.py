@@ -1,4 +1,5 @@
 import random
+from itertools import pairwise
 from uuid import uuid4
 
 import pytest
@@ -22,7 +23,7 @@ from tests.contributions.factories import get_contribution_path, hide_contributi
 from tests.geo.factories import GOWANUS_POINT, WEST_VILLAGE_POINT
 from tests.support.database import update_row
 
-# "all" reads the rollup and "7d" reads the contributions.
+# At the default zoom, "all" reads the rollup and "7d" reads the contributions.
 for_each_source = pytest.mark.parametrize("period", ["all", "7d"])
 
 MAP_LINE = [[[-73.984, 40.672], [-73.982, 40.674]]]
@@ -105,13 +106,15 @@ async def test_other_campaign_is_omitted(client, runtime, period):
     assert await fetch_marker_values(client, "lat", period=period) == []
 
 
-@pytest.mark.parametrize(("period", "expected"), [("24h", [1]), ("7d", [2]), ("all", [3])])
-async def test_period_filters_by_logged_time(client, campaign, clock, period, expected):
-    for hours_until_next in (144, 2, 23):
+@pytest.mark.parametrize("zoom", [12, 17])
+@pytest.mark.parametrize(("period", "expected"), [("24h", [3]), ("7d", [6]), ("all", [7])])
+async def test_period_is_a_rolling_window(client, campaign, clock, zoom, period, expected):
+    # The request is made at 11:00 in New York, so the ages 155 and 11 fall on midnight.
+    for age_hours, next_age_hours in pairwise([169, 167, 155, 25, 23, 11, 1, 0]):
         await log_contribution(client, campaign)
-        clock.advance_time(hours=hours_until_next)
+        clock.advance_time(hours=age_hours - next_age_hours)
 
-    assert await fetch_marker_values(client, "cleanupCount", period=period) == expected
+    assert await fetch_marker_values(client, "cleanupCount", period=period, zoom=zoom) == expected
 
 
 @for_each_source
@@ -143,7 +146,10 @@ async def test_hidden_cleanup_is_omitted(client, campaign, runtime, period):
 
 
 @for_each_source
-async def test_blocked_users_cleanups_leave_the_cluster(client, other_client, campaign, runtime, period):
+@pytest.mark.parametrize("zoom", [9, 17])
+async def test_blocked_users_cleanups_leave_the_cluster(
+    client, other_client, campaign, runtime, period, zoom
+):
     own_contribution = await log_contribution(client, campaign)
     await log_contribution(other_client, campaign)
     await log_contribution(other_client, campaign)
@@ -151,7 +157,7 @@ async def test_blocked_users_cleanups_leave_the_cluster(client, other_client, ca
 
     await block_user(runtime, blocker=client.user, blocked=other_client.user)
 
-    assert await fetch_marker_values(client, "itemId", period=period) == [own_contribution["id"]]
+    assert await fetch_marker_values(client, "itemId", period=period, zoom=zoom) == [own_contribution["id"]]
 
 
 async def test_each_of_40_cleanups_at_one_point_can_be_listed(client, campaign):
@@ -208,7 +214,7 @@ async def test_check_counts_cells_that_differ_from_contributions(client, campaig
     await log_contribution(client, campaign)
 
     async with open_context(runtime) as context:
-        await context.session.execute(update(MapCell).where(MapCell.zoom == 12).values(lat_sum=40.0))
+        await context.session.execute(update(MapCell).where(MapCell.zoom == 15).values(lat_sum=40.0))
 
         assert await count_map_cell_mismatches(context.session) == 1
 
