@@ -59,13 +59,14 @@ def upgrade() -> None:
         "map_cells",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("zoom", sa.SmallInteger(), nullable=False),
+        sa.Column("logged_date", sa.Date(), nullable=False),
         sa.Column("y", sa.Integer(), nullable=False),
         sa.Column("x", sa.Integer(), nullable=False),
         sa.Column("contribution_count", sa.Integer(), nullable=False),
         sa.Column("lat_sum", sa.Double(), nullable=False),
         sa.Column("lng_sum", sa.Double(), nullable=False),
         sa.Column("id_xor", postgresql.BIT(length=128), nullable=False),
-        sa.PrimaryKeyConstraint("campaign_id", "zoom", "y", "x", name=op.f("pk_map_cells")),
+        sa.PrimaryKeyConstraint("campaign_id", "zoom", "logged_date", "y", "x", name=op.f("pk_map_cells")),
     )
     op.create_table(
         "map_features",

@@ -9,6 +9,7 @@ import type {
   MapCameraHandle,
   MapCameraTarget,
   MapOverlay,
+  MapPadding,
   MapViewport,
   MapViewProps,
 } from '../../platform/mapTypes';
@@ -42,6 +43,17 @@ interface BaseMapProps extends Pick<
   style?: StyleProp<ViewStyle>;
 }
 
+function insertBelowPins(overlays: MapOverlay[], overlay: MapOverlay): MapOverlay[] {
+  const pinIndex = overlays.findIndex(({ layers }) => layers.some(({ type }) => type === 'symbol'));
+  const index = pinIndex === -1 ? overlays.length : pinIndex;
+  return [...overlays.slice(0, index), overlay, ...overlays.slice(index)];
+}
+
+/** A viewport's center is that of the area inside the padding of the last centered target. */
+function getCenterPadding(target: MapCameraTarget): MapPadding | undefined {
+  return 'center' in target ? target.padding : undefined;
+}
+
 /** The themed street map with the data credit, the user's position and the caller's overlays. */
 export function BaseMap({
   ref,
@@ -62,21 +74,24 @@ export function BaseMap({
   const cameraRef = useRef<MapCameraHandle>(null);
   // A theme change remounts the map view, which then starts where the user left the camera.
   const [lastCamera, setLastCamera] = useState<MapCameraTarget | null>(null);
+  const paddingRef = useRef(getCenterPadding(initialCamera));
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (target, durationMs) =>
-      cameraRef.current?.moveCamera(target, isMotionReduced ? 0 : durationMs),
+    moveCamera: (target, durationMs) => {
+      paddingRef.current = getCenterPadding(target);
+      cameraRef.current?.moveCamera(target, isMotionReduced ? 0 : durationMs);
+    },
   }));
 
   const mapStyle = useMemo(() => buildBaseStyle(theme), [theme]);
   const allOverlays = useMemo(
-    () => [...(overlays ?? []), buildUserPositionOverlay(userPosition, theme)],
+    () => insertBelowPins(overlays ?? [], buildUserPositionOverlay(userPosition, theme)),
     [overlays, userPosition, theme],
   );
 
   function handleViewportChange(viewport: MapViewport): void {
     if (isInteractive) {
-      setLastCamera({ center: viewport.center, zoom: viewport.zoom });
+      setLastCamera({ center: viewport.center, zoom: viewport.zoom, padding: paddingRef.current });
     }
     onViewportChange?.(viewport);
   }

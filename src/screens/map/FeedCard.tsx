@@ -72,7 +72,7 @@ export function FeedCard({
           onPress={onExpand}
         >
           {presenceSummary && (
-            <AppText variant="captionStrong" color="contribution" numberOfLines={1}>
+            <AppText variant="captionStrong" color="contribution" numberOfLines={2}>
               {presenceSummary}
             </AppText>
           )}

@@ -53,7 +53,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
       ))}
       <OptionSheet
         visible={isPeriodSheetVisible}
-        title="Show cleanups and reports from"
+        title="Show activity from"
         options={PERIOD_OPTIONS}
         value={filters.period}
         onSelect={(period) => onChange({ ...filters, period })}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -23,7 +24,7 @@ export function FirstPinPrompt({
         <Row>
           {!isLargeText && <MapPin kind="cleanup" />}
           <Stack grow gap="xs">
-            <AppText role="heading" variant="subheading">
+            <AppText role="heading" variant="subheading" style={!isLargeText && styles.title}>
               No activity yet — drop the first pin
             </AppText>
             {!isLargeText && (
@@ -42,3 +43,6 @@ export function FirstPinPrompt({
     </Card>
   );
 }
+
+// The width makes the title wrap after its dash.
+const styles = StyleSheet.create({ title: { maxWidth: 175 } });

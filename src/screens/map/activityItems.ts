@@ -7,7 +7,6 @@ import { TrashBagIcon } from '../../components/common/TrashBagIcon';
 import type { Tone } from '../../styles/theme';
 import { formatEventStart } from '../../utils/eventTime';
 import { formatAmounts } from '../../utils/formatAmount';
-import { formatCount } from '../../utils/formatNumber';
 import type { ItemKind } from './mapPins';
 
 export type ActivityItem = ActivityPage['items'][number];
@@ -47,5 +46,5 @@ export function formatPresenceSummary([first, ...others]: PresenceRead[]): strin
   if (!first) return null;
   return others.length === 0
     ? `${first.user.displayName} is out cleaning in ${first.neighborhoodName}`
-    : `${first.user.displayName} and ${formatCount(others.length, 'other')} are out cleaning`;
+    : `Out cleaning: ${first.user.displayName} +${others.length}`;
 }
