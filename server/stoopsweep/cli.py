@@ -3,6 +3,7 @@
 import typer
 
 from stoopsweep.commands.campaigns import app as campaigns_app
+from stoopsweep.commands.milestones import app as milestones_app
 from stoopsweep.commands.region import app as region_app
 from stoopsweep.commands.schema import app as schema_app
 from stoopsweep.commands.tiles import app as tiles_app
@@ -13,4 +14,5 @@ app.add_typer(schema_app)
 app.add_typer(tiles_app)
 app.add_typer(region_app)
 app.add_typer(campaigns_app)
+app.add_typer(milestones_app)
 app.add_typer(totals_app)

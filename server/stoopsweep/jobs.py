@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from stoopsweep.account_deletion.tasks import finish_account_erasure
 from stoopsweep.activity.tasks import delete_stale_presences
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.contributions.tasks import assign_pending_contribution_areas
@@ -19,6 +20,7 @@ JOB_INTERVALS: dict[Job, timedelta | None] = {
     delete_old_notifications: timedelta(hours=1),
     delete_stale_presences: timedelta(minutes=5),
     deliver_notifications: timedelta(minutes=1),
+    finish_account_erasure: timedelta(minutes=10),
     send_account_message: None,
     send_claim_reminders: timedelta(minutes=5),
     purge_media: timedelta(hours=1),

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.schemas import ApiModel
 from stoopsweep.geo.importing.campaign_areas import build_borough_region, copy_region_areas
+from stoopsweep.milestones.administration import write_default_milestones
 
 
 class DemoCampaign(ApiModel):
@@ -38,4 +39,5 @@ async def create_demo_campaign(session: AsyncSession, definition: DemoCampaign) 
     session.add(campaign)
     await session.flush()
     await copy_region_areas(session, campaign_id=campaign.id, borough_names=definition.borough_names)
+    await write_default_milestones(session, campaign_id=campaign.id)
     return campaign

@@ -3,6 +3,7 @@ from collections.abc import Awaitable, Callable
 from dev.seed.cleanups import seed_cleanups
 from dev.seed.events import seed_events
 from dev.seed.groups import seed_groups
+from dev.seed.milestones import seed_celebrations
 from dev.seed.presences import seed_presences
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
@@ -14,4 +15,5 @@ SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "presences": seed_presences,
     "cleanups": seed_cleanups,
     "events": seed_events,
+    "milestones": seed_celebrations,
 }

@@ -219,6 +219,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("campaign_id", "kind", "code", name=op.f("uq_areas_campaign_id_kind_code")),
     )
     op.create_table(
+        "milestones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("bags", "pounds", "points", name="milestonemetric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("threshold", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.CheckConstraint("threshold > 0", name=op.f("ck_milestones_threshold_positive")),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_milestones_campaign_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_milestones")),
+        sa.UniqueConstraint(
+            "campaign_id", "metric", "threshold", name=op.f("uq_milestones_campaign_id_metric_threshold")
+        ),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=True),
@@ -395,6 +413,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
     op.create_table(
+        "milestone_celebrations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("bags", "pounds", "points", name="milestonemetric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("threshold", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"], ["campaigns.id"], name=op.f("fk_milestone_celebrations_campaign_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_milestone_celebrations_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "campaign_id", "metric", name=op.f("pk_milestone_celebrations")),
+    )
+    op.create_table(
         "muted_notification_kinds",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -487,6 +521,13 @@ def upgrade() -> None:
         "notifications",
         ["user_id", "sequence_number"],
         unique=False,
+    )
+    op.create_table(
+        "pending_erasures",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pending_erasures_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pending_erasures")),
     )
     op.create_table(
         "presences",
@@ -896,14 +937,17 @@ def downgrade() -> None:
     op.drop_table("scope_participants")
     op.drop_table("reports")
     op.drop_table("presences")
+    op.drop_table("pending_erasures")
     op.drop_table("notifications")
     op.drop_table("muted_notification_kinds")
+    op.drop_table("milestone_celebrations")
     op.drop_table("media")
     op.drop_table("ledger_entries")
     op.drop_table("groups")
     op.drop_table("auth_sessions")
     op.drop_table("area_parts")
     op.drop_table("users")
+    op.drop_table("milestones")
     op.drop_table("areas")
     op.drop_table("streets")
     op.drop_table("sign_in_codes")

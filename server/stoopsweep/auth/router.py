@@ -9,7 +9,7 @@ from stoopsweep.auth.sign_in_codes import consume_sign_in_code, issue_sign_in_co
 from stoopsweep.core.context import RequestContext
 from stoopsweep.users.identifiers import normalize_identifier
 from stoopsweep.users.schemas import UserRead, UserUpdate
-from stoopsweep.users.service import get_or_create_user, update_user
+from stoopsweep.users.service import get_or_create_user, lock_author, update_user
 
 router = APIRouter(tags=["account"])
 
@@ -51,6 +51,6 @@ async def get_me(user: CurrentUser) -> UserRead:
 
 
 @router.patch("/me")
-async def update_me(user: CurrentUser, body: UserUpdate) -> UserRead:
-    update_user(user=user, update=body)
+async def update_me(context: RequestContext, user: CurrentUser, body: UserUpdate) -> UserRead:
+    update_user(user=await lock_author(context, user_id=user.id), update=body)
     return UserRead.model_validate(user)

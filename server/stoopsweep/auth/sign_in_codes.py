@@ -1,7 +1,7 @@
 """Issues and verifies the 6-digit sign-in codes."""
 
 import asyncio
-import hashlib
+import hmac
 import secrets
 from datetime import timedelta
 
@@ -33,7 +33,9 @@ async def issue_sign_in_code(context: Context, *, identifier: str, client_addres
             field="identifier",
             code=ErrorCode.SMS_UNAVAILABLE,
         )
-    identifier_digest = hashlib.sha256(identifier.encode()).hexdigest()
+    # Keyed, because a plain hash of a phone number can be reversed by enumeration.
+    secret_key = context.settings.secret_key.get_secret_value()
+    identifier_digest = hmac.digest(secret_key.encode(), f"identifier:{identifier}".encode(), "sha256").hex()
     await enforce_rate_limit(
         context, limit=CODES_PER_CLIENT_ADDRESS, scope="client-address", key=client_address
     )

@@ -32,6 +32,7 @@ from stoopsweep.geo.areas import replace_geodata_revision
 from stoopsweep.geo.importing.campaign_areas import copy_region_areas
 from stoopsweep.geo.importing.staging import lock_imports
 from stoopsweep.geo.models import Area, AreaKind
+from stoopsweep.milestones.administration import write_default_milestones
 
 NEW_YORK_TIME_ZONE = "America/New_York"
 
@@ -83,6 +84,7 @@ def create_campaign(
         )
         _apply_dates(campaign, starts_at, ends_at)
         await _save_with_region(session, campaign, region_options)
+        await write_default_milestones(session, campaign_id=campaign.id)
         return await _describe_campaign(session, campaign)
 
     typer.echo(f"Created {run_with_session(insert_campaign)}")

@@ -12,3 +12,7 @@ class MediaRead(ApiModel):
     id: UUID
     url: str
     thumbnail_url: str
+
+
+class AvatarUpdate(ApiModel):
+    photo_url: PhotoUrl

@@ -21,3 +21,7 @@ async def post_media(client, content=None, *, media_id=None):
 
 async def upload_photo(client):
     return (await post_media(client)).raise_for_status().json()["url"]
+
+
+async def put_avatar(client, photo_url):
+    return await client.put("/me/avatar", json={"photoUrl": photo_url})

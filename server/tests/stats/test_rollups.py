@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from stoopsweep.stats.models import GroupScore, ScopeTotal, ScopeWeek, UserScore
 from stoopsweep.users.models import User
+from tests.account_deletion.steps import delete_account
 from tests.contributions.factories import (
     get_contribution_path,
     hide_contribution,
@@ -15,7 +16,6 @@ from tests.contributions.factories import (
 )
 from tests.geo.factories import GOWANUS_POINT
 from tests.groups.factories import create_group
-from tests.stats.factories import mark_account_deleted
 from tests.stats.queries import fetch_distinct_values, fetch_ledger, fetch_scope_total
 from tests.support.database import fetch_scalars
 
@@ -155,7 +155,7 @@ async def test_week_follows_the_campaign_time_zone(runtime, log_for_group):
 async def test_deleted_account_keeps_area_and_group_totals(runtime, client, log_for_group):
     await log_for_group(bags=3)
 
-    await mark_account_deleted(runtime, client.user)
+    await delete_account(client)
 
     assert await fetch_distinct_values(runtime, ScopeTotal.bags, GroupScore.bags) == {3}
 
@@ -164,7 +164,7 @@ async def test_hiding_a_deleted_accounts_contribution_writes_no_score_or_ledger_
     runtime, client, log_for_group
 ):
     contribution = await log_for_group()
-    await mark_account_deleted(runtime, client.user)
+    await delete_account(client)
 
     await hide_contribution(runtime, contribution)
 

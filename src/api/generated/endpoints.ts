@@ -1,12 +1,14 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
+  "account",
+  "account-deletion",
   "activity",
   "events",
-  "account",
   "campaigns",
   "geo",
   "groups",
   "leaderboards",
+  "milestones",
   "notifications",
   "reports",
   "media",
@@ -19,6 +21,22 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["account"],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["account-deletion"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.userUpdate,
+        }),
+        invalidatesTags: ["account"],
+      }),
       getMapActivity: build.query<
         GetMapActivityApiResponse,
         GetMapActivityApiArg
@@ -243,18 +261,22 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["account"],
       }),
-      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ["account"],
-      }),
-      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: "PATCH",
-          body: queryArg.userUpdate,
-        }),
-        invalidatesTags: ["account"],
-      }),
+      updateAvatar: build.mutation<UpdateAvatarApiResponse, UpdateAvatarApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/avatar`,
+            method: "PUT",
+            body: queryArg.avatarUpdate,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      deleteAvatar: build.mutation<DeleteAvatarApiResponse, DeleteAvatarApiArg>(
+        {
+          query: () => ({ url: `/me/avatar`, method: "DELETE" }),
+          invalidatesTags: ["account"],
+        },
+      ),
       listCampaigns: build.query<ListCampaignsApiResponse, ListCampaignsApiArg>(
         {
           query: () => ({ url: `/campaigns` }),
@@ -637,6 +659,31 @@ const injectedRtkApi = api
         }),
         providesTags: ["leaderboards"],
       }),
+      listMilestoneLadders: build.query<
+        ListMilestoneLaddersApiResponse,
+        ListMilestoneLaddersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/milestones`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["milestones"],
+      }),
+      claimMilestoneCelebrations: build.mutation<
+        ClaimMilestoneCelebrationsApiResponse,
+        ClaimMilestoneCelebrationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/milestones/celebrations`,
+          method: "POST",
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        invalidatesTags: ["milestones"],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -877,6 +924,15 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
 export type GetMapActivityApiResponse =
   /** status 200 Successful Response */ MapActivity;
 export type GetMapActivityApiArg = {
@@ -1007,13 +1063,14 @@ export type VerifySignInCodeApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
-export type GetMeApiArg = void;
-export type UpdateMeApiResponse =
+export type UpdateAvatarApiResponse =
   /** status 200 Successful Response */ UserRead;
-export type UpdateMeApiArg = {
-  userUpdate: UserUpdate;
+export type UpdateAvatarApiArg = {
+  avatarUpdate: AvatarUpdate;
 };
+export type DeleteAvatarApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type DeleteAvatarApiArg = void;
 export type ListCampaignsApiResponse =
   /** status 200 Successful Response */ CampaignPage;
 export type ListCampaignsApiArg = void;
@@ -1237,6 +1294,16 @@ export type GetGroupRankApiResponse =
 export type GetGroupRankApiArg = {
   groupId: string;
 };
+export type ListMilestoneLaddersApiResponse =
+  /** status 200 Successful Response */ MilestoneLadderPage;
+export type ListMilestoneLaddersApiArg = {
+  campaignId: string;
+};
+export type ClaimMilestoneCelebrationsApiResponse =
+  /** status 200 Successful Response */ MilestonePage;
+export type ClaimMilestoneCelebrationsApiArg = {
+  campaignId: string;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -1359,27 +1426,18 @@ export type ListMyContributionsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type MapMarker = {
-  cell: string;
-  lat: number;
-  lng: number;
-  cleanupCount: number;
-  reportCount: number;
-  claimedReportCount: number;
-  eventCount: number;
-  /** Set when the cell holds exactly one item. */
-  itemId: string | null;
-};
-export type MapRoute = {
+export type LocationShare = "off" | "logging" | "nearby";
+export type UserRead = {
   id: string;
-  /** GeoJSON MultiLineString coordinates. */
-  segments: number[][][];
-};
-export type MapActivity = {
-  /** Lower than the requested zoom where the markers would be too many. */
-  gridZoom: number;
-  markers: MapMarker[];
-  routes: MapRoute[];
+  identifier: string;
+  displayName: string | null;
+  avatarUrl: string | null;
+  activeCampaignId: string | null;
+  points: number;
+  totalBags: number;
+  totalPounds: number;
+  locationShare: LocationShare;
+  createdAt: string;
 };
 export type ErrorCode =
   | "invalid_input"
@@ -1440,6 +1498,32 @@ export type ErrorBody = {
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type UserUpdate = {
+  displayName?: string | null;
+  locationShare?: LocationShare | null;
+};
+export type MapMarker = {
+  cell: string;
+  lat: number;
+  lng: number;
+  cleanupCount: number;
+  reportCount: number;
+  claimedReportCount: number;
+  eventCount: number;
+  /** Set when the cell holds exactly one item. */
+  itemId: string | null;
+};
+export type MapRoute = {
+  id: string;
+  /** GeoJSON MultiLineString coordinates. */
+  segments: number[][][];
+};
+export type MapActivity = {
+  /** Lower than the requested zoom where the markers would be too many. */
+  gridZoom: number;
+  markers: MapMarker[];
+  routes: MapRoute[];
 };
 export type MapPeriod = "24h" | "7d" | "all";
 export type CleanupActivity = {
@@ -1679,19 +1763,6 @@ export type SignInCodeRequest = {
   /** E-mail address or phone number */
   identifier: string;
 };
-export type LocationShare = "off" | "logging" | "nearby";
-export type UserRead = {
-  id: string;
-  identifier: string;
-  displayName: string | null;
-  avatarUrl: string | null;
-  activeCampaignId: string | null;
-  points: number;
-  totalBags: number;
-  totalPounds: number;
-  locationShare: LocationShare;
-  createdAt: string;
-};
 export type SignInResult = {
   token: string;
   user: UserRead;
@@ -1701,9 +1772,8 @@ export type SignInCodeVerification = {
   identifier: string;
   code: string;
 };
-export type UserUpdate = {
-  displayName?: string | null;
-  locationShare?: LocationShare | null;
+export type AvatarUpdate = {
+  photoUrl: string;
 };
 export type Bounds = {
   west: number;
@@ -1976,6 +2046,34 @@ export type GroupRankRead = {
   boroughId: string | null;
   boroughName: string | null;
 };
+export type MilestoneMetric = "bags" | "pounds" | "points";
+export type MilestoneRead = {
+  id: string;
+  campaignId: string;
+  metric: MilestoneMetric;
+  threshold: number;
+  label: string;
+  /** Position in the ladder, from 1. */
+  level: number;
+  isReached: boolean;
+  /** Reached, and not yet celebrated on any device. */
+  isCelebrationDue: boolean;
+};
+export type MilestoneLadder = {
+  metric: MilestoneMetric;
+  /** Earned in the campaign. Spending points does not lower it. */
+  total: number;
+  /** By ascending threshold. */
+  milestones: MilestoneRead[];
+};
+export type MilestoneLadderPage = {
+  items: MilestoneLadder[];
+  nextCursor: string | null;
+};
+export type MilestonePage = {
+  items: MilestoneRead[];
+  nextCursor: string | null;
+};
 export type NotificationKind =
   | "event_created"
   | "event_changed"
@@ -2179,6 +2277,10 @@ export type RouteRead = {
   isTrimmed: boolean;
 };
 export const {
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
   useGetMapActivityQuery,
   useLazyGetMapActivityQuery,
   useListStackedItemsQuery,
@@ -2210,9 +2312,8 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
-  useGetMeQuery,
-  useLazyGetMeQuery,
-  useUpdateMeMutation,
+  useUpdateAvatarMutation,
+  useDeleteAvatarMutation,
   useListCampaignsQuery,
   useLazyListCampaignsQuery,
   useGetCampaignQuery,
@@ -2275,6 +2376,9 @@ export const {
   useLazyGetMyRankQuery,
   useGetGroupRankQuery,
   useLazyGetGroupRankQuery,
+  useListMilestoneLaddersQuery,
+  useLazyListMilestoneLaddersQuery,
+  useClaimMilestoneCelebrationsMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useGetUnreadNotificationsQuery,
