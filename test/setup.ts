@@ -16,6 +16,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// The test renderer has no native view tags, which a sheet's scroll view reports on every render.
+const logWarning = console.warn;
+console.warn = (...args: unknown[]) => {
+  if (args[0] !== "Couldn't find the scrollable node handle id!") logWarning(...args);
+};
+
 configure({ asyncUtilTimeout: 20_000 });
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });

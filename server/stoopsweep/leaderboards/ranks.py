@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, select, true
 from sqlalchemy.orm import QueryableAttribute
 
 from stoopsweep.core.context import Context
@@ -37,9 +37,20 @@ class Leaderboard:
         return and_(*conditions)
 
 
-async def count_scores(context: Context, *, leaderboard: Leaderboard, above_points: int = 0) -> int:
-    statement = select(func.count()).where(leaderboard.build_filter(above_points=above_points))
+async def _count_scores(context: Context, leaderboard: Leaderboard, condition: ColumnElement[bool]) -> int:
+    statement = select(func.count()).where(leaderboard.build_filter(), condition)
     return (await context.session.execute(statement)).scalar_one()
+
+
+async def count_ranked_competitors(context: Context, *, leaderboard: Leaderboard, standing: Standing) -> int:
+    """Return the leaderboard's size without recounting the scores that are higher than `standing`."""
+    if standing.rank is None:
+        return await _count_scores(context, leaderboard, true())
+    return (
+        standing.rank
+        - 1
+        + await _count_scores(context, leaderboard, leaderboard.model.points <= standing.points)
+    )
 
 
 async def fetch_standing(context: Context, *, leaderboard: Leaderboard, competitor_id: UUID) -> Standing:
@@ -79,13 +90,11 @@ async def fetch_page_ranks(
     # The tie at the top of this page may have started on an earlier page.
     top_points = page_points[0]
     top_row_count = page_points.count(top_points)
-    higher_count = await count_scores(context, leaderboard=leaderboard, above_points=top_points)
-    tie_result = await context.session.execute(
-        select(func.count()).where(leaderboard.build_filter(), leaderboard.model.points == top_points)
-    )
+    higher_count = await _count_scores(context, leaderboard, leaderboard.model.points > top_points)
+    tie_count = await _count_scores(context, leaderboard, leaderboard.model.points == top_points)
     return [
         *_compute_ranks(page_points[:top_row_count], preceding_count=higher_count),
-        *_compute_ranks(page_points[top_row_count:], preceding_count=higher_count + tie_result.scalar_one()),
+        *_compute_ranks(page_points[top_row_count:], preceding_count=higher_count + tie_count),
     ]
 
 

@@ -12,7 +12,7 @@ from stoopsweep.geo.areas import get_area
 from stoopsweep.geo.models import Area, AreaKind
 from stoopsweep.groups.access import get_group
 from stoopsweep.leaderboards.entries import fetch_entry_page, fetch_own_user_entry, find_own_group_entry
-from stoopsweep.leaderboards.ranks import Leaderboard, count_scores, fetch_standing
+from stoopsweep.leaderboards.ranks import Leaderboard, count_ranked_competitors, fetch_standing
 from stoopsweep.leaderboards.schemas import (
     GroupRankRead,
     LeaderboardBoroughPage,
@@ -62,10 +62,9 @@ async def get_leaderboard(
 
 async def get_user_rank(context: Context, *, user_id: UUID, campaign_id: UUID) -> UserRankRead:
     leaderboard = Leaderboard(model=UserScore, scope_id=campaign_id, period_key=ALL_TIME_KEY)
-    return UserRankRead(
-        standing=await fetch_standing(context, leaderboard=leaderboard, competitor_id=user_id),
-        ranked_count=await count_scores(context, leaderboard=leaderboard),
-    )
+    standing = await fetch_standing(context, leaderboard=leaderboard, competitor_id=user_id)
+    ranked_count = await count_ranked_competitors(context, leaderboard=leaderboard, standing=standing)
+    return UserRankRead(standing=standing, ranked_count=ranked_count)
 
 
 async def get_group_rank(context: Context, *, group_id: UUID) -> GroupRankRead:

@@ -16,6 +16,7 @@ interface ListRowProps {
   titleColor?: ForegroundColor;
   titleLines?: number;
   subtitle?: string | null;
+  subtitleLines?: number;
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the icon tile. */
@@ -37,6 +38,7 @@ export function ListRow({
   titleColor,
   titleLines = 2,
   subtitle,
+  subtitleLines,
   icon,
   tone,
   leading,
@@ -57,7 +59,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" numberOfLines={subtitleLines}>
             {subtitle}
           </AppText>
         ) : null}

@@ -18,6 +18,7 @@ interface CompetitorRowProps {
   rank: number | null;
   points: number;
   subtitle: string;
+  subtitleLines?: number;
   isMine: boolean;
   onPress?: () => void;
 }
@@ -28,6 +29,7 @@ export function CompetitorRow({
   rank,
   points,
   subtitle,
+  subtitleLines,
   isMine,
   onPress,
 }: CompetitorRowProps): ReactElement {
@@ -42,6 +44,7 @@ export function CompetitorRow({
         title={name}
         titleLines={isLargeText ? 2 : 1}
         subtitle={subtitle}
+        subtitleLines={subtitleLines}
         onPress={onPress}
         leading={
           <Row gap="xs">

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { LeaderboardSubject, Period } from '../../api/generated/endpoints';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -7,7 +6,6 @@ import type { Option } from '../../components/common/option';
 import { Row } from '../../components/common/Row';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Stack } from '../../components/common/Stack';
-import { spacing } from '../../styles/tokens';
 import { BoroughChip } from './BoroughChip';
 
 const SUBJECT_OPTIONS: Option<LeaderboardSubject>[] = [
@@ -33,7 +31,7 @@ interface LeaderboardFiltersProps {
 
 export function LeaderboardFilters({ filter, onChange }: LeaderboardFiltersProps): ReactElement {
   return (
-    <Stack gap="sm" style={styles.filters}>
+    <Stack gap="sm">
       <SegmentedControl
         aria-label="Leaderboard"
         options={SUBJECT_OPTIONS}
@@ -56,7 +54,3 @@ export function LeaderboardFilters({ filter, onChange }: LeaderboardFiltersProps
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-});

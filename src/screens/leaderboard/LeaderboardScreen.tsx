@@ -25,7 +25,7 @@ const EMPTY_TITLES: Record<Period, string> = {
 
 function describeEntry({ homeAreaName, bags, pounds }: LeaderboardEntry): string {
   return homeAreaName
-    ? joinDetails([homeAreaName, formatAmounts({ bags })])
+    ? joinDetails([formatAmounts({ bags }), homeAreaName])
     : formatAmounts({ bags, pounds });
 }
 
@@ -86,15 +86,21 @@ export function LeaderboardScreen({
 
   return (
     <Screen title="Leaderboard" scroll={false} onBack={navigation.goBack} footer={renderOwnEntry()}>
-      <LeaderboardFilters filter={filter} onChange={(changes) => navigation.setParams(changes)} />
       <PagedList
-        key={JSON.stringify(filter)}
         {...list}
         items={rowEntries}
         keyExtractor={(entry) => entry.id}
         errorTitle="Couldn't load the leaderboard"
         header={
-          podiumEntries.length > 0 && <Podium entries={podiumEntries} onPressEntry={openEntry} />
+          <>
+            <LeaderboardFilters
+              filter={filter}
+              onChange={(changes) => navigation.setParams(changes)}
+            />
+            {podiumEntries.length > 0 && (
+              <Podium entries={podiumEntries} onPressEntry={openEntry} />
+            )}
+          </>
         }
         empty={
           entries?.length === 0 && (
@@ -111,6 +117,7 @@ export function LeaderboardScreen({
           <CompetitorRow
             {...item}
             subtitle={describeEntry(item)}
+            subtitleLines={1}
             onPress={openEntry && (() => openEntry(item.id))}
           />
         )}
