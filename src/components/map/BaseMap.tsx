@@ -20,8 +20,8 @@ import { MapCredit, type MapCreditPosition } from './MapCredit';
 import { buildUserPositionOverlay } from './overlays';
 import { PIN_IMAGES } from './pinImages';
 
-export const MIN_MAP_ZOOM = 8;
-export const MAX_MAP_ZOOM = 18.5;
+const MIN_MAP_ZOOM = 8;
+const MAX_MAP_ZOOM = 18.5;
 
 const DEFAULT_CREDIT_POSITION = { bottom: spacing.xs, left: spacing.sm };
 
