@@ -28,7 +28,8 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii } from '../../styles/tokens';
 
-const COVER_HEIGHT = 160;
+const COVER_HEIGHT = 200;
+const REFRESHED_TAGS = ['groups', 'events', 'leaderboards'] as const;
 
 interface GroupDetailProps {
   group: GroupRead;
@@ -41,7 +42,7 @@ function GroupDetail({ group, isStale }: GroupDetailProps): ReactElement {
   const campaign = useActiveCampaign();
   const { showToast } = useToast();
   const shareLink = useShareLink();
-  const refreshPage = useTagRefresh(['groups', 'events', 'leaderboards']);
+  const refreshPage = useTagRefresh(REFRESHED_TAGS);
   const { promptSheet, promptForNotifications } = useNotificationPrompt();
   const isActiveCampaign = campaign.id === group.campaignId;
   const hasCampaignEnded = isActiveCampaign && campaign.status === 'ended';
