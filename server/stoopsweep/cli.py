@@ -4,6 +4,8 @@ import typer
 
 from stoopsweep.commands.campaigns import app as campaigns_app
 from stoopsweep.commands.milestones import app as milestones_app
+from stoopsweep.commands.offers import app as offers_app
+from stoopsweep.commands.partners import app as partners_app
 from stoopsweep.commands.region import app as region_app
 from stoopsweep.commands.schema import app as schema_app
 from stoopsweep.commands.tiles import app as tiles_app
@@ -15,4 +17,6 @@ app.add_typer(tiles_app)
 app.add_typer(region_app)
 app.add_typer(campaigns_app)
 app.add_typer(milestones_app)
+app.add_typer(partners_app)
+app.add_typer(offers_app)
 app.add_typer(totals_app)

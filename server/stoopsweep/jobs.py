@@ -11,6 +11,7 @@ from stoopsweep.geo.tasks import assign_pending_item_areas
 from stoopsweep.media.tasks import purge_media
 from stoopsweep.notifications.tasks import delete_old_notifications, deliver_notifications
 from stoopsweep.reports.tasks import send_claim_reminders
+from stoopsweep.rewards.tasks import refund_expired_redemptions, refund_user_redemptions
 from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
@@ -21,6 +22,8 @@ JOB_INTERVALS: dict[Job, timedelta | None] = {
     delete_stale_presences: timedelta(minutes=5),
     deliver_notifications: timedelta(minutes=1),
     finish_account_erasure: timedelta(minutes=10),
+    refund_expired_redemptions: timedelta(minutes=1),
+    refund_user_redemptions: None,
     send_account_message: None,
     send_claim_reminders: timedelta(minutes=5),
     purge_media: timedelta(hours=1),

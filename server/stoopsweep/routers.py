@@ -17,6 +17,7 @@ from stoopsweep.milestones.router import router as milestones_router
 from stoopsweep.notifications.router import router as notifications_router
 from stoopsweep.public_pages.router import router as public_pages_router
 from stoopsweep.report_api.router import router as reports_router
+from stoopsweep.rewards.router import router as rewards_router
 from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
@@ -37,6 +38,7 @@ ROUTERS = [
     notifications_router,
     public_pages_router,
     reports_router,
+    rewards_router,
     media_router,
     stats_router,
     contributions_router,

@@ -237,6 +237,35 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "partners",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cafe",
+                "restaurant",
+                "grocery",
+                "bikes",
+                "books",
+                "plants",
+                "entertainment",
+                "other",
+                name="partnercategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_partners_campaign_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
+        sa.UniqueConstraint("campaign_id", "name", name=op.f("uq_partners_campaign_id_name")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=True),
@@ -523,6 +552,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("cost_points", sa.Integer(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("cost_points > 0", name=op.f("ck_offers_positive_cost")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_offers_nonnegative_stock")),
+        sa.ForeignKeyConstraint(["partner_id"], ["partners.id"], name=op.f("fk_offers_partner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("partner_id", "title", name=op.f("uq_offers_partner_id_title")),
+    )
+    op.create_table(
         "pending_erasures",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
@@ -625,6 +669,14 @@ def upgrade() -> None:
         sa.Column("contribution_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_scope_participants_user_id")),
         sa.PrimaryKeyConstraint("scope_id", "user_id", name=op.f("pk_scope_participants")),
+    )
+    op.create_table(
+        "staff_roles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["partner_id"], ["partners.id"], name=op.f("fk_staff_roles_partner_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_roles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "partner_id", name=op.f("pk_staff_roles")),
     )
     op.create_table(
         "user_blocks",
@@ -766,6 +818,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "redemptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("offer_title", sa.Text(), nullable=False),
+        sa.Column("offer_description", sa.Text(), nullable=True),
+        sa.Column("cost_points", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("issued", "used", "expired", name="redemptionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("use_request_id", sa.Uuid(), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'used') = (used_at IS NOT NULL)", name=op.f("ck_redemptions_used_has_time")
+        ),
+        sa.CheckConstraint(
+            "refunded_at IS NULL OR status = 'expired'", name=op.f("ck_redemptions_refunded_is_expired")
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_redemptions_offer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_redemptions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_redemptions")),
+        sa.UniqueConstraint("code", name=op.f("uq_redemptions_code")),
+    )
+    op.create_index(
+        op.f("ix_redemptions_expires_at"),
+        "redemptions",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("used_at IS NULL AND refunded_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_redemptions_offer_id_status"), "redemptions", ["offer_id", "status"], unique=False
+    )
+    op.create_index(op.f("ix_redemptions_user_id"), "redemptions", ["user_id"], unique=False)
     op.create_table(
         "contributions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -927,6 +1020,7 @@ def downgrade() -> None:
     op.drop_table("route_tracks")
     op.drop_table("rsvps")
     op.drop_table("contributions")
+    op.drop_table("redemptions")
     op.drop_table("memberships")
     op.drop_table("member_removals")
     op.drop_table("join_requests")
@@ -934,10 +1028,12 @@ def downgrade() -> None:
     op.drop_table("events")
     op.drop_table("user_scores")
     op.drop_table("user_blocks")
+    op.drop_table("staff_roles")
     op.drop_table("scope_participants")
     op.drop_table("reports")
     op.drop_table("presences")
     op.drop_table("pending_erasures")
+    op.drop_table("offers")
     op.drop_table("notifications")
     op.drop_table("muted_notification_kinds")
     op.drop_table("milestone_celebrations")
@@ -947,6 +1043,7 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("area_parts")
     op.drop_table("users")
+    op.drop_table("partners")
     op.drop_table("milestones")
     op.drop_table("areas")
     op.drop_table("streets")

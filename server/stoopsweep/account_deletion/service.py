@@ -22,6 +22,7 @@ from stoopsweep.milestones.service import delete_user_celebrations
 from stoopsweep.notifications.service import delete_user_notifications
 from stoopsweep.reports.claims import release_user_claims
 from stoopsweep.reports.service import delete_user_reports
+from stoopsweep.rewards.service import erase_user_rewards
 from stoopsweep.stats.rollups import erase_user_totals
 from stoopsweep.users.models import LocationShare, User, UserBlock
 from stoopsweep.users.service import lock_user
@@ -51,6 +52,7 @@ async def erase_personal_records(context: Context, *, user: User) -> None:
     await _unlink_creator(context, user.id)
     await release_user_claims(context, user_id=user.id)
     await delete_user_reports(context, user_id=user.id)
+    await erase_user_rewards(context, user=user)
     await erase_user_routes(context, user_id=user.id)
     await _erase_notes(context, user.id)
     await _delete_blocks(context, user.id)

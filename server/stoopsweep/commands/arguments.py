@@ -8,11 +8,15 @@ from zoneinfo import ZoneInfo
 import typer
 from dateutil import parser as date_parser
 
+from stoopsweep.commands.execution import exit_with_error
 from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.core.schemas import Bounds, collapse_whitespace
 
 CampaignArgument = Annotated[str, typer.Argument(metavar="CAMPAIGN", help="Name or id of the campaign.")]
+PartnerArgument = Annotated[str, typer.Argument(metavar="PARTNER", help="Name or id of the partner.")]
 
+WHOLE_NUMBER_PATTERN = re.compile(r"\d{1,12}|\d{1,3}([, _]\d{3}){1,3}")
+LOCATION_PATTERN = re.compile(r"([+-]?\d+(?:\.\d+)?)°? ?([NS]?)[\s,;]+([+-]?\d+(?:\.\d+)?)°? ?([EW]?)")
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tomorrow": 1}
 # They differ in year, month, day and hour, so parsing with both reveals the fields that a text omits.
 PARSER_DEFAULTS = [datetime.fromisoformat("2000-01-01T00:00"), datetime.fromisoformat("2004-03-02T01:00")]
@@ -77,3 +81,21 @@ def parse_bounds(text: str) -> Bounds:
     if bounds.west >= bounds.east or bounds.south >= bounds.north:
         raise error
     return bounds
+
+
+def parse_location(text: str) -> tuple[float, float]:
+    """Parse a latitude and a longitude as map applications copy them, signed or with compass letters."""
+    match = LOCATION_PATTERN.fullmatch(text.replace("\u2212", "-").strip(" []()").upper())
+    if match is None:
+        raise InvalidInputError(
+            f"--location '{text}' must be LAT,LNG in decimal degrees, such as 40.6727,-73.9833",
+            field="location",
+        )
+    lat, lng = float(match[1]), float(match[3])
+    return -abs(lat) if match[2] == "S" else lat, -abs(lng) if match[4] == "W" else lng
+
+
+def parse_whole_number(text: str, *, name: str) -> int:
+    if not WHOLE_NUMBER_PATTERN.fullmatch(text.strip()):
+        exit_with_error(f"{name} '{text}' must be a whole number, such as 50 or 2,500")
+    return int(re.sub(r"\D", "", text))

@@ -1,6 +1,5 @@
 from datetime import datetime
 from typing import Annotated
-from zoneinfo import ZoneInfo
 
 import typer
 from sqlalchemy import exists, func, select
@@ -25,6 +24,7 @@ from stoopsweep.commands.campaign_regions import (
     RegionOptions,
 )
 from stoopsweep.commands.execution import exit_with_error, run_with_session
+from stoopsweep.commands.output import format_local_time, format_record
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.core.errors import ConflictError
 from stoopsweep.events.models import Event
@@ -195,9 +195,6 @@ async def _save_with_region(session: AsyncSession, campaign: Campaign, options: 
 
 
 async def _describe_campaign(session: AsyncSession, campaign: Campaign) -> str:
-    def format_time(time: datetime | None) -> str:
-        return f"{time.astimezone(ZoneInfo(campaign.time_zone)):%a %Y-%m-%d %H:%M %Z}" if time else "none"
-
     rows = await session.execute(
         select(Area.kind, func.count().label("area_count"))
         .where(Area.campaign_id == campaign.id, ~Area.is_retired)
@@ -208,12 +205,12 @@ async def _describe_campaign(session: AsyncSession, campaign: Campaign) -> str:
         "id": campaign.id,
         "status": campaign.get_status(clock.get_current_time()),
         "description": campaign.description or "none",
-        "starts": format_time(campaign.starts_at),
-        "ends": format_time(campaign.ends_at),
+        "starts": format_local_time(campaign.starts_at, campaign.time_zone),
+        "ends": format_local_time(campaign.ends_at, campaign.time_zone),
         "time zone": campaign.time_zone,
         "rewards": "enabled" if campaign.rewards_enabled else "disabled",
         "region": f"longitude {campaign.west:.4f} to {campaign.east:.4f}, "
         f"latitude {campaign.south:.4f} to {campaign.north:.4f}",
         "areas": ", ".join(f"{area_counts.get(kind, 0)} {kind}" for kind in AreaKind),
     }
-    return "\n".join([campaign.name, *(f"  {label + ':':<13}{value}" for label, value in fields.items())])
+    return format_record(campaign.name, fields)

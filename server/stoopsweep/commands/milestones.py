@@ -1,4 +1,3 @@
-import re
 from collections.abc import Awaitable
 from functools import partial
 from typing import Annotated, Protocol
@@ -8,13 +7,11 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopsweep.campaigns.administration import find_campaign
-from stoopsweep.commands.arguments import CampaignArgument
-from stoopsweep.commands.execution import exit_with_error, run_with_session
+from stoopsweep.commands.arguments import CampaignArgument, parse_whole_number
+from stoopsweep.commands.execution import run_with_session
 from stoopsweep.milestones import service
 from stoopsweep.milestones.administration import delete_milestone, save_milestone, write_default_milestones
 from stoopsweep.milestones.models import MilestoneMetric
-
-WHOLE_NUMBER_PATTERN = re.compile(r"\d{1,12}|\d{1,3}([, _]\d{3}){1,3}")
 
 MetricArgument = Annotated[MilestoneMetric, typer.Argument(case_sensitive=False, help="The ladder.")]
 ThresholdArgument = Annotated[str, typer.Argument(help="A whole number, such as 50 or 2,500.")]
@@ -59,9 +56,7 @@ def reset_milestones(reference: CampaignArgument) -> None:
 
 
 def _parse_threshold(text: str) -> int:
-    if not WHOLE_NUMBER_PATTERN.fullmatch(text.strip()):
-        exit_with_error(f"threshold '{text}' must be a whole number, such as 50 or 2,500")
-    return int(re.sub(r"\D", "", text))
+    return parse_whole_number(text, name="threshold")
 
 
 def _apply_change(reference: str, change: LadderChange) -> None:

@@ -76,5 +76,15 @@ class ErrorCode(StrEnum):
     ROSTER_CLOSED = auto()
 
     # Rewards
+    REWARDS_DISABLED = auto()
+    INSUFFICIENT_POINTS = auto()
+    OFFER_SOLD_OUT = auto()
+    OFFER_EXPIRED = auto()
+    OFFER_COST_CHANGED = auto()
+    STAFF_REQUIRED = auto()
+    REDEMPTION_CODE_UNKNOWN = auto()
+    REDEMPTION_LOOKUP_LOCKED = auto()
+    REDEMPTION_USED = auto()
+    REDEMPTION_EXPIRED = auto()
 
     # Moderation

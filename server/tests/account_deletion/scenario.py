@@ -14,6 +14,8 @@ from tests.groups.steps import join_group, remove_member
 from tests.media.factories import put_avatar, upload_photo
 from tests.milestones.steps import claim_celebrations, create_default_milestones
 from tests.reports.factories import claim_report, clean_report, submit_report
+from tests.rewards.factories import create_offer, create_partner, create_staff_role
+from tests.rewards.steps import post_use, redeem_offer
 from tests.routes.factories import build_segment, log_route
 from tests.support.clients import ApiClient
 
@@ -36,6 +38,7 @@ class Scenario:
         await self.add_join_request_and_removal()
         await self.add_contributions()
         await self.add_reports()
+        await self.add_rewards()
         await self.add_celebration()
         await self.add_blocks()
 
@@ -91,6 +94,14 @@ class Scenario:
             note=NOTE,
             beforePhotoUrl=await upload_photo(self.client),
         )
+
+    async def add_rewards(self):
+        """Add a staff role, a used code and an open code."""
+        partner = await create_partner(self.runtime, self.campaign)
+        offer = await create_offer(self.runtime, partner, cost_points=10)
+        await create_staff_role(self.runtime, partner, self.client.user)
+        (await post_use(self.client, await redeem_offer(self.client, offer))).raise_for_status()
+        await redeem_offer(self.client, offer)
 
     async def add_celebration(self):
         await create_default_milestones(self.runtime, self.campaign)

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "milestones",
   "notifications",
   "reports",
+  "rewards",
   "media",
   "stats",
   "contributions",
@@ -828,6 +829,76 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/claims` }),
         providesTags: ["reports"],
       }),
+      listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
+        query: (queryArg) => ({
+          url: `/offers`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["rewards"],
+      }),
+      getRewardsAccount: build.query<
+        GetRewardsAccountApiResponse,
+        GetRewardsAccountApiArg
+      >({
+        query: () => ({ url: `/me/rewards` }),
+        providesTags: ["rewards"],
+      }),
+      listPointsEntries: build.query<
+        ListPointsEntriesApiResponse,
+        ListPointsEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/points`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["rewards"],
+      }),
+      createRedemption: build.mutation<
+        CreateRedemptionApiResponse,
+        CreateRedemptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/redemptions`,
+          method: "POST",
+          body: queryArg.redemptionCreate,
+        }),
+        invalidatesTags: ["rewards"],
+      }),
+      getRedemption: build.query<GetRedemptionApiResponse, GetRedemptionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/redemptions/${encodeURIComponent(String(queryArg.redemptionId))}`,
+          }),
+          providesTags: ["rewards"],
+        },
+      ),
+      lookUpRedemptionCode: build.mutation<
+        LookUpRedemptionCodeApiResponse,
+        LookUpRedemptionCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/redemptions/lookup`,
+          method: "POST",
+          body: queryArg.codeLookup,
+        }),
+        invalidatesTags: ["rewards"],
+      }),
+      markRedemptionUsed: build.mutation<
+        MarkRedemptionUsedApiResponse,
+        MarkRedemptionUsedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/redemptions/${encodeURIComponent(String(queryArg.redemptionId))}/use`,
+          method: "POST",
+          body: queryArg.redemptionUse,
+        }),
+        invalidatesTags: ["rewards"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -1377,6 +1448,41 @@ export type ListMyReportsApiArg = {
 export type ListMyClaimsApiResponse =
   /** status 200 Successful Response */ ReportPage;
 export type ListMyClaimsApiArg = void;
+export type ListOffersApiResponse =
+  /** status 200 Successful Response */ OfferPage;
+export type ListOffersApiArg = {
+  campaignId: string;
+};
+export type GetRewardsAccountApiResponse =
+  /** status 200 Successful Response */ RewardsAccountRead;
+export type GetRewardsAccountApiArg = void;
+export type ListPointsEntriesApiResponse =
+  /** status 200 Successful Response */ PointsEntryPage;
+export type ListPointsEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateRedemptionApiResponse =
+  /** status 201 Successful Response */ RedemptionRead;
+export type CreateRedemptionApiArg = {
+  redemptionCreate: RedemptionCreate;
+};
+export type GetRedemptionApiResponse =
+  /** status 200 Successful Response */ RedemptionRead;
+export type GetRedemptionApiArg = {
+  redemptionId: string;
+};
+export type LookUpRedemptionCodeApiResponse =
+  /** status 200 Successful Response */ RedemptionRead;
+export type LookUpRedemptionCodeApiArg = {
+  codeLookup: CodeLookup;
+};
+export type MarkRedemptionUsedApiResponse =
+  /** status 200 Successful Response */ RedemptionRead;
+export type MarkRedemptionUsedApiArg = {
+  redemptionId: string;
+  redemptionUse: RedemptionUse;
+};
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
 export type UploadMediaApiArg = {
@@ -1491,7 +1597,17 @@ export type ErrorCode =
   | "check_in_code_incorrect"
   | "check_in_code_locked"
   | "already_checked_in"
-  | "roster_closed";
+  | "roster_closed"
+  | "rewards_disabled"
+  | "insufficient_points"
+  | "offer_sold_out"
+  | "offer_expired"
+  | "offer_cost_changed"
+  | "staff_required"
+  | "redemption_code_unknown"
+  | "redemption_lookup_locked"
+  | "redemption_used"
+  | "redemption_expired";
 export type ErrorBody = {
   code: ErrorCode;
   message: string;
@@ -2199,6 +2315,98 @@ export type ReportCleanupCreate = {
   beforePhotoUrl?: string | null;
   loggedAt?: string | null;
 };
+export type PartnerCategory =
+  | "cafe"
+  | "restaurant"
+  | "grocery"
+  | "bikes"
+  | "books"
+  | "plants"
+  | "entertainment"
+  | "other";
+export type PartnerRead = {
+  id: string;
+  name: string;
+  category: PartnerCategory;
+  address: string | null;
+  lat: number;
+  lng: number;
+};
+export type OfferRead = {
+  id: string;
+  partner: PartnerRead;
+  title: string;
+  description: string | null;
+  costPoints: number;
+  stock: number;
+  expiresAt: string;
+};
+export type OfferPage = {
+  items: OfferRead[];
+  nextCursor: string | null;
+};
+export type RedemptionStatus = "issued" | "used" | "expired";
+export type RedemptionRead = {
+  id: string;
+  offerId: string;
+  offerTitle: string;
+  offerDescription: string | null;
+  partner: PartnerRead;
+  code: string;
+  costPoints: number;
+  status: RedemptionStatus;
+  issuedAt: string;
+  expiresAt: string;
+  usedAt: string | null;
+  /** Lets a device with a wrong clock count down to `expiresAt`. */
+  serverTime: string;
+};
+export type RewardsAccountRead = {
+  balance: number;
+  openRedemptions: RedemptionRead[];
+  /** The partners whose codes the user may validate. */
+  staffPartners: PartnerRead[];
+};
+export type LedgerEntryKind =
+  "contribution" | "report_bonus" | "correction" | "redemption" | "refund";
+export type HistoryContribution = {
+  id: string;
+  kind: ContributionKind;
+  status: ContributionStatus;
+  bags: number;
+  pounds: number;
+  distanceM: number | null;
+};
+export type HistoryRedemption = {
+  id: string;
+  offerTitle: string;
+  partnerName: string;
+  status: RedemptionStatus;
+};
+export type PointsEntryRead = {
+  id: number;
+  kind: LedgerEntryKind;
+  amount: number;
+  createdAt: string;
+  contribution: HistoryContribution | null;
+  redemption: HistoryRedemption | null;
+};
+export type PointsEntryPage = {
+  items: PointsEntryRead[];
+  nextCursor: string | null;
+};
+export type RedemptionCreate = {
+  id: string;
+  offerId: string;
+  /** The cost that the user confirmed. Any other current cost is refused. */
+  costPoints?: number | null;
+};
+export type CodeLookup = {
+  code: string;
+};
+export type RedemptionUse = {
+  requestId: string;
+};
 export type MediaRead = {
   id: string;
   url: string;
@@ -2401,6 +2609,17 @@ export const {
   useLazyListMyReportsQuery,
   useListMyClaimsQuery,
   useLazyListMyClaimsQuery,
+  useListOffersQuery,
+  useLazyListOffersQuery,
+  useGetRewardsAccountQuery,
+  useLazyGetRewardsAccountQuery,
+  useListPointsEntriesQuery,
+  useLazyListPointsEntriesQuery,
+  useCreateRedemptionMutation,
+  useGetRedemptionQuery,
+  useLazyGetRedemptionQuery,
+  useLookUpRedemptionCodeMutation,
+  useMarkRedemptionUsedMutation,
   useUploadMediaMutation,
   useGetStatsQuery,
   useLazyGetStatsQuery,
