@@ -68,7 +68,7 @@ DEMO_EVENTS = [
     DemoEvent(
         "Lakeside path cleanup",
         "Park Regulars",
-        (40.6558, -73.9718),
+        (40.6565, -73.9730),
         "Vanderbilt Playground",
         NEXT_SATURDAY,
         rsvp_count=17,

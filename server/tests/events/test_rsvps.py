@@ -61,6 +61,12 @@ async def test_rsvp_refuses_cancelled_event(client, host_client, scheduled_event
     assert get_refusal(await post_rsvp(client, scheduled_event.id)) == (409, "event_cancelled")
 
 
+async def test_rsvp_refuses_ended_campaign(client, runtime, campaign, scheduled_event, clock):
+    await update_row(runtime, campaign, ends_at=clock.now)
+
+    assert get_refusal(await post_rsvp(client, scheduled_event.id)) == (409, "campaign_ended")
+
+
 async def test_20_concurrent_rsvps_fill_one_free_spot(create_client, host_client, full_event):
     await post_rsvp(host_client, full_event.id, guest_count=1)
     clients = [await create_client() for _ in range(20)]

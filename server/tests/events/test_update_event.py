@@ -75,3 +75,9 @@ async def test_cancel_event_refuses_ended_event(host_client, live_event, clock):
     clock.advance_time(hours=3)
 
     assert get_refusal(await post_cancellation(host_client, live_event.id)) == (409, "event_ended")
+
+
+async def test_61st_write_in_an_hour_is_rate_limited(host_client, scheduled_event):
+    responses = [await put_event(host_client, scheduled_event.id) for _ in range(61)]
+
+    assert [response.status_code for response in responses[-2:]] == [200, 429]

@@ -19,8 +19,8 @@ interface AttendeeCardProps {
 }
 
 function describeAvailability({ spotsLeft, waitlistCount, attendeeCount }: EventRead): string {
+  if (attendeeCount > 0) return `${formatNumber(attendeeCount)} checked in`;
   return joinDetails([
-    attendeeCount > 0 && `${formatNumber(attendeeCount)} checked in`,
     spotsLeft !== null && (spotsLeft === 0 ? 'Full' : `${formatCount(spotsLeft, 'spot')} left`),
     waitlistCount > 0 && `${formatNumber(waitlistCount)} waiting`,
   ]);

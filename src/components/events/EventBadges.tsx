@@ -4,24 +4,28 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 
 import type { EventSummary } from '../../api/generated/endpoints';
-import { type EventPhase, isFinished } from '../../utils/eventTime';
+import { type EventPhase, isCheckInOpen, isFinished } from '../../utils/eventTime';
 import { formatCount } from '../../utils/formatNumber';
 import { Badge } from '../common/Badge';
 
 const FEW_SPOTS_THRESHOLD = 5;
 
-export function PhaseBadge({ phase }: { phase: EventPhase }): ReactElement | null {
-  if (phase === 'live') return <Badge solid tone="event" icon={Radio} label="Happening now" />;
-  if (phase === 'starting') return <Badge solid tone="event" icon={Radio} label="Starting soon" />;
-  if (phase === 'cancelled') return <Badge tone="error" label="Cancelled" />;
-  return null;
-}
-
-interface RsvpBadgeProps {
-  event: EventSummary;
+interface PhaseBadgeProps {
   phase: EventPhase;
   /** Uses the short labels of a list row. */
   compact?: boolean;
+}
+
+export function PhaseBadge({ phase, compact }: PhaseBadgeProps): ReactElement | null {
+  if (phase === 'cancelled') return <Badge tone="error" label="Cancelled" />;
+  if (!isCheckInOpen(phase)) return null;
+  const [label, shortLabel] =
+    phase === 'live' ? ['Happening now', 'Now'] : ['Starting soon', 'Soon'];
+  return <Badge solid tone="event" icon={Radio} label={compact ? shortLabel : label} />;
+}
+
+interface RsvpBadgeProps extends PhaseBadgeProps {
+  event: EventSummary;
 }
 
 /** The viewer's status or, before they respond, a warning that the event is filling up. */

@@ -30,7 +30,9 @@ interface EventRowProps {
 
 function describeHeadcount(event: EventSummary, phase: EventPhase): string | null {
   if (phase === 'cancelled') return null;
-  if (phase !== 'ended') return `${formatNumber(event.goingCount)} going`;
+  if (phase !== 'ended') {
+    return event.goingCount === 0 ? 'No RSVPs yet' : `${formatNumber(event.goingCount)} going`;
+  }
   return joinDetails([
     formatCount(event.attendeeCount, 'volunteer'),
     event.isCheckedIn && formatCount(getDurationHours(event), 'hour'),
@@ -64,7 +66,7 @@ export const EventRow = memo(function EventRow({
             {details}
           </AppText>
         ) : null}
-        <PhaseBadge phase={phase} />
+        <PhaseBadge compact phase={phase} />
         <RsvpBadge compact event={event} phase={phase} />
       </Row>
     </ListRow>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEvent, EVENT_ID } from '../../../test/factories/events';
 import { buildGroup } from '../../../test/factories/groups';
@@ -27,16 +27,16 @@ async function renderValidForm() {
 }
 
 async function enterTitle(title: string) {
-  fireEvent.changeText(await screen.findByLabelText('Event name'), title);
+  await fireEventAsync.changeText(await screen.findByLabelText('Event name'), title);
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function pickValue(fieldName: RegExp, value: string) {
   await pressButton(fieldName);
-  fireEvent.changeText(screen.getByLabelText(/ picker$/), value);
+  await fireEventAsync.changeText(screen.getByLabelText(/ picker$/), value);
 }
 
 async function submitNewEvent(api: FakeApi) {
@@ -58,7 +58,7 @@ it('names the missing fields', async () => {
 
   await pressButton('Create event');
 
-  expect(await screen.findByText('Check the name and location above.')).toBeOnTheScreen();
+  expect(await screen.findByText('Check the name and location.')).toBeOnTheScreen();
 });
 
 it('opens the created event', async () => {
@@ -95,7 +95,7 @@ it('creates a monthly series', async () => {
 
   await pickValue(...DATE_PICK);
   await pressButton(/^Repeat/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Monthly on the second Saturday' }));
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Monthly on the second Saturday' }));
   await pressButton('More dates');
 
   expect(await submitNewEvent(api)).toMatchObject({ repeat: { rule: 'monthly', count: 7 } });
@@ -140,7 +140,9 @@ it('asks which dates of a series an edit applies to', async () => {
   await enterTitle('Canal sweep');
 
   await pressButton('Save changes');
-  fireEvent.press(await screen.findByRole('radio', { name: /^This and all later dates/ }));
+  await fireEventAsync.press(
+    await screen.findByRole('radio', { name: /^This and all later dates/ }),
+  );
   await pressButton('Save');
 
   const expectedBody = {

@@ -54,7 +54,7 @@ function NewEventForm({
         <EmptyState
           illustration="groups"
           title="Start a group first"
-          message="Events are hosted by a group you organize: your block, your class or a few friends. It takes a minute."
+          message="Events are hosted by a group you organize: your block, your class or a few friends."
           actionLabel="Start a group"
           onAction={() => navigation.navigate('GroupForm')}
         />

@@ -78,7 +78,7 @@ export function EventForm({ event, defaultValues, hostOptions }: EventFormProps)
   const invalidFieldNames = FIELD_NAMES.filter(([field]) => errors[field]).map(([, name]) => name);
   const errorSummary =
     invalidFieldNames.length > 0
-      ? `Check the ${invalidFieldNames.join(' and ')} above.`
+      ? `Check the ${invalidFieldNames.join(' and ')}.`
       : errors.root?.message;
 
   return (

@@ -1,0 +1,166 @@
+import { expect, type Page } from '@playwright/test';
+
+import { signInAccount } from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { clickButton, createEvent } from '../support/events';
+import { test, updateControls } from '../support/fixtures';
+import { createGroup } from '../support/groups';
+
+const VOLUNTEER = 'volunteer@example.org';
+const ORGANIZER = 'organizer@example.org';
+
+async function openEventsTab(pagePromise: Promise<Page>): Promise<Page> {
+  const page = await pagePromise;
+  await page.getByRole('tab', { name: 'Events' }).click();
+  return page;
+}
+
+/** Captures the screen once it shows `text`. */
+async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  screenName: string,
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, screenName);
+}
+
+test('discovery and check-in', async ({ openDevice }) => {
+  const controls = { position: { lat: 40.6742, lng: -73.9808 } };
+  const page = await openEventsTab(
+    openDevice({ account: await signInAccount(VOLUNTEER), controls }),
+  );
+  await captureWithText(page, 'Happening now', 'events-list');
+
+  await clickButton(page, /Washington Park sweep/);
+  await captureWithText(page, 'What to know', 'event-live');
+
+  await clickButton(page, 'Check in');
+  await clickButton(page, 'Use my location');
+  await page.getByLabel('Join code').fill('K7M4');
+  await captureWithText(page, 'from the meeting point', 'event-check-in-too-far');
+});
+
+test('without location', async ({ openDevice }) => {
+  const controls = { permissions: { location: 'blocked' } } as const;
+  const page = await openEventsTab(
+    openDevice({ account: await signInAccount(VOLUNTEER), controls }),
+  );
+  await captureWithText(page, 'sorted by date', 'events-list-by-date');
+
+  await clickButton(page, 'Check in');
+  await captureWithText(page, 'Location access is off', 'event-check-in-code-only');
+});
+
+test('search and guests', async ({ openDevice }) => {
+  const page = await openEventsTab(openDevice({ account: await signInAccount(VOLUNTEER) }));
+  await clickButton(page, /^Search/);
+  await page.getByLabel('Search events').fill('park');
+  await captureWithText(page, 'Lakeside path cleanup', 'events-search');
+
+  await clickButton(page, /Lakeside path cleanup/);
+  await captureWithText(page, 'What to know', 'event-nearly-full');
+
+  await clickButton(page, 'Guests');
+  await page.getByLabel('Number of guests').fill('3');
+  await captureWithText(page, 'Join the waitlist', 'event-guests');
+});
+
+test('running an event', async ({ openDevice }) => {
+  const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
+  await clickButton(page, /Washington Park sweep/);
+  await captureWithText(page, 'Roster', 'event-organizer');
+
+  await clickButton(page, 'Join code');
+  await captureWithText(page, 'Open the roster', 'event-join-code');
+
+  await clickButton(page, 'Open the roster');
+  await captureWithText(page, /by (location|code)/, 'event-roster');
+});
+
+test('recap and export', async ({ openDevice }) => {
+  const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
+  await clickButton(page, /Washington Park sweep/);
+  await clickButton(page, /^3rd Street Block Club/);
+  await clickButton(page, /^Export attendance/);
+  await captureWithText(page, 'Export CSV', 'group-attendance-export');
+  await page.keyboard.press('Escape');
+
+  await clickButton(page, 'See all: Upcoming events');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureWithText(page, 'Attended', 'group-events-past');
+
+  await page.getByRole('button', { name: 'monthly sweep' }).last().click();
+  await captureWithText(page, 'You attended', 'event-ended');
+
+  await clickButton(page, 'See the recap');
+  await expect(page.getByRole('button', { name: /^View photo 1/ })).toBeVisible();
+  await captureScreen(page, 'event-recap');
+});
+
+test('event form', async ({ openDevice }) => {
+  const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
+  await clickButton(page, 'Host an event');
+  await clickButton(page, 'Create event');
+  await captureWithText(page, 'Give your event a name', 'event-form-invalid');
+
+  await page.getByLabel('Event name').fill('Tree pit tidy-up');
+  await clickButton(page, /^Repeat/);
+  await page
+    .getByRole('radio', { name: /^Monthly/ })
+    .first()
+    .click();
+  await page.getByRole('tab', { name: 'GPS' }).click();
+  await page.getByLabel('Limit on people').fill('40');
+  await captureScreen(page, 'event-form-details');
+
+  await page.getByLabel('Event name').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-form');
+});
+
+test('waitlist, cancellation and long names', async ({ createAccount, openDevice }) => {
+  const organizer = await createAccount('Maximiliana Featherstonehaugh-Castellano');
+  const group = await createGroup(organizer, { name: 'Friends and Neighbors of Washington Park' });
+  const event = await createEvent(organizer, {
+    groupId: group.id,
+    title: 'The great annual leaf, litter and storm drain clearing of the whole south slope',
+    startsInHours: 72,
+    capacity: 1,
+    repeat: { rule: 'weekly', count: 4 },
+  });
+  const path = `/events/${event.id}`;
+  await organizer.callApi(`POST /events/${event.id}/rsvp`, {});
+  const page = await openDevice({ account: await createAccount('Ben'), path });
+  await clickButton(page, 'Join waitlist');
+  await captureWithText(page, 'number 1 in line', 'event-waitlist');
+
+  const organizerPage = await openDevice({ account: organizer, path });
+  await clickButton(organizerPage, 'Cancel event');
+  await organizerPage.getByRole('radio', { name: 'This and all later dates' }).click();
+  await captureScreen(organizerPage, 'event-cancel-series');
+
+  await clickButton(organizerPage, 'Cancel 4 events');
+  await captureWithText(page, 'The organizer cancelled', 'event-cancelled');
+});
+
+test('empty, offline and refused states', async ({ createAccount, openDevice }) => {
+  const organizer = await createAccount('Maya');
+  const group = await createGroup(organizer, { type: 'school' });
+  const event = await createEvent(organizer, { groupId: group.id });
+  const page = await openDevice({
+    account: await createAccount('Ben'),
+    path: `/events/${event.id}`,
+  });
+  await captureWithText(page, 'for group members', 'event-members-only');
+
+  await updateControls(page, { isOnline: false });
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await captureWithText(page, "Couldn't load events", 'events-offline');
+
+  await updateControls(page, { isOnline: true });
+  await captureWithText(page, 'No events in the next 30 days', 'events-empty');
+
+  await clickButton(page, 'Host an event');
+  await captureWithText(page, 'Start a group first', 'event-form-no-group');
+});
