@@ -62,7 +62,7 @@ test('group page and members', async ({ openDevice, page: browserTab }) => {
 
 test('a first group', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Sam'), path: '/groups' });
-  await expect(page.getByText('There are no other groups')).toBeVisible();
+  await expect(page.getByText('New groups to join')).toBeVisible();
   await captureScreen(page, 'groups-empty');
 
   await page.getByRole('button', { name: 'Start a group' }).click();

@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/formatAmount';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { GroupCover } from '../illustrations/GroupCover';
+import { GroupBanner } from './GroupBanner';
 import { MembershipBadge } from './MembershipBadge';
 
 interface GroupCardProps {
@@ -26,9 +26,7 @@ export function GroupCard({ group, width }: GroupCardProps): ReactElement {
       style={[styles.card, { width }]}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
     >
-      <View style={styles.cover}>
-        <GroupCover type={group.type} />
-      </View>
+      <GroupBanner type={group.type} />
       <View style={styles.text}>
         <AppText variant="subheading" numberOfLines={2}>
           {group.name}
@@ -37,16 +35,17 @@ export function GroupCard({ group, width }: GroupCardProps): ReactElement {
           {joinDetails([formatCount(group.memberCount, 'member'), group.homeArea.name])}
         </AppText>
       </View>
-      <View style={styles.badge}>
-        <MembershipBadge group={group} />
-      </View>
+      {group.myRole !== 'member' && (
+        <View style={styles.badge}>
+          <MembershipBadge group={group} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, overflow: 'hidden' },
-  cover: { aspectRatio: 2.4 },
   text: { gap: 2, padding: spacing.md },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { GroupRead, GroupType } from '../../api/generated/endpoints';
 import { zGroupType } from '../../api/generated/zod';
@@ -16,7 +16,7 @@ import type { Option } from '../common/option';
 import { OptionCards } from '../common/OptionCards';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
-import { GroupCover } from '../illustrations/GroupCover';
+import { GroupBanner } from './GroupBanner';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, type GroupFormValues } from './groupFormValues';
 import { GROUP_TYPES } from './groupTypes';
 
@@ -71,9 +71,7 @@ export function GroupFormFields({ control, group }: GroupFormFieldsProps): React
 
   return (
     <>
-      <View style={styles.cover}>
-        <GroupCover type={type.value} />
-      </View>
+      <GroupBanner type={type.value} style={styles.banner} />
       <ChipRow
         aria-label="Type of group"
         options={TYPE_OPTIONS}
@@ -135,5 +133,5 @@ export function GroupFormFields({ control, group }: GroupFormFieldsProps): React
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2.6, borderRadius: radii.card, overflow: 'hidden' },
+  banner: { borderRadius: radii.card },
 });

@@ -55,7 +55,7 @@ export function GroupSuggestions({ onStartGroup }: GroupSuggestionsProps): React
             </Row>
           </>
         }
-        empty={<AppText color="muted">There are no other groups in {campaign.name} yet.</AppText>}
+        empty={<AppText color="muted">New groups to join will appear here.</AppText>}
       />
       <AreaPickerSheet
         visible={isPickerVisible}
