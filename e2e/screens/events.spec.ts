@@ -5,6 +5,7 @@ import { captureScreen } from '../support/captureScreen';
 import { clickButton, createEvent } from '../support/events';
 import { test, updateControls } from '../support/fixtures';
 import { createGroup } from '../support/groups';
+import { tapPin } from '../support/map';
 
 const VOLUNTEER = 'volunteer@example.org';
 const ORGANIZER = 'organizer@example.org';
@@ -141,6 +142,30 @@ test('waitlist, cancellation and long names', async ({ createAccount, openDevice
 
   await clickButton(organizerPage, 'Cancel 4 events');
   await captureWithText(page, 'The organizer cancelled', 'event-cancelled');
+});
+
+test('map pin, attendees and editing a series', async ({ createAccount, openDevice }) => {
+  const organizer = await createAccount('Maya Okafor');
+  const group = await createGroup(organizer);
+  const repeat = { rule: 'monthly', count: 4 } as const;
+  const event = await createEvent(organizer, { groupId: group.id, startsInHours: 240, repeat });
+  await organizer.callApi(`POST /events/${event.id}/rsvp`, { guestCount: 2 });
+  const page = await openDevice({ account: organizer });
+  await tapPin(page, { id: event.id });
+  await captureWithText(page, 'View event', 'map-event-sheet');
+
+  await clickButton(page, 'View event');
+  await clickButton(page, /3 going/);
+  await captureWithText(page, '+2 guests', 'event-attendees');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Edit');
+  await page.getByLabel('Event name').fill('Playground sweep');
+  await clickButton(page, 'Save changes');
+  await captureWithText(page, 'Change which dates?', 'event-edit-series');
+
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Playground sweep' })).toBeVisible();
 });
 
 test('empty, offline and refused states', async ({ createAccount, openDevice }) => {
