@@ -10,7 +10,7 @@ function LocateButton({ onResult }: { onResult: (isGranted: boolean) => void }) 
   const { ensurePermission, permissionSheet } = usePermissionPrompt('location');
   return (
     <>
-      <Button label="Locate" onPress={() => ensurePermission().then(onResult)} />
+      <Button label="Locate" onPress={() => void ensurePermission().then(onResult)} />
       {permissionSheet}
     </>
   );

@@ -22,7 +22,11 @@ export function PhoneFrame({ size, colorScheme }: PhoneFrameProps): ReactElement
 
   return (
     <div className="phone-frame" style={{ width: size.width * scale, height: size.height * scale }}>
-      <iframe title="Stoopsweep app" src={location.href} style={{ ...size, scale, colorScheme }} />
+      <iframe
+        title="Stoopsweep app"
+        src={location.href}
+        style={{ ...size, colorScheme, transform: `scale(${scale})` }}
+      />
     </div>
   );
 }

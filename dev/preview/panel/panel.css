@@ -10,18 +10,26 @@
 }
 
 .phone-frame {
+  position: relative;
   flex: none;
-  overflow: clip;
-  border: 9px solid #142022;
-  border-radius: 44px;
-  background: #142022;
+  margin: 11px;
+}
+
+/* The bezel is drawn over the screen's corners. */
+.phone-frame::after {
+  content: '';
+  position: absolute;
+  inset: -11px;
+  border: 12px solid #142022;
+  border-radius: 37px;
   box-shadow:
     0 0 0 1px #3a4a4c,
     0 24px 60px rgb(6 43 43 / 30%);
+  pointer-events: none;
 }
 
 .phone-frame iframe {
-  display: block;
+  position: absolute;
   border: 0;
   transform-origin: 0 0;
 }

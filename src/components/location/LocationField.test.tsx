@@ -188,6 +188,17 @@ describe('pin', () => {
     });
   });
 
+  test('starts at the current position when the form begins in pin mode', async () => {
+    const value = { mode: 'pin', position: null } as const;
+    await renderComponent(<LocationField value={value} onChange={onChange} />, { api, platform });
+
+    await pressTab('Pin');
+
+    expect(screen.getByTestId('map-camera')).toHaveAccessibilityValue({
+      text: '40.6727,-73.9833,16.5',
+    });
+  });
+
   test('closing the picker keeps GPS', async () => {
     await renderField();
 

@@ -60,7 +60,8 @@ export function LocationField({
   const [pickerStep, setPickerStep] = useState<ManualLocationMode | null>(null);
   const selectedSegment: Segment = extraMode?.isSelected ? 'extra' : value.mode;
   const isGpsSelected = selectedSegment === 'gps';
-  const currentPosition = useCurrentPosition({ enabled: isGpsSelected });
+  // Until there is a position, the fix also sets where the pin picker starts.
+  const currentPosition = useCurrentPosition({ enabled: isGpsSelected || value.position === null });
   const isGpsDenied = currentPosition.status === 'permission_denied';
 
   useGpsSync(value, currentPosition, (update) => {
