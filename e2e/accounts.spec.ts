@@ -1,15 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { fetchSignInCode, generateEmail } from './support/api';
+import { generateEmail } from './support/api';
 import { tapButton } from './support/cleanups';
 import { test } from './support/fixtures';
-
-async function signInByEmail(page: Page, email: string) {
-  await page.getByLabel('Email address').fill(email);
-  await tapButton(page, 'Send my code');
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await fetchSignInCode(email));
-}
+import { signInByEmail } from './support/signIn';
 
 test('a new account picks a campaign and sees the first-pin prompt', async ({
   campaign,

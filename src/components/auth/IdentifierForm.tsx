@@ -9,6 +9,7 @@ import {
   useRequestSignInCodeMutation,
 } from '../../api/generated/endpoints';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import type { Option } from '../common/option';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Stack } from '../common/Stack';
@@ -52,17 +53,13 @@ export function IdentifierForm({ onCodeSent }: IdentifierFormProps): ReactElemen
   const [identifiers, setIdentifiers] = useState({ email: '', phone: '' });
   const [isMalformed, setIsMalformed] = useState(false);
   const channel = config?.smsEnabled ? selectedChannel : 'email';
+  const invalidCode = `invalid_${channel}`;
+  const errorCode = getErrorCode(error);
+  const isInvalid = isMalformed || errorCode === invalidCode || errorCode === 'invalid_input';
 
   function clearError(): void {
     setIsMalformed(false);
     if (error) reset();
-  }
-
-  function getFieldError(): string | null {
-    if (isMalformed || getErrorCode(error) === 'invalid_input') {
-      return getMessageForCode(`invalid_${channel}`);
-    }
-    return error ? getErrorMessage(error) : null;
   }
 
   async function sendCode(): Promise<void> {
@@ -97,13 +94,14 @@ export function IdentifierForm({ onCodeSent }: IdentifierFormProps): ReactElemen
         autoCorrect={false}
         enterKeyHint="send"
         value={identifiers[channel]}
-        error={getFieldError()}
+        error={isInvalid ? getMessageForCode(invalidCode) : null}
         onChangeText={(text) => {
           setIdentifiers({ ...identifiers, [channel]: text });
           clearError();
         }}
         onSubmitEditing={sendCode}
       />
+      {error && !isInvalid && <Notice tone="error" message={getErrorMessage(error)} />}
       <Button
         label={isConnectionError(error) ? 'Try again' : 'Send my code'}
         loading={isLoading}

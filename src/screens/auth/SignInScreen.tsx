@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,9 +19,13 @@ import { sizes, spacing } from '../../styles/tokens';
 /** Keeps the field's error and the button under it above the keyboard. */
 const KEYBOARD_CLEARANCE = sizes.button + 72;
 
+/** The height of the roofs as a share of the illustration's width. The status bar stays above it. */
+const SKYLINE_RATIO = 0.7;
+
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const styles = useStyles();
-  const { bottom: bottomInset } = useSafeAreaInsets();
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const sessionStatus = useAppSelector(selectSessionStatus);
 
   return (
@@ -32,12 +36,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       style={styles.screen}
       contentContainerStyle={styles.scrollContent}
     >
-      <View style={styles.hero}>
+      <View style={[styles.hero, { minHeight: topInset + width * SKYLINE_RATIO }]}>
         <View style={StyleSheet.absoluteFill}>
           <StreetIllustration />
         </View>
       </View>
-      <Stack gap="xl" style={[styles.content, { paddingBottom: bottomInset + spacing.md }]}>
+      <Stack gap="lg" style={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}>
         <Stack gap="none">
           <Wordmark />
           <AppText color="muted">Clean your block. Put it on the map.</AppText>
@@ -65,8 +69,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 180, overflow: 'hidden' },
-  content: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xxl },
+  hero: { flexGrow: 1, overflow: 'hidden' },
+  content: { paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
   terms: { justifyContent: 'center', minHeight: sizes.touchTarget },
   link: { textDecorationLine: 'underline' },
 }));

@@ -1,5 +1,3 @@
-import MailOpen from 'lucide-react-native/icons/mail-open';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 
 import { getErrorCode, isConnectionError } from '../../api/apiError';
@@ -12,7 +10,6 @@ import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CodeInput } from '../../components/common/CodeInput';
-import { IconTile } from '../../components/common/IconTile';
 import { Screen } from '../../components/common/Screen';
 import { Stack } from '../../components/common/Stack';
 import { useToast } from '../../context/ToastContext';
@@ -75,7 +72,6 @@ export function VerifyCodeScreen({
       }
     >
       <Stack gap="xl">
-        <IconTile icon={isEmail ? MailOpen : MessageSquareText} size={56} />
         <Stack gap="xs">
           <AppText role="heading" variant="title">
             {isEmail ? 'Check your email' : 'Check your texts'}

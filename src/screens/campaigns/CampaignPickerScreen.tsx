@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
@@ -102,7 +103,7 @@ export function CampaignPickerScreen({
       <AppText color="muted">
         {currentCampaign
           ? 'Switch at any time. Your points and cleanups stay with you.'
-          : 'Join a campaign, and every bag you fill goes on its map.'}
+          : 'Join a campaign to put your bags on its map.'}
       </AppText>
       {!isOnline && <OfflineBanner message="You're offline. Connect to join a campaign." />}
       {asksForName && (
@@ -113,7 +114,9 @@ export function CampaignPickerScreen({
             <TextField
               ref={field.ref}
               label="Your name"
-              hint="Shown on the map and leaderboards. A nickname is fine."
+              icon={UserRound}
+              placeholder="First name or nickname"
+              hint="Shown on the map and leaderboards."
               autoComplete="nickname"
               autoCapitalize="words"
               autoCorrect={false}

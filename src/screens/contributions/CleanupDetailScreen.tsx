@@ -18,7 +18,7 @@ import { RefusedItemActions } from '../../components/offline/RefusedItemActions'
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { radii } from '../../styles/tokens';
+import { radii, sizes } from '../../styles/tokens';
 import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
 import { useCleanup } from './useCleanup';
 
@@ -48,7 +48,7 @@ export function CleanupDetailScreen({
           aria-label="Where this cleanup happened"
           position={summary.position}
           pinKind={item ? 'pending' : 'cleanup'}
-          padding={{ top: topInset, bottom: radii.sheet }}
+          padding={{ top: topInset + sizes.touchTarget, bottom: radii.sheet }}
         />
       }
       actions={

@@ -120,7 +120,10 @@ test('an ended campaign offers no form', async () => {
 
 test("a cleanup counts for the user's group without a tap on the field", async () => {
   const api = createFakeApi();
-  api.on('GET /me/groups', buildPage([buildGroup({ id: buildId(1), name: 'Eco Club' })]));
+  api.on(
+    'GET /me/groups',
+    buildPage([buildGroup({ id: buildId(1), name: 'Eco Club', myRole: 'member' })]),
+  );
   api.onNetworkError('POST /contributions');
   const { store } = await renderScreen('LogCleanup', undefined, { api });
   await screen.findByText('Eco Club');

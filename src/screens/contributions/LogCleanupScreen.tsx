@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 
-import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { CleanupFields } from '../../components/contributions/CleanupFields';
@@ -50,7 +50,13 @@ export function LogCleanupScreen({
   if (campaign.status === 'ended') {
     return (
       <Screen title="Log a cleanup" onClose={navigation.goBack}>
-        <CampaignEndedNotice />
+        <EmptyState
+          illustration="trophy"
+          title="This campaign has ended"
+          message="Thanks for every bag. Join another campaign to keep logging."
+          actionLabel="Find another campaign"
+          onAction={() => navigation.navigate('CampaignPicker')}
+        />
         {discardSheet}
       </Screen>
     );
