@@ -8,8 +8,11 @@ const CONTRIBUTION_TAGS = [
   'events',
   'groups',
   'leaderboards',
+  'reports',
   'stats',
 ] as const;
+
+const REPORT_TAGS = ['reports', 'activity'] as const;
 
 /** For the queue's requests: a failed attempt is retried, and must not cause refetches each time. */
 function invalidateOnSuccess<Tag>(tags: readonly Tag[]): (result: unknown) => readonly Tag[] {
@@ -36,8 +39,14 @@ export function applyCacheTags(): void {
       createContribution: { invalidatesTags: invalidateOnSuccess(CONTRIBUTION_TAGS) },
       updateContribution: { invalidatesTags: CONTRIBUTION_TAGS },
       deleteContribution: { invalidatesTags: CONTRIBUTION_TAGS },
+      getRoute: { providesTags: [] },
 
       // Reports
+      createReport: { invalidatesTags: invalidateOnSuccess(REPORT_TAGS) },
+      createReportCleanup: { invalidatesTags: invalidateOnSuccess(CONTRIBUTION_TAGS) },
+      claimReport: { invalidatesTags: REPORT_TAGS },
+      releaseClaim: { invalidatesTags: REPORT_TAGS },
+      deleteReport: { invalidatesTags: REPORT_TAGS },
 
       // Groups
       updateGroup: { invalidatesTags: ['groups', 'events', 'leaderboards', 'activity'] },

@@ -42,10 +42,16 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
 
   // Contributions
   amount_required: 'Add at least one bag or a weight.',
+  photo_required: 'Add a photo of your cleanup.',
 
   // Routes
+  route_too_short: 'A route needs at least 330 ft of walking.',
 
   // Reports
+  report_claimed: 'Someone else has claimed this report.',
+  report_cleaned: 'This report is already cleaned up.',
+  report_expired: 'This report has expired.',
+  claim_limit_reached: 'You can hold 5 claims at a time. Clean up or release one first.',
 
   // Groups
   organizer_required: "Only the group's organizers can do that.",

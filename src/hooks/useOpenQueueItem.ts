@@ -6,6 +6,7 @@ export function useOpenQueueItem(): (item: Pick<QueueItem, 'id' | 'kind'>) => vo
   const navigation = useAppNavigation();
   const openersByKind: Record<QueueItem['kind'], (id: string) => void> = {
     contribution: (contributionId) => navigation.navigate('CleanupDetail', { contributionId }),
+    report: (reportId) => navigation.navigate('ReportDetail', { reportId }),
   };
   return ({ id, kind }) => openersByKind[kind](id);
 }

@@ -4,6 +4,7 @@ import { useLiveSocket } from '../live/useLiveSocket';
 import { useIncomingNotifications } from '../notifications/useIncomingNotifications';
 import { useNotificationTaps } from '../notifications/useNotificationTaps';
 import { useQueueToasts } from '../offline/useQueueToasts';
+import { useRouteRecorder } from '../recording/useRouteRecorder';
 
 /** Runs the hooks that are active on every screen. They can navigate and show toasts. */
 export function SessionEffects(): null {
@@ -14,5 +15,6 @@ export function SessionEffects(): null {
   // Keeps the list cached, so that a cleanup logged offline can count for a group.
   useMyGroups();
   useQueueToasts();
+  useRouteRecorder();
   return null;
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { RecordingBar } from '../components/routes/RecordingBar';
 import type { TabParamList } from './routeTypes';
 import { TabBar } from './TabBar';
 import { tabScreens } from './tabScreens';
@@ -9,7 +10,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <RecordingBar />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tab.Screen name="Map" component={tabScreens.Map.component} />
       <Tab.Screen name="Events" component={tabScreens.Events.component} />
       <Tab.Screen name="Stats" component={tabScreens.Stats.component} />

@@ -6,6 +6,8 @@ import { statsScreens } from '../screens/stats/statsScreens';
 import { groupScreens } from '../screens/groups/groupScreens';
 import { notificationScreens } from '../screens/notifications/notificationScreens';
 import { contributionScreens } from '../screens/contributions/contributionScreens';
+import { reportScreens } from '../screens/reports/reportScreens';
+import { routeScreens } from '../screens/routes/routeScreens';
 import type { ScreenDefinitions } from './screenDefinition';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,4 +21,6 @@ export const mainScreens: ScreenDefinitions = {
   ...groupScreens,
   ...notificationScreens,
   ...contributionScreens,
+  ...reportScreens,
+  ...routeScreens,
 };

@@ -23,11 +23,12 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  LogCleanup: { position?: LatLng; mode?: 'route' } | undefined;
+  LogCleanup: { position?: LatLng } | undefined;
   CleanupDetail: { contributionId: string };
   EditCleanup: { contributionId: string };
   PendingItems: undefined;
   RecordRoute: undefined;
+  SaveRoute: undefined;
 
   /** `reportId` opens a refused report of the upload queue for correction. */
   ReportTrash: { position?: LatLng; reportId?: string } | undefined;

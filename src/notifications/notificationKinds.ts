@@ -42,7 +42,7 @@ const JOIN_REQUESTS_TARGET: NotificationTarget = {
 
 const REPORT_TARGET: NotificationTarget = {
   tone: 'report',
-  staleTags: ['activity'],
+  staleTags: ['reports', 'activity'],
   openTarget: (navigation, reportId) => navigation.navigate('ReportDetail', { reportId }),
 };
 

@@ -4,6 +4,7 @@
  */
 import * as z from 'zod';
 
+import { routePointSchema } from '../recording/routeFilter';
 import type { StoredFormat } from '../storage/storedValue';
 
 const baseItemSchema = z.object({
@@ -26,11 +27,27 @@ const contributionItemSchema = baseItemSchema.extend({
   pounds: z.number(),
   note: z.string(),
   groupId: z.string().nullable(),
+  /** Set for a route, together with `distanceM`. */
+  route: z.array(z.array(routePointSchema)).optional(),
+  distanceM: z.number().optional(),
+  /** Set for the cleanup of a report. */
+  reportId: z.string().optional(),
+  /** The element of `photos` that shows the report's trash before the cleanup. */
+  beforePhoto: z.string().optional(),
 });
 
-const queueItemSchema = z.discriminatedUnion('kind', [contributionItemSchema]);
+export const reportSizeSchema = z.enum(['small', 'medium', 'large']);
+
+const reportItemSchema = baseItemSchema.extend({
+  kind: z.literal('report'),
+  size: reportSizeSchema,
+});
+
+const queueItemSchema = z.discriminatedUnion('kind', [contributionItemSchema, reportItemSchema]);
 
 export type ContributionItem = z.infer<typeof contributionItemSchema>;
+
+export type ReportItem = z.infer<typeof reportItemSchema>;
 
 export type QueueItem = z.infer<typeof queueItemSchema>;
 

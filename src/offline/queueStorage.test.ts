@@ -27,6 +27,25 @@ test('a version 1 contribution opens whole', async () => {
   ]);
 });
 
+test.each([
+  ['report', '"kind":"report","size":"large"', { kind: 'report', size: 'large' }],
+  [
+    'route',
+    '"kind":"contribution","route":[[{"lat":40,"lng":-74,"t":5}]],"distanceM":310',
+    { route: [[{ lat: 40, lng: -74, t: 5 }]], distanceM: 310 },
+  ],
+  [
+    'report cleanup',
+    '"kind":"contribution","reportId":"r","beforePhoto":"p.jpg"',
+    { reportId: 'r', beforePhoto: 'p.jpg' },
+  ],
+])('a version 1 %s opens whole', async (_name, fieldsText, expectedFields) => {
+  const text = VERSION_1_CONTRIBUTION.replace('"kind":"contribution"', fieldsText);
+  await AsyncStorage.setItem('account/ada/queue/a', text);
+
+  expect(await readQueueItems('ada')).toMatchObject([expectedFields]);
+});
+
 test('an unreadable item does not hide the others', async () => {
   await AsyncStorage.setItem('account/ada/queue/a', VERSION_1_CONTRIBUTION);
   await AsyncStorage.setItem('account/ada/queue/b', '{"version":1,"da');

@@ -1,29 +1,48 @@
+import { cacheReport } from '../api/cacheReport';
 import { generatedApi, type ContributionRead } from '../api/generated/endpoints';
 import type { AppThunk } from '../store/types';
-import type { ContributionItem, QueueItem } from './queueItem';
+import type { ContributionItem, QueueItem, ReportItem } from './queueItem';
+
+const { createContribution, createReport, createReportCleanup } = generatedApi.endpoints;
+const UNTRACKED = { track: false };
 
 function submitContribution(
-  { id, campaignId, position, bags, pounds, note, groupId, savedAt }: ContributionItem,
+  item: ContributionItem,
   photoUrls: string[],
 ): AppThunk<Promise<ContributionRead>> {
-  const request = generatedApi.endpoints.createContribution.initiate(
-    {
-      contributionCreate: {
-        id,
-        campaignId,
-        kind: 'pin',
-        ...position,
-        bags,
-        pounds,
-        note,
-        groupId,
-        photoUrls,
-        loggedAt: savedAt,
-      },
-    },
-    { track: false },
-  );
-  return (dispatch) => dispatch(request).unwrap();
+  const { id, campaignId, position, bags, pounds, note, groupId, route, reportId } = item;
+  const fields = { id, bags, pounds, note, groupId, loggedAt: item.savedAt };
+
+  return (dispatch) => {
+    if (reportId) {
+      const beforeIndex = item.photos.findIndex((photo) => photo === item.beforePhoto);
+      const reportCleanupCreate = {
+        ...fields,
+        beforePhotoUrl: photoUrls[beforeIndex],
+        photoUrls: photoUrls.filter((_, index) => index !== beforeIndex),
+      };
+      return dispatch(
+        createReportCleanup.initiate({ reportId, reportCleanupCreate }, UNTRACKED),
+      ).unwrap();
+    }
+    const location = route
+      ? { kind: 'route' as const, route }
+      : { kind: 'pin' as const, ...position };
+    const contributionCreate = { ...fields, ...location, campaignId, photoUrls };
+    return dispatch(createContribution.initiate({ contributionCreate }, UNTRACKED)).unwrap();
+  };
+}
+
+function submitReport(
+  { id, campaignId, position, size, savedAt }: ReportItem,
+  [photoUrl = '']: string[],
+): AppThunk<Promise<null>> {
+  return async (dispatch) => {
+    const reportCreate = { id, campaignId, ...position, size, photoUrl, loggedAt: savedAt };
+    const report = await dispatch(createReport.initiate({ reportCreate }, UNTRACKED)).unwrap();
+    if (report.status !== 'hidden') dispatch(cacheReport(report));
+    return null;
+  };
 }
 
 /** Makes an item's API request. Resolves with the contribution that it created, if any. */
@@ -34,5 +53,7 @@ export function submitItem(
   switch (item.kind) {
     case 'contribution':
       return submitContribution(item, photoUrls);
+    case 'report':
+      return submitReport(item, photoUrls);
   }
 }

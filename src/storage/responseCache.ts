@@ -35,6 +35,10 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   // Contributions
   'getContribution',
   'listMyContributions',
+  // Reports
+  'getReport',
+  'listMyClaims',
+  'listMyReports',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;

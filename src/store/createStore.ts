@@ -4,6 +4,7 @@ import { applyCacheTags } from '../api/cacheTags';
 import { generatedApi } from '../api/generated/endpoints';
 import { startQueueSender } from '../offline/queueSender';
 import type { Platform } from '../platform/types';
+import { persistRecording } from '../recording/persistRecording';
 import { persistResponses } from '../storage/responseCache';
 import { persistState } from './persistState';
 import { rootReducer } from './rootReducer';
@@ -15,6 +16,7 @@ export function createStore(platform: Platform): AppStore {
   applyCacheTags();
   persistState(listeners.startListening);
   persistResponses(listeners.startListening);
+  persistRecording(listeners.startListening);
   startQueueSender(listeners.startListening);
 
   return configureStore({

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { generatedApi } from '../api/generated/endpoints';
 import { queueSlice } from '../offline/queueSlice';
+import { recordingSlice } from '../recording/recordingSlice';
 import { deviceSlice } from './deviceSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   generatedApi,
   deviceSlice,
   queueSlice,
+  recordingSlice,
   sessionSlice,
   settingsSlice,
   storedValuesSlice,

@@ -2,11 +2,13 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import type { UserRead } from '../api/generated/endpoints';
 import type { QueueItem } from '../offline/queueItem';
+import type { Recording } from '../recording/recording';
 
 export const sessionStarted = createAction<{
   token: string;
   user: UserRead;
   queueItems: QueueItem[];
+  recording: Recording | null;
   storedValues: Record<string, string>;
 }>('session/started');
 

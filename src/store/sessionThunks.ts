@@ -1,5 +1,6 @@
 import { generatedApi, type SignInResult } from '../api/generated/endpoints';
 import { readQueueItems } from '../offline/queueStorage';
+import { readRecording } from '../recording/recordingStorage';
 import { clearAccountStorage, readAccountSection } from '../storage/accountStorage';
 import { restoreResponses } from '../storage/responseCache';
 import { loadUser } from '../storage/storedUser';
@@ -13,12 +14,13 @@ import type { AppThunk } from './types';
 /** Loads the account's data from the device, then shows the signed-in app. */
 export function startSession({ token, user }: SignInResult): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const [queueItems, storedValues] = await Promise.all([
+    const [queueItems, recording, storedValues] = await Promise.all([
       readQueueItems(user.id),
+      readRecording(user.id),
       readAccountSection(user.id, 'values'),
       dispatch(restoreResponses(user.id)),
     ]);
-    dispatch(sessionStarted({ token, user, queueItems, storedValues }));
+    dispatch(sessionStarted({ token, user, queueItems, recording, storedValues }));
   };
 }
 

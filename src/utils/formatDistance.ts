@@ -7,6 +7,11 @@ export function convertMetersToMiles(meters: number): number {
   return meters / METERS_PER_MILE;
 }
 
+/** Formats a route's length as a figure without its unit: "0.49". */
+export function formatMiles(meters: number): string {
+  return convertMetersToMiles(meters).toFixed(2);
+}
+
 /** Rounds to a multiple of 5 ft, which is finer than the accuracy of a phone's GPS. */
 export function formatFeet(meters: number): string {
   return `${formatNumber(Math.round(meters / METERS_PER_FOOT / 5) * 5)} ft`;

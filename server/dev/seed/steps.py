@@ -5,6 +5,8 @@ from dev.seed.events import seed_events
 from dev.seed.groups import seed_groups
 from dev.seed.milestones import seed_celebrations
 from dev.seed.presences import seed_presences
+from dev.seed.reports import seed_reports
+from dev.seed.routes import seed_routes
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
 
@@ -15,5 +17,7 @@ SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "presences": seed_presences,
     "cleanups": seed_cleanups,
     "events": seed_events,
+    "reports": seed_reports,
+    "routes": seed_routes,
     "milestones": seed_celebrations,
 }

@@ -14,7 +14,8 @@ type ButtonVariant = 'primary' | 'tinted' | 'neutral' | 'danger' | 'text';
 
 interface ButtonProps {
   label: string;
-  onPress: () => unknown;
+  /** Can be omitted only for a button that is always disabled. */
+  onPress?: () => unknown;
   variant?: ButtonVariant;
   /** Colors the `tinted` and `text` variants. */
   tone?: Tone;
@@ -74,7 +75,7 @@ export function Button({
       aria-label={ariaLabel}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={[
         styles.button,
         isSmall && styles.small,

@@ -8,7 +8,9 @@ import { MAX_NOTE_LENGTH, MAX_PHOTO_COUNT, type CleanupValues } from './cleanupV
 interface CleanupFieldsProps {
   values: CleanupValues;
   onChange: (changes: Partial<CleanupValues>) => void;
+  /** A required photo comes before the amounts. */
   isPhotoRequired?: boolean;
+  photoLabel?: string;
 }
 
 /** The amounts, the photos and the note: the fields that every kind of cleanup has. */
@@ -16,14 +18,20 @@ export function CleanupFields({
   values,
   onChange,
   isPhotoRequired,
+  photoLabel,
 }: CleanupFieldsProps): ReactElement {
+  const amountFields = (
+    <AmountFields value={values.amounts} onChange={(amounts) => onChange({ amounts })} />
+  );
+
   return (
     <>
-      <AmountFields value={values.amounts} onChange={(amounts) => onChange({ amounts })} />
+      {!isPhotoRequired && amountFields}
       <PhotoField
         value={values.photos}
         onChange={(photos) => onChange({ photos })}
         maxCount={MAX_PHOTO_COUNT}
+        label={photoLabel}
         required={isPhotoRequired}
       >
         <TextField
@@ -36,6 +44,7 @@ export function CleanupFields({
           onChangeText={(note) => onChange({ note })}
         />
       </PhotoField>
+      {isPhotoRequired && amountFields}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { convertMetersToMiles } from '../../utils/formatDistance';
+import { formatMiles } from '../../utils/formatDistance';
 import { formatNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { FigureRow } from '../common/FigureRow';
@@ -16,7 +16,7 @@ interface CleanupFiguresProps {
 export function CleanupFigures({ summary, isQueued }: CleanupFiguresProps): ReactElement {
   const { bags, pounds, distanceM, points, pointsCap } = summary;
   const figures = [
-    distanceM ? { value: convertMetersToMiles(distanceM).toFixed(2), label: 'miles' } : null,
+    distanceM ? { value: formatMiles(distanceM), label: 'miles' } : null,
     bags > 0 ? { value: formatNumber(bags), label: pluralizeNoun(bags, 'bag') } : null,
     pounds > 0 ? { value: formatNumber(pounds), label: pluralizeNoun(pounds, 'pound') } : null,
     {

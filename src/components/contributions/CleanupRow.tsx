@@ -8,6 +8,7 @@ import { formatRelativeTime } from '../../utils/formatTime';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { TrashBagIcon } from '../common/TrashBagIcon';
+import { RouteOutline } from '../routes/RouteOutline';
 import { getAuthorName } from './cleanupSummary';
 
 export const CleanupRow = memo(function CleanupRow({
@@ -16,11 +17,12 @@ export const CleanupRow = memo(function CleanupRow({
   contribution: ContributionRead;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { id, kind, isMine, loggedAt, areaNames, points } = contribution;
+  const { id, kind, isMine, loggedAt, areaNames, points, routeOutline } = contribution;
 
   return (
     <ListRow
       icon={kind === 'route' ? Route : TrashBagIcon}
+      leading={routeOutline && <RouteOutline outline={routeOutline} />}
       title={formatAmounts(contribution)}
       subtitle={joinDetails([
         !isMine && getAuthorName(contribution),

@@ -1,12 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { isApiError } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessages';
 import { formatCount } from '../../utils/formatNumber';
 import { previewPoints } from '../../utils/points';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { SaveFooter } from '../offline/SaveFooter';
 import {
   validateCleanup,
   type CleanupInput,
@@ -14,8 +10,6 @@ import {
   type CleanupValues,
 } from './cleanupValues';
 import { describePointsCap } from './pointsText';
-
-const STORAGE_ERROR_MESSAGE = "Couldn't save on this phone. Free up some space and try again.";
 
 interface SaveCleanupFooterProps {
   values: CleanupValues;
@@ -33,39 +27,16 @@ export function SaveCleanupFooter({
   isAlreadyAwarded = false,
   onSave,
 }: SaveCleanupFooterProps): ReactElement {
-  const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState<string | null>(null);
   const { input, error } = validateCleanup(values, origin);
   const preview = input && previewPoints({ ...origin, ...input });
-  const hint = preview?.cap ? describePointsCap(preview.cap) : error;
   const sign = isAlreadyAwarded ? '' : '+';
 
-  async function saveCleanup(): Promise<void> {
-    if (!input) return;
-    setIsSaving(true);
-    setSaveError(null);
-    try {
-      await onSave(input);
-    } catch (failure) {
-      setSaveError(isApiError(failure) ? getErrorMessage(failure) : STORAGE_ERROR_MESSAGE);
-      setIsSaving(false);
-    }
-  }
-
   return (
-    <>
-      {saveError && <Notice tone="error" message={saveError} />}
-      {hint && (
-        <AppText variant="caption" color="muted" align="center" aria-live="polite">
-          {hint}
-        </AppText>
-      )}
-      <Button
-        label={preview ? `Save · ${sign}${formatCount(preview.points, 'point')}` : 'Save'}
-        disabled={!input}
-        loading={isSaving}
-        onPress={saveCleanup}
-      />
-    </>
+    <SaveFooter
+      label={preview ? `Save · ${sign}${formatCount(preview.points, 'point')}` : 'Save'}
+      hint={preview?.cap ? describePointsCap(preview.cap) : error}
+      input={input}
+      onSave={onSave}
+    />
   );
 }

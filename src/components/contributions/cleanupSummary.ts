@@ -27,8 +27,9 @@ function formatAreas({ areaNames, isAreaPending }: ContributionRead): string {
 export function summarizeContribution(contribution: ContributionRead): CleanupSummary {
   const { lat, lng, locationLabel, bags, pounds, distanceM, groupId, points, pointsCap } =
     contribution;
+  const [subject, preposition] = distanceM ? ['Walk', 'near'] : ['Cleanup', 'at'];
   return {
-    title: locationLabel ? `Cleanup at ${locationLabel}` : 'Cleanup',
+    title: locationLabel ? `${subject} ${preposition} ${locationLabel}` : subject,
     subtitle: joinDetails([
       getAuthorName(contribution),
       formatRelativeTime(contribution.loggedAt),
@@ -48,10 +49,12 @@ export function summarizeContribution(contribution: ContributionRead): CleanupSu
 }
 
 export function summarizeQueueItem(item: ContributionItem): CleanupSummary {
-  const { points, cap } = previewPoints(item);
+  const isReportCleanup = item.reportId !== undefined;
+  const { points, cap } = previewPoints({ ...item, isReportCleanup });
   return {
     ...item,
-    title: 'Your cleanup',
+    isReportCleanup,
+    title: item.route ? 'Your walk' : 'Your cleanup',
     subtitle: formatRelativeTime(item.savedAt),
     points,
     pointsCap: cap,

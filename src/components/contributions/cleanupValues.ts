@@ -40,6 +40,8 @@ export interface CleanupOrigin {
   /** Set for a route. */
   distanceM?: number | null;
   isReportCleanup?: boolean;
+  /** Set for any cleanup that is submitted for a report, even one that earns no bonus. */
+  needsAfterPhoto?: boolean;
 }
 
 type CleanupValidation = { input: CleanupInput; error: null } | { input: null; error: string };
@@ -71,6 +73,9 @@ export function validateCleanup(
   const { pounds, error: poundsError } = parsePounds(amounts.poundsText);
 
   if (poundsError) return { input: null, error: 'Check the weight.' };
+  if (photos.length === 0 && origin.needsAfterPhoto) {
+    return { input: null, error: 'Add an after photo.' };
+  }
   if (bags === 0 && pounds === 0 && !origin.distanceM) {
     return { input: null, error: getMessageForCode('amount_required') };
   }

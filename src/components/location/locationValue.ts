@@ -25,3 +25,9 @@ export function createLocationValue(position?: LatLng | null): LocationValue {
 export function isManualLocation({ mode, position }: LocationValue): boolean {
   return mode !== 'gps' && position !== null;
 }
+
+/** For a restored draft. The user may have left since, so a GPS position becomes a pin. */
+export function restoreLocationValue(value: LocationValue, position?: LatLng): LocationValue {
+  const pinPosition = position ?? (value.mode === 'gps' ? value.position : null);
+  return pinPosition ? createLocationValue(pinPosition) : value;
+}

@@ -6,7 +6,12 @@ import type { LatLng, MapCameraHandle, MapCameraTarget, MapPadding } from '../..
 import { spacing } from '../../styles/tokens';
 import { BaseMap } from './BaseMap';
 import { computeBounds, computeCircleVertices } from './mapGeometry';
-import { buildPinOverlay, buildRadiusOverlay, buildRouteOverlay } from './overlays';
+import {
+  buildPinOverlay,
+  buildRadiusOverlay,
+  buildRouteEndsOverlay,
+  buildRouteOverlay,
+} from './overlays';
 import { PIN_SIZE, type PinKind } from './pinImages';
 
 const PIN_ZOOM = 15.6;
@@ -16,7 +21,7 @@ interface MapPreviewProps {
   pinKind: PinKind;
   /** Radius of a circle around `position`. The camera fits it. */
   radiusM?: number;
-  /** Segments of a route. The camera fits them. Keep the array's identity stable. */
+  /** Segments of a route, which replace the pin. The camera fits them. Must keep its identity. */
   route?: LatLng[][];
   /** The edges of the map that other views cover. */
   padding?: Partial<MapPadding>;
@@ -59,10 +64,8 @@ export function MapPreview({
   const camera = useMemo(() => {
     const routePoints = route?.flat() ?? [];
     const circleVertices = radiusM ? computeCircleVertices({ lat, lng }, radiusM) : [];
-    // A route's pin can be at its northernmost point.
-    const pinClearance = routePoints.length > 0 ? PIN_SIZE.height - spacing.md : 0;
     return computeCamera({ lat, lng }, [...routePoints, ...circleVertices], {
-      top: top + pinClearance,
+      top,
       right,
       bottom,
       left,
@@ -73,7 +76,8 @@ export function MapPreview({
     () => [
       buildRadiusOverlay('preview-radius', { lat, lng }, radiusM, theme),
       buildRouteOverlay('preview-route', route ?? [], theme),
-      buildPinOverlay('preview-pin', { lat, lng }, pinKind),
+      buildRouteEndsOverlay('preview-route-ends', route ?? [], theme),
+      buildPinOverlay('preview-pin', route ? null : { lat, lng }, pinKind),
     ],
     [lat, lng, pinKind, radiusM, route, theme],
   );

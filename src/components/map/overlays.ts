@@ -70,6 +70,33 @@ export function buildRouteOverlay(id: string, segments: LatLng[][], theme: Theme
   };
 }
 
+/** Marks a route's start with a ring and its end with a dot. */
+export function buildRouteEndsOverlay(id: string, segments: LatLng[][], theme: Theme): MapOverlay {
+  const { halo, route } = getMapPalette(theme);
+  const start = segments[0]?.[0];
+  const end = segments.at(-1)?.at(-1);
+  return {
+    id,
+    data: buildFeatureCollection(
+      start && end
+        ? [buildPointFeature(start, { color: halo }), buildPointFeature(end, { color: route })]
+        : [],
+    ),
+    layers: [
+      {
+        id,
+        type: 'circle',
+        paint: {
+          'circle-color': ['get', 'color'],
+          'circle-radius': 3.5,
+          'circle-stroke-color': route,
+          'circle-stroke-width': 2.5,
+        },
+      },
+    ],
+  };
+}
+
 export function buildRadiusOverlay(
   id: string,
   center: LatLng,

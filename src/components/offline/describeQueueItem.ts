@@ -1,9 +1,13 @@
+import Route from 'lucide-react-native/icons/route';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
 import type { QueueItem } from '../../offline/queueItem';
 import type { Tone } from '../../styles/theme';
 import { formatAmounts } from '../../utils/formatAmount';
 import { formatCount } from '../../utils/formatNumber';
 import type { IconComponent } from '../common/Icon';
 import { TrashBagIcon } from '../common/TrashBagIcon';
+import { PILE_LABELS } from '../reports/reportText';
 
 interface QueueItemDescription {
   noun: string;
@@ -18,9 +22,11 @@ export function describeQueueItem(item: QueueItem): QueueItemDescription {
       return {
         noun: 'cleanup',
         title: formatAmounts(item),
-        icon: TrashBagIcon,
+        icon: item.route ? Route : TrashBagIcon,
         tone: 'contribution',
       };
+    case 'report':
+      return { noun: 'report', title: PILE_LABELS[item.size], icon: TriangleAlert, tone: 'report' };
   }
 }
 

@@ -16,11 +16,15 @@ import { QueueItemBadge } from '../../components/offline/QueueItemBadge';
 import { QueueItemNotice } from '../../components/offline/QueueItemNotice';
 import { RefusedItemActions } from '../../components/offline/RefusedItemActions';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { RoutePrivacyNote } from '../../components/routes/RoutePrivacyNote';
+import { useRouteSegments } from '../../components/routes/useRouteSegments';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { radii, sizes } from '../../styles/tokens';
 import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
 import { useCleanup } from './useCleanup';
+
+const ROUTE_HERO_HEIGHT = 280;
 
 export function CleanupDetailScreen({
   navigation,
@@ -30,11 +34,13 @@ export function CleanupDetailScreen({
   const { top: topInset } = useSafeAreaInsets();
   const campaign = useActiveCampaign();
   const cleanup = useCleanup(contributionId);
+  const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
+  const savedSegments = useRouteSegments(contribution);
   if (!('summary' in cleanup)) return <UnloadedCleanupScreen cleanup={cleanup} />;
 
   const { summary } = cleanup;
   const item = cleanup.status === 'queued' ? cleanup.item : null;
-  const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
+  const segments = item?.route ?? savedSegments;
   const isReadOnly = campaign.status === 'ended' && contribution?.campaignId === campaign.id;
   const canEdit = contribution !== null && contribution.isMine && !isReadOnly;
   const openEditor = (): void => navigation.navigate('EditCleanup', { contributionId });
@@ -43,11 +49,13 @@ export function CleanupDetailScreen({
     <HeroScreen
       title={summary.title}
       onBack={navigation.goBack}
+      heroHeight={segments && ROUTE_HERO_HEIGHT}
       hero={
         <MapPreview
           aria-label="Where this cleanup happened"
           position={summary.position}
           pinKind={item ? 'pending' : 'cleanup'}
+          route={segments}
           padding={{ top: topInset + sizes.touchTarget, bottom: radii.sheet }}
         />
       }
@@ -78,6 +86,7 @@ export function CleanupDetailScreen({
       </Row>
       {item && <QueueItemNotice item={item} />}
       <CleanupFigures summary={summary} isQueued={item !== null} />
+      {segments && contribution?.isMine !== false && <RoutePrivacyNote />}
       {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
       <PhotoGrid photos={summary.photos} />
       {contribution && <CleanupLinks contribution={contribution} />}

@@ -14,6 +14,7 @@ import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFoo
 import { GroupSelectField } from '../../components/groups/GroupSelectField';
 import { LocationField } from '../../components/location/LocationField';
 import { useToast } from '../../context/ToastContext';
+import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -29,6 +30,7 @@ function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement 
   const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const activeCampaign = useActiveCampaign();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const [initialValues] = useState(() => createCleanupValues(summary));
@@ -43,7 +45,11 @@ function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement 
 
   async function saveCleanup(input: CleanupInput): Promise<void> {
     if (cleanup.status === 'queued') {
-      await dispatch(enqueueItem({ ...cleanup.item, ...input }));
+      const { item } = cleanup;
+      // A route cannot be moved, so switching to the right campaign is its only correction.
+      const campaignId =
+        item.refusalCode === 'outside_region' ? activeCampaign.id : item.campaignId;
+      await dispatch(enqueueItem({ ...item, ...input, campaignId }));
     } else {
       showToast(buildUpdateToast(await dispatch(updateCleanup(cleanup.contribution, input))));
     }

@@ -1,21 +1,26 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { CleanupFields } from '../../components/contributions/CleanupFields';
 import { hasUserInput, type CleanupInput } from '../../components/contributions/cleanupValues';
 import { SaveCleanupFooter } from '../../components/contributions/SaveCleanupFooter';
+import { useNewCleanup } from '../../components/contributions/useNewCleanup';
 import { CountForField } from '../../components/groups/CountForField';
 import { LocationField } from '../../components/location/LocationField';
+import type { LocationValue } from '../../components/location/locationValue';
+import { RouteModeCard } from '../../components/routes/RouteModeCard';
+import { StartRouteButton } from '../../components/routes/StartRouteButton';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
-import { useDefaultGroup } from '../../hooks/useDefaultGroup';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { usePresenceReporting } from '../../hooks/usePresenceReporting';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { enqueueItem } from '../../offline/queueThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { selectRecordingStatus } from '../../recording/recordingSlice';
+import { useRecordingControls } from '../../recording/useRecordingControls';
+import { useAppSelector } from '../../store/hooks';
 import { generateId } from '../../utils/generateId';
 import { useCleanupDraft } from './useCleanupDraft';
 
@@ -23,7 +28,6 @@ export function LogCleanupScreen({
   navigation,
   route,
 }: RootScreenProps<'LogCleanup'>): ReactElement {
-  const dispatch = useAppDispatch();
   const campaign = useActiveCampaign();
   usePresenceReporting(campaign.status === 'active');
   // One id for the life of the form, so that a repeated press cannot create a second cleanup.
@@ -31,8 +35,10 @@ export function LogCleanupScreen({
   const { values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(
     route.params?.position,
   );
-  const { defaultGroupId, rememberGroup } = useDefaultGroup();
-  const groupId = values.groupId === undefined ? defaultGroupId : values.groupId;
+  const { groupId, enqueueCleanup } = useNewCleanup(values);
+  const [isRouteMode, setIsRouteMode] = useState(false);
+  const hasRecording = useAppSelector(selectRecordingStatus) !== null;
+  const { startRecording } = useRecordingControls();
   const { discardSheet, leaveScreen } = useDiscardConfirmation({
     hasChanges: hasUserInput(values),
     title: 'Discard this cleanup?',
@@ -40,11 +46,32 @@ export function LogCleanupScreen({
   });
 
   async function saveCleanup(input: CleanupInput): Promise<void> {
-    await dispatch(enqueueItem({ ...input, id, kind: 'contribution', campaignId: campaign.id }));
+    await enqueueCleanup({ ...input, id, campaignId: campaign.id });
     closeDraft();
-    rememberGroup(groupId);
-    void notificationAsync(NotificationFeedbackType.Success);
     leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: id }));
+  }
+
+  function changeLocation(location: LocationValue): void {
+    setIsRouteMode(false);
+    updateValues({ location });
+  }
+
+  function openRecording(): void {
+    leaveScreen(() => navigation.replace('RecordRoute'));
+  }
+
+  function startRoute(): void {
+    startRecording(values);
+    closeDraft();
+    openRecording();
+  }
+
+  function renderFooter(): ReactElement {
+    if (!isRouteMode) {
+      return <SaveCleanupFooter values={{ ...values, groupId }} onSave={saveCleanup} />;
+    }
+    if (hasRecording) return <Button label="Open my route" onPress={openRecording} />;
+    return <StartRouteButton onStart={startRoute} />;
   }
 
   if (campaign.status === 'ended') {
@@ -63,11 +90,7 @@ export function LogCleanupScreen({
   }
 
   return (
-    <Screen
-      title="Log a cleanup"
-      onClose={navigation.goBack}
-      footer={<SaveCleanupFooter values={{ ...values, groupId }} onSave={saveCleanup} />}
-    >
+    <Screen title="Log a cleanup" onClose={navigation.goBack} footer={renderFooter()}>
       {isRestored && (
         <Notice
           tone="contribution"
@@ -76,9 +99,23 @@ export function LogCleanupScreen({
           onAction={resetValues}
         />
       )}
-      <LocationField value={values.location} onChange={(location) => updateValues({ location })} />
-      <CleanupFields values={values} onChange={updateValues} />
-      <CountForField value={groupId} onChange={(value) => updateValues({ groupId: value })} />
+      <LocationField
+        value={values.location}
+        onChange={changeLocation}
+        extraMode={{
+          label: 'Route',
+          icon: Route,
+          isSelected: isRouteMode,
+          content: <RouteModeCard />,
+          onSelect: () => setIsRouteMode(true),
+        }}
+      />
+      {!isRouteMode && (
+        <>
+          <CleanupFields values={values} onChange={updateValues} />
+          <CountForField value={groupId} onChange={(value) => updateValues({ groupId: value })} />
+        </>
+      )}
       {discardSheet}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { ListRow } from '../../components/common/ListRow';
+import { RouteOutline } from '../../components/routes/RouteOutline';
 import { joinDetails } from '../../utils/formatAmount';
 import {
   type ActivityItem,
@@ -16,10 +17,15 @@ interface ActivityRowProps {
   onSelect: (item: ActivityItem) => void;
 }
 
+/** A route's outline never changes, so only its presence is compared. */
+function getComparableFields(item: ActivityItem): object {
+  return item.kind === 'cleanup' ? { ...item, routeOutline: item.routeOutline !== null } : item;
+}
+
 /** A new item shifts the others, which gives each a new object, so items are compared by value. */
 function arePropsEqual(previous: ActivityRowProps, next: ActivityRowProps): boolean {
   return (
-    shallowEqual(previous.item, next.item) &&
+    shallowEqual(getComparableFields(previous.item), getComparableFields(next.item)) &&
     previous.timeLabel === next.timeLabel &&
     previous.onSelect === next.onSelect
   );
@@ -30,9 +36,12 @@ export const ActivityRow = memo(function ActivityRow({
   timeLabel,
   onSelect,
 }: ActivityRowProps): ReactElement {
+  const outline = item.kind === 'cleanup' ? item.routeOutline : null;
+
   return (
     <ListRow
       {...ITEM_APPEARANCES[item.kind]}
+      leading={outline && <RouteOutline outline={outline} />}
       title={formatItemTitle(item)}
       subtitle={joinDetails(listItemDetails(item, timeLabel))}
       onPress={() => onSelect(item)}

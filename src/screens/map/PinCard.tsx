@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/common/Button';
 import { CleanupPinCard } from '../../components/contributions/CleanupPinCard';
 import { EventPinCard } from '../../components/events/EventPinCard';
-import { type ItemReference, useOpenItemDetail } from './useOpenItemDetail';
+import { ReportPinCard } from '../../components/reports/ReportPinCard';
+import type { ItemReference } from './useOpenItemDetail';
 
 interface PinCardProps {
   item: ItemReference;
@@ -12,12 +12,11 @@ interface PinCardProps {
 }
 
 export function PinCard({ item, onNavigate }: PinCardProps): ReactElement {
-  const openItemDetail = useOpenItemDetail();
   switch (item.kind) {
     case 'cleanup':
       return <CleanupPinCard contributionId={item.id} onNavigate={onNavigate} />;
     case 'report':
-      return <Button label="View report" onPress={() => openItemDetail(item)} />;
+      return <ReportPinCard reportId={item.id} onNavigate={onNavigate} />;
     case 'event':
       return <EventPinCard eventId={item.id} onNavigate={onNavigate} />;
   }

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ActivityPage, PresenceRead } from '../../api/generated/endpoints';
 import type { IconComponent } from '../../components/common/Icon';
 import { TrashBagIcon } from '../../components/common/TrashBagIcon';
+import { PILE_LABELS } from '../../components/reports/reportText';
 import type { Tone } from '../../styles/theme';
 import { formatEventStart } from '../../utils/eventTime';
 import { formatAmounts } from '../../utils/formatAmount';
@@ -16,8 +17,6 @@ export const ITEM_APPEARANCES: Record<ItemKind, { icon: IconComponent; tone: Ton
   report: { icon: TriangleAlert, tone: 'report' },
   event: { icon: CalendarDays, tone: 'event' },
 };
-
-const PILE_LABELS = { small: 'Small pile', medium: 'Medium pile', large: 'Large pile' };
 
 /** Returns "3 bags at 5th Ave & 3rd St", "Large pile in Gowanus" or an event's title. */
 export function formatItemTitle(item: ActivityItem): string {
