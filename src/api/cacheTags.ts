@@ -77,6 +77,10 @@ export function applyCacheTags(): void {
       exportGroupAttendance: { providesTags: [] },
 
       // Rewards
+      createRedemption: { invalidatesTags: ['rewards', 'account'] },
+      listPointsEntries: { providesTags: ['rewards', 'contributions'] },
+      lookUpRedemptionCode: { invalidatesTags: [] },
+      markRedemptionUsed: { invalidatesTags: [] },
 
       // Moderation
     },

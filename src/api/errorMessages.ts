@@ -82,6 +82,14 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   roster_closed: 'The roster closed 24 hours after the event ended.',
 
   // Rewards
+  rewards_disabled: "Rewards aren't available in this campaign right now.",
+  insufficient_points: "You don't have enough points for this offer.",
+  offer_sold_out: 'This offer just sold out. No points were spent.',
+  offer_expired: 'This offer has ended. No points were spent.',
+  offer_cost_changed: 'The cost just changed. Check it and confirm again.',
+  staff_required: "Only a partner's staff can check codes.",
+  redemption_code_unknown: "Unknown code. Check each character, and that it's for your business.",
+  redemption_lookup_locked: 'Too many tries. Wait a minute, then check the code again.',
 
   // Moderation
 } satisfies Partial<Record<ErrorCode | ClientErrorCode, string>>;

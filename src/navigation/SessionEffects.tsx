@@ -1,4 +1,5 @@
 import { useEventSync } from '../hooks/events/useEventSync';
+import { useRewardsSync } from '../hooks/rewards/useRewardsSync';
 import { useMyGroups } from '../hooks/useMyGroups';
 import { useLiveSocket } from '../live/useLiveSocket';
 import { useIncomingNotifications } from '../notifications/useIncomingNotifications';
@@ -12,6 +13,7 @@ export function SessionEffects(): null {
   useIncomingNotifications();
   useNotificationTaps();
   useEventSync();
+  useRewardsSync();
   // Keeps the list cached, so that a cleanup logged offline can count for a group.
   useMyGroups();
   useQueueToasts();

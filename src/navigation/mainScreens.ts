@@ -2,6 +2,7 @@ import { CommunityRulesScreen } from '../screens/auth/CommunityRulesScreen';
 import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen';
 import { eventScreens } from '../screens/events/eventScreens';
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
+import { rewardScreens } from '../screens/rewards/rewardScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
 import { groupScreens } from '../screens/groups/groupScreens';
 import { notificationScreens } from '../screens/notifications/notificationScreens';
@@ -17,6 +18,7 @@ export const mainScreens: ScreenDefinitions = {
   CommunityRules: { component: CommunityRulesScreen },
   ...eventScreens,
   ...statsScreens,
+  ...rewardScreens,
   ...leaderboardScreens,
   ...groupScreens,
   ...notificationScreens,

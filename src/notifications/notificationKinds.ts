@@ -48,7 +48,7 @@ const REPORT_TARGET: NotificationTarget = {
 
 const REDEMPTION_TARGET: NotificationTarget = {
   tone: 'points',
-  staleTags: ['account'],
+  staleTags: ['account', 'rewards'],
   openTarget: (navigation, redemptionId) => navigation.navigate('Redemption', { redemptionId }),
 };
 

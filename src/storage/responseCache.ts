@@ -39,6 +39,10 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   'getReport',
   'listMyClaims',
   'listMyReports',
+  // Rewards
+  'listOffers',
+  'getRewardsAccount',
+  'listPointsEntries',
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;

@@ -5,6 +5,7 @@ import { generatedApi } from '../api/generated/endpoints';
 import { startQueueSender } from '../offline/queueSender';
 import type { Platform } from '../platform/types';
 import { persistRecording } from '../recording/persistRecording';
+import { persistOpenRedemptions } from '../storage/openRedemptions';
 import { persistResponses } from '../storage/responseCache';
 import { persistState } from './persistState';
 import { rootReducer } from './rootReducer';
@@ -17,6 +18,7 @@ export function createStore(platform: Platform): AppStore {
   persistState(listeners.startListening);
   persistResponses(listeners.startListening);
   persistRecording(listeners.startListening);
+  persistOpenRedemptions(listeners.startListening);
   startQueueSender(listeners.startListening);
 
   return configureStore({

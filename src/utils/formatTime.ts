@@ -21,6 +21,11 @@ export function formatRelativeTime(
   return format(timestamp, isSameYear(now, timestamp) ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** Formats `timestamp` in the device's time zone: "Jan 4, 3:05 PM". */
+export function formatDateTime(timestamp: string): string {
+  return format(timestamp, 'MMM d, h:mm a');
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

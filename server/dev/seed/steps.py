@@ -7,6 +7,7 @@ from dev.seed.milestones import seed_celebrations
 from dev.seed.presences import seed_presences
 from dev.seed.reports import seed_reports
 from dev.seed.routes import seed_routes
+from dev.seed.rewards import seed_rewards
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
 
@@ -19,5 +20,6 @@ SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "events": seed_events,
     "reports": seed_reports,
     "routes": seed_routes,
+    "rewards": seed_rewards,
     "milestones": seed_celebrations,
 }

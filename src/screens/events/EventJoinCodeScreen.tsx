@@ -1,12 +1,13 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { EventRead } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { LargeCode } from '../../components/common/LargeCode';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { Stack } from '../../components/common/Stack';
@@ -22,28 +23,6 @@ import {
   isFinished,
 } from '../../utils/eventTime';
 import { formatNumber } from '../../utils/formatNumber';
-
-/** Two lines of three characters, as large as the screen allows, to be read from a distance. */
-function LargeCode({ code }: { code: string }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const fontSize = Math.min(width * 0.25, height * 0.125);
-
-  return (
-    <Stack accessible role="img" aria-label={`Join code ${[...code].join(' ')}`} gap="none">
-      {[code.slice(0, 3), code.slice(3)].map((line, index) => (
-        <AppText
-          key={index}
-          color="onInverse"
-          align="center"
-          allowFontScaling={false}
-          style={[styles.code, { fontSize, lineHeight: fontSize * 1.15 }]}
-        >
-          {line}
-        </AppText>
-      ))}
-    </Stack>
-  );
-}
 
 function CheckInProgress({ event, phase }: { event: EventRead; phase: EventPhase }): ReactElement {
   if (phase === 'upcoming' || isFinished(phase)) {
@@ -102,7 +81,7 @@ export function EventJoinCodeScreen({
         <AppText variant="subheading" color="onInverse" align="center">
           {event.title}
         </AppText>
-        <LargeCode code={event.joinCode} />
+        <LargeCode label="Join code" code={event.joinCode} />
         <AppText color="onInverseMuted" align="center">
           In Stoopsweep, open this event, tap Check in and enter the code.
         </AppText>
@@ -114,5 +93,4 @@ export function EventJoinCodeScreen({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
-  code: { fontWeight: '700', letterSpacing: 6 },
 });

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator, Page } from '@playwright/test';
+
+import type { RedemptionRead } from '../../src/api/generated/endpoints';
+import { logCleanup } from './activity';
+import { callApi, type Account } from './api';
+
+/** Creates "Any small coffee" for 150 points at a new partner of `staff`, and returns its id. */
+export function createOffer(staff: Account, stock: number): Promise<string> {
+  return staff.callApi<string>(`POST /dev/offers?stock=${stock}`);
+}
+
+/** Also marks the reached milestones as celebrated, so that no celebration covers the screen. */
+export async function earnPoints(account: Account, points: number): Promise<void> {
+  const { campaignId } = await logCleanup(account, { bags: points / 10 });
+  await account.callApi(`POST /milestones/celebrations?campaignId=${campaignId}`);
+}
+
+export function redeemOffer(account: Account, offerId: string): Promise<RedemptionRead> {
+  return account.callApi('POST /redemptions', { id: randomUUID(), offerId });
+}
+
+export function expireRedemption(redemption: RedemptionRead): Promise<void> {
+  return callApi(`POST /dev/redemptions/${redemption.id}/expire`);
+}
+
+export function getLargeCode(page: Page): Locator {
+  return page.getByRole('img', { name: /^Reward code/ });
+}
+
+export async function openCode(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Show your code/ }).click();
+}
+
+export async function openStaffMode(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Staff mode/ }).click();
+}
+
+export async function enterCustomerCode(page: Page, code: string): Promise<void> {
+  await page.getByLabel("Customer's code").fill(code);
+}
