@@ -6,8 +6,8 @@ from dev.seed.groups import seed_groups
 from dev.seed.milestones import seed_celebrations
 from dev.seed.presences import seed_presences
 from dev.seed.reports import seed_reports
-from dev.seed.routes import seed_routes
 from dev.seed.rewards import seed_rewards
+from dev.seed.routes import seed_routes
 from dev.seed.state import SeedState
 from dev.seed.users import seed_users
 

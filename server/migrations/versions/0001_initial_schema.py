@@ -402,7 +402,12 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("kind IN ('redemption', 'refund')"),
     )
-    op.create_index(op.f("ix_ledger_entries_user_id_id"), "ledger_entries", ["user_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_ledger_entries_user_id_created_at_id"),
+        "ledger_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -24,7 +24,7 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         CheckConstraint("amount <> 0", name="nonzero_amount"),
-        Index(None, "user_id", "id"),
+        Index(None, "user_id", "created_at", "id"),
         Index(
             None, "source_id", "kind", unique=True, postgresql_where=text("kind IN ('redemption', 'refund')")
         ),

@@ -25,7 +25,11 @@ async def list_points_entries(context: Context, *, user_id: UUID, page: PageRequ
         .where(LedgerEntry.user_id == user_id)
     )
     rows, next_cursor = await fetch_page(
-        context.session, statement, page=page, sort_columns=[LedgerEntry.id], descending=True
+        context.session,
+        statement,
+        page=page,
+        sort_columns=[LedgerEntry.created_at, LedgerEntry.id],
+        descending=True,
     )
     return PointsEntryPage(items=[_build_entry_read(context, row) for row in rows], next_cursor=next_cursor)
 

@@ -63,6 +63,6 @@ export const OfferCard = memo(function OfferCard({
 });
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  card: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
   button: { paddingHorizontal: spacing.xl },
 });

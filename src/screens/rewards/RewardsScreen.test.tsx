@@ -125,13 +125,10 @@ test.each([
   ['hidden from volunteers', [], 0],
   ['shown to staff', [buildPartner()], 1],
 ])('staff mode is %s', async (_description, staffPartners, expectedCount) => {
-  api.on(
-    'GET /me/rewards',
-    buildRewardsAccount({ staffPartners, openRedemptions: [buildRedemption()] }),
-  );
+  api.on('GET /me/rewards', buildRewardsAccount({ staffPartners }));
 
   await renderRewards();
 
-  await screen.findByText('7KQ4 M9XD');
+  await screen.findByText('Any small coffee');
   expect(screen.queryAllByText('Staff mode')).toHaveLength(expectedCount);
 });

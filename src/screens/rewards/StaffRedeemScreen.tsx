@@ -92,9 +92,7 @@ export function StaffRedeemScreen({ navigation }: RootScreenProps<'StaffRedeem'>
             <AppText role="heading" variant="heading">
               Enter the customer&apos;s code
             </AppText>
-            <AppText color="muted">
-              You&apos;ll see their reward before it&apos;s marked as used.
-            </AppText>
+            <AppText color="muted">You&apos;ll see the reward before you confirm.</AppText>
           </Stack>
           <CodeInput
             label="Customer's code"
