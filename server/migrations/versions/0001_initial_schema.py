@@ -429,6 +429,7 @@ def upgrade() -> None:
         ),
         sa.Column("sort_index", sa.Integer(), nullable=False),
         sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_files", sa.Boolean(), server_default="true", nullable=False),
         sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column("is_item_hidden", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -519,6 +520,7 @@ def upgrade() -> None:
         sa.Column("mentioned_user_id", sa.Uuid(), nullable=True),
         sa.Column("is_muted", sa.Boolean(), nullable=False),
         sa.Column("is_delivery_pending", sa.Boolean(), nullable=False),
+        sa.Column("message_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -534,6 +536,13 @@ def upgrade() -> None:
         ["mentioned_user_id"],
         unique=False,
         postgresql_where=sa.text("mentioned_user_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_message_due_at"),
+        "notifications",
+        ["message_due_at"],
+        unique=False,
+        postgresql_where=sa.text("message_due_at IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_outbox",

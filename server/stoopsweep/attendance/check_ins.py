@@ -18,7 +18,7 @@ from stoopsweep.events.models import JOIN_CODE_LENGTH, CheckInMethod, Event, Rsv
 from stoopsweep.events.rsvps import build_empty_rsvp, reconcile_rsvps
 from stoopsweep.events.schemas import EventSummary
 from stoopsweep.events.summaries import build_event_summary, select_event_summaries
-from stoopsweep.users.service import lock_user
+from stoopsweep.users.service import lock_author
 
 MAX_ACCURACY_M = 100
 CODE_ATTEMPT_LIMIT = RateLimitItemPerHour(5)
@@ -27,7 +27,7 @@ CODE_ATTEMPT_LIMIT = RateLimitItemPerHour(5)
 async def check_in_user(
     context: Context, *, event_id: UUID, user_id: UUID, proof: GpsCheckIn | CodeCheckIn
 ) -> None:
-    await lock_user(context, user_id=user_id)
+    await lock_author(context, user_id=user_id)
     view = await lock_event_view(context, event_id=event_id, viewer_id=user_id)
     require_unfinished(view.event, context.now)
     require_not_checked_in(view)

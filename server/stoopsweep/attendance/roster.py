@@ -11,12 +11,12 @@ from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, NotFoundError
 from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_live_message
 from stoopsweep.core.pagination import PageRequest, fetch_page
+from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
 from stoopsweep.events.access import lock_events, require_not_cancelled
 from stoopsweep.events.models import CheckInMethod, Event, Rsvp, RsvpStatus
 from stoopsweep.events.rsvps import build_empty_rsvp
 from stoopsweep.events.summaries import EventView
 from stoopsweep.groups.access import select_member_ids
-from stoopsweep.groups.search_keys import build_all_words_filter, build_search_key
 from stoopsweep.users.models import User
 from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME, UserSummary
 from stoopsweep.users.service import lock_user

@@ -28,9 +28,13 @@ async def issue_token(context: Context, *, user: User) -> str:
 
 
 async def authenticate_token(context: Context, *, token: str) -> User:
+    """Call it before any write: once a day it commits the renewal of the session."""
     session_id = _decode_session_id(context, token)
     result = await context.session.execute(
-        select(User, AuthSession.last_used_at).join(AuthSession).where(AuthSession.id == session_id)
+        select(User, AuthSession.last_used_at)
+        .join(AuthSession)
+        # A sign-in that overlaps the account's deletion can commit its session after the revocation.
+        .where(AuthSession.id == session_id, User.deletion_requested_at.is_(None))
     )
     row = result.one_or_none()
     if row is None:
@@ -43,6 +47,8 @@ async def authenticate_token(context: Context, *, token: str) -> User:
         await context.session.execute(
             update(AuthSession).where(AuthSession.id == session_id).values(last_used_at=context.now)
         )
+        # A revocation locks the user and then the session, so keeping this lock could deadlock.
+        await context.session.commit()
     return user
 
 

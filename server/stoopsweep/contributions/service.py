@@ -5,9 +5,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from asyncpg import UniqueViolationError
 from sqlalchemy import func, select
-from sqlalchemy.exc import IntegrityError
 
 from stoopsweep.campaigns.service import clamp_save_time, get_active_campaign, get_campaign_for_queued_item
 from stoopsweep.contributions.attribution import assign_event_and_group, find_valid_group_id
@@ -16,10 +14,10 @@ from stoopsweep.contributions.models import Contribution, ContributionKind, Cont
 from stoopsweep.contributions.routes.schemas import RecordedRoute
 from stoopsweep.contributions.routes.service import erase_route, measure_route
 from stoopsweep.contributions.schemas import ContributionCreate, ContributionFields, ContributionUpdate
+from stoopsweep.core.client_ids import build_id_conflict, insert_with_client_id
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import (
-    ConflictError,
     ForbiddenError,
     InvalidInputError,
     NotFoundError,
@@ -88,7 +86,7 @@ async def find_replayed_contribution(
     """`user` must be locked, so that a concurrent request with the same id has committed."""
     contribution = await context.session.get(Contribution, contribution_id)
     if contribution is not None and contribution.user_id != user.id:
-        raise _build_id_conflict(contribution_id)
+        raise build_id_conflict(Contribution, contribution_id)
     return contribution
 
 
@@ -121,7 +119,7 @@ async def save_new_contribution(
     await _apply_fields(context, contribution, fields)
     await assign_event_and_group(context, contribution=contribution)
     await _award_points(context, contribution)
-    await _insert_contribution(context, contribution)
+    await insert_with_client_id(context, row=contribution, row_id=contribution.id)
     if fields.photo_urls:
         await _attach_photos(context, contribution, fields.photo_urls)
     await record_changes(
@@ -292,19 +290,3 @@ async def _attach_photos(context: Context, contribution: Contribution, photo_url
         urls=photo_urls,
         field="photoUrls",
     )
-
-
-async def _insert_contribution(context: Context, contribution: Contribution) -> None:
-    context.session.add(contribution)
-    try:
-        await context.session.flush()
-    except IntegrityError as error:
-        # The author's lock does not cover a concurrent request of another user with the same id.
-        cause = error.driver_exception
-        if isinstance(cause, UniqueViolationError) and cause.constraint_name == "pk_contributions":
-            raise _build_id_conflict(contribution.id) from error
-        raise
-
-
-def _build_id_conflict(contribution_id: UUID) -> ConflictError:
-    return ConflictError(f"Contribution id {contribution_id} belongs to another user")

@@ -2,14 +2,8 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from stoopsweep.core.body_sizes import build_size_error, get_max_body_bytes
 from stoopsweep.core.error_handlers import build_error_response
-from stoopsweep.core.errors import PayloadTooLargeError
-
-BYTES_PER_MEGABYTE = 1024 * 1024
-MAX_JSON_BYTES = 2 * BYTES_PER_MEGABYTE
-MAX_UPLOAD_BYTES = 8 * BYTES_PER_MEGABYTE
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-UPLOAD_PATH = "/media"
 
 
 class BodyLimitMiddleware:
@@ -22,14 +16,9 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        if scope["path"].endswith(UPLOAD_PATH):
-            max_bytes = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
-            message = f"file exceeds the limit of {MAX_UPLOAD_BYTES // BYTES_PER_MEGABYTE} MB"
-        else:
-            max_bytes = MAX_JSON_BYTES
-            message = f"body exceeds the limit of {MAX_JSON_BYTES // BYTES_PER_MEGABYTE} MB"
+        max_bytes = get_max_body_bytes(scope["path"])
         # Starlette's middleware covers chunked bodies, but answers a declared length in plain text.
         if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
-            await build_error_response(PayloadTooLargeError(message))(scope, receive, send)
+            await build_error_response(build_size_error(scope["path"]))(scope, receive, send)
         else:
             await RequestBodyLimitMiddleware(self._app, max_bytes)(scope, receive, send)

@@ -7,19 +7,18 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from stoopsweep.core.body_sizes import build_size_error
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
 from stoopsweep.core.schemas import ApiModel
 
 # PostgreSQL rejects U+0000 in text (22021) and in JSON (22P05).
 NUL_CHARACTER_SQLSTATES = {"22021", "22P05"}
-
-ERROR_CODE_BY_STATUS: dict[int, ErrorCode] = {
-    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
-    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
-}
+# Deadlock victim (40P01), too many connections (53300), server stopping or starting (57P01 to 57P03).
+TRANSIENT_SQLSTATES = {"40P01", "53300", "57P01", "57P02", "57P03"}
 
 
 class ErrorBody(ApiModel, json_schema_serialization_defaults_required=False):
@@ -50,18 +49,27 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(api_error)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODE_BY_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            return build_error_response(build_size_error(request.scope["path"]))
+        code = ErrorCode.NOT_FOUND if error.status_code == HTTPStatus.NOT_FOUND else ErrorCode.INVALID_INPUT
         body = ErrorBody(code=code, message=error.detail)
         return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(_: Request, error: DBAPIError) -> JSONResponse:
-        if getattr(error.orig, "sqlstate", None) in NUL_CHARACTER_SQLSTATES:
+        sqlstate = getattr(error.orig, "sqlstate", None)
+        if sqlstate in NUL_CHARACTER_SQLSTATES:
             return build_error_response(InvalidInputError("Text must not contain U+0000", field="body"))
         if error.connection_invalidated:
             return build_error_response(ServiceUnavailableError("The database connection was lost"))
+        if sqlstate in TRANSIENT_SQLSTATES:
+            return build_error_response(ServiceUnavailableError(f"PostgreSQL returned SQLSTATE {sqlstate}"))
         raise error
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_: Request, __: PoolTimeoutError) -> JSONResponse:
+        return build_error_response(ServiceUnavailableError("The database connection pool is exhausted"))
 
     @app.exception_handler(ConnectionError)
     @app.exception_handler(RedisError)

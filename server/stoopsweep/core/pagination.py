@@ -3,12 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cache
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import BigInteger, ColumnElement, Row, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,7 +22,13 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 Item = TypeVar("Item")
-CursorInteger = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+# A cursor is client input, and the database driver raises an error for values beyond these ranges.
+BOUNDED_CURSOR_TYPES: dict[type, object] = {
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    datetime: Annotated[
+        AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(9999, 1, 1, tzinfo=UTC))
+    ],
+}
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
 
@@ -54,7 +61,7 @@ def encode_cursor(values: Sequence[object]) -> str:
 
 @cache
 def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    bounded_types = tuple(CursorInteger if value_type is int else value_type for value_type in value_types)
+    bounded_types = tuple(BOUNDED_CURSOR_TYPES.get(value_type, value_type) for value_type in value_types)
     tuple_type: Any = GenericAlias(tuple, bounded_types)
     return TypeAdapter(tuple_type)
 

@@ -1,6 +1,7 @@
 """The connections and adapters that one process shares between its transactions."""
 
 from dataclasses import dataclass
+from typing import Any
 
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
@@ -42,10 +43,13 @@ def create_redis_client(settings: Settings) -> Redis:
 def create_runtime(settings: Settings, adapters: Adapters) -> Runtime:
     """Create the runtime. Connections open on first use."""
     redis = create_redis_client(settings)
+    # The pool has the timeouts. A request can hold row locks while it waits for the rate limiter.
+    storage_options: dict[str, Any] = {"connection_pool": redis.connection_pool}
     rate_limit_storage = RedisStorage(
         f"async+{settings.redis_url}",
         implementation="redispy",
         key_prefix=f"{settings.redis_namespace}:rate-limit",
+        **storage_options,
     )
     return Runtime(
         settings=settings,

@@ -3,7 +3,7 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, PlainSerializer
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, PlainSerializer
 from pydantic.alias_generators import to_camel
 
 
@@ -23,8 +23,8 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-# Annotation for names and titles, placed after the length constraints.
-SingleLine = AfterValidator(collapse_whitespace)
+# Annotation for names and titles. Placed after the length constraints, it runs before them.
+SingleLine = BeforeValidator(lambda value: collapse_whitespace(value) if isinstance(value, str) else value)
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

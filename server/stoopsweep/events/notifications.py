@@ -42,7 +42,9 @@ async def notify_events_changed(
         body = f"{event.title} is now {format_event_time(event, view.time_zone)}.{location}"
         return f"Event changed: {event.title}", body
 
-    await _notify_respondents(context, events, NotificationKind.EVENT_CHANGED, organizer_id, build_text)
+    await _notify_respondents(
+        context, view.group, events, NotificationKind.EVENT_CHANGED, organizer_id, build_text
+    )
 
 
 async def notify_events_cancelled(
@@ -54,10 +56,16 @@ async def notify_events_cancelled(
         body = f"{view.group.name} cancelled {event.title} on {event_time}.{later_dates}"
         return f"Cancelled: {event.title}", body
 
-    await _notify_respondents(context, events, NotificationKind.EVENT_CANCELLED, organizer_id, build_text)
+    await _notify_respondents(
+        context, view.group, events, NotificationKind.EVENT_CANCELLED, organizer_id, build_text
+    )
 
 
 async def notify_waitlist_promoted(context: Context, *, event: Event, user_ids: Collection[UUID]) -> None:
+    """Sends nothing for a hidden event or group, because the text quotes the title."""
+    group = await context.session.get_one(Group, event.group_id)
+    if event.hidden_at is not None or group.hidden_at is not None:
+        return
     campaign = await context.session.get_one(Campaign, event.campaign_id)
     await notify_users(
         context,
@@ -71,17 +79,20 @@ async def notify_waitlist_promoted(context: Context, *, event: Event, user_ids: 
 
 async def _notify_respondents(
     context: Context,
+    group: Group,
     events: Sequence[Event],
     kind: NotificationKind,
     organizer_id: UUID,
     build_text: Callable[[Event], tuple[str, str]],
 ) -> None:
     """Notify each user who is going or waitlisted once, about their first event in `events`."""
+    respondents = select(Rsvp.user_id).where(Rsvp.status != RsvpStatus.CANCELLED)
+    if group.requires_approval:
+        # A member who checked in and was then removed keeps their RSVP.
+        respondents = respondents.where(Rsvp.user_id.in_(select_member_ids(group.id)))
     notified_user_ids = {organizer_id}
     for event in events:
-        respondent_ids = await context.session.scalars(
-            select(Rsvp.user_id).where(Rsvp.event_id == event.id, Rsvp.status != RsvpStatus.CANCELLED)
-        )
+        respondent_ids = await context.session.scalars(respondents.where(Rsvp.event_id == event.id))
         if user_ids := set(respondent_ids) - notified_user_ids:
             title, body = build_text(event)
             await notify_users(

@@ -7,9 +7,10 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import or_
 
 from stoopsweep.campaigns.service import get_active_campaign
+from stoopsweep.core.client_ids import build_id_conflict, insert_with_client_id
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import ConflictError, InvalidInputError
+from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_live_message
 from stoopsweep.core.short_codes import generate_short_code
 from stoopsweep.events import notifications, schedule
@@ -22,7 +23,7 @@ from stoopsweep.events.visibility import build_later_dates_filter
 from stoopsweep.geo.locations import resolve_location
 from stoopsweep.groups.access import require_organizer
 from stoopsweep.groups.models import Group
-from stoopsweep.users.service import lock_user
+from stoopsweep.users.service import lock_author
 
 MAX_DURATION = timedelta(hours=12)
 MAX_SCHEDULING_PERIOD = timedelta(days=730)
@@ -38,10 +39,10 @@ COUPLED_FIELD_GROUPS = ({"start_time", "end_time"}, {"lat", "lng", "meeting_poin
 async def create_event(context: Context, *, user_id: UUID, body: EventCreate) -> Event:
     """Create the event and its repeats, and return the first."""
     # The lock makes concurrent retries of one id run in turn.
-    await lock_user(context, user_id=user_id)
+    await lock_author(context, user_id=user_id)
     if existing_event := await context.session.get(Event, body.id):
         if existing_event.creator_id != user_id:
-            raise ConflictError(f"Event id {body.id} belongs to another user")
+            raise build_id_conflict(Event, body.id)
         return existing_event
 
     group = await require_organizer(context, group_id=body.group_id, user_id=user_id)
@@ -72,8 +73,8 @@ async def create_event(context: Context, *, user_id: UUID, body: EventCreate) ->
         event.set_location(location)
         _write_fields(event, body.model_copy(update={"start_date": start_date}), time_zone)
         events.append(event)
-    context.session.add_all(events)
-    await context.session.flush()
+    await insert_with_client_id(context, row=events[0], row_id=body.id)
+    context.session.add_all(events[1:])
 
     await notifications.notify_event_created(context, event=events[0], group=group, time_zone=time_zone)
     _publish_change(context, event=events[0], group=group)

@@ -1,29 +1,24 @@
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json
 from sqlalchemy import (
-    ColumnElement,
     ScalarSelect,
     SQLColumnExpression,
-    Uuid,
-    any_,
     delete,
     func,
     insert,
-    literal,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.pagination import PageRequest, fetch_page
-from stoopsweep.geo.models import Area, AreaKind, AreaPart, LocatedMixin, Location
+from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
+from stoopsweep.geo.models import Area, AreaKind, AreaPart, Location
 from stoopsweep.geo.region_models import GeodataRevision
-from stoopsweep.geo.schemas import AreaOutline, AreaPage, build_area_read
+from stoopsweep.geo.schemas import AreaNames, AreaOutline, AreaPage, build_area_read
 
 MAX_PART_VERTICES = 400
 
@@ -38,13 +33,9 @@ async def get_area(context: Context, *, campaign_id: UUID, area_id: UUID) -> Are
     return area
 
 
-async def fetch_area_names(context: Context, *, items: Iterable[LocatedMixin | Location]) -> dict[UUID, str]:
-    """Return the name of each area that `items` refer to, by area id."""
-    area_ids = list({area_id for item in items for area_id in item.area_ids})
-    if not area_ids:
-        return {}
-    statement = select(Area.id, Area.name).where(Area.id == any_(literal(area_ids, ARRAY(Uuid))))
-    return {row.id: row.name for row in await context.session.execute(statement)}
+async def fetch_area_names(context: Context, *, location: Location) -> AreaNames:
+    rows = await context.session.execute(select(Area.kind, Area.name).where(Area.id.in_(location.area_ids)))
+    return AreaNames(**{row.kind: row.name for row in rows})
 
 
 def select_area_name(area_id: SQLColumnExpression[Any]) -> ScalarSelect[str | None]:
@@ -59,18 +50,12 @@ async def list_areas(
     statement = select(Area, borough_name).where(Area.campaign_id == campaign_id, ~Area.is_retired)
     if kind is not None:
         statement = statement.where(Area.kind == kind)
-    for word in query.replace("-", " ").split():
-        searched_text = _fold_text(func.concat(Area.name, borough_name))
-        statement = statement.where(func.strpos(searched_text, _fold_text(literal(word))) > 0)
+    search_key = build_search_key(func.concat(Area.name, borough_name))
+    statement = statement.where(build_all_words_filter(search_key, query.replace("-", " ")))
     rows, next_cursor = await fetch_page(
         context.session, statement, page=page, sort_columns=[Area.name, Area.id], descending=False
     )
     return AreaPage(items=[build_area_read(row[0], row[1]) for row in rows], next_cursor=next_cursor)
-
-
-def _fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
-    """Remove case, accents, spaces and punctuation."""
-    return func.translate(func.lower(func.unaccent(text)), " '(),-./", "")
 
 
 async def list_area_outlines(context: Context, *, campaign_id: UUID, kind: AreaKind) -> list[AreaOutline]:

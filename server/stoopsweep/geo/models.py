@@ -93,10 +93,6 @@ class LocatedMixin:
     zip_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
     borough_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
 
-    @property
-    def area_ids(self) -> list[UUID]:
-        return self.get_location().area_ids
-
     def get_location(self) -> Location:
         return Location(
             self.lat, self.lng, self.location_label, self.neighborhood_id, self.zip_id, self.borough_id

@@ -21,7 +21,6 @@ from stoopsweep.geo.schemas import (
     ReverseGeocodeRead,
     ReverseGeocodeRequest,
     build_area_ids,
-    build_area_names,
     build_area_read,
 )
 from stoopsweep.geo.search import service as search_service
@@ -78,10 +77,9 @@ async def reverse_geocode(context: RequestContext, body: ReverseGeocodeRequest) 
         return ReverseGeocodeRead(
             is_inside_region=False, label=None, area_ids=AreaIds(), area_names=AreaNames()
         )
-    area_names = await areas.fetch_area_names(context, items=[location])
     return ReverseGeocodeRead(
         is_inside_region=True,
         label=location.label,
         area_ids=build_area_ids(location),
-        area_names=build_area_names(location, area_names),
+        area_names=await areas.fetch_area_names(context, location=location),
     )

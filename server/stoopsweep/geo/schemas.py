@@ -1,11 +1,9 @@
-from collections.abc import Mapping
 from enum import StrEnum, auto
-from typing import TypedDict
 from uuid import UUID
 
 from stoopsweep.core.pagination import Page
 from stoopsweep.core.schemas import ApiModel, Bounds, Latitude, Longitude
-from stoopsweep.geo.models import Area, AreaKind, LocatedMixin, Location
+from stoopsweep.geo.models import Area, AreaKind, Location
 
 
 class AreaIds(ApiModel):
@@ -23,14 +21,6 @@ class AreaNames(ApiModel):
 class LocatedRead(ApiModel):
     """Base class of the response for an item on the map."""
 
-    lat: float
-    lng: float
-    location_label: str | None
-    area_ids: AreaIds
-    area_names: AreaNames
-
-
-class LocationFields(TypedDict):
     lat: float
     lng: float
     location_label: str | None
@@ -105,22 +95,6 @@ class GeocodePage(Page[GeocodeResult]):
 
 def build_area_ids(location: Location) -> AreaIds:
     return AreaIds(neighborhood=location.neighborhood_id, zip=location.zip_id, borough=location.borough_id)
-
-
-def build_area_names(location: Location, area_names: Mapping[UUID, str]) -> AreaNames:
-    return AreaNames(**{kind: area_names[area_id] for kind, area_id in build_area_ids(location) if area_id})
-
-
-def build_location_fields(item: LocatedMixin, area_names: Mapping[UUID, str]) -> LocationFields:
-    """Return the LocatedRead fields of `item`. `area_names` is the result of `fetch_area_names`."""
-    location = item.get_location()
-    return LocationFields(
-        lat=location.lat,
-        lng=location.lng,
-        location_label=location.label,
-        area_ids=build_area_ids(location),
-        area_names=build_area_names(location, area_names),
-    )
 
 
 def build_area_read(area: Area, borough_name: str | None) -> AreaRead:

@@ -84,13 +84,6 @@ def build_membership_filter(
     return condition.correlate_except(_membership)
 
 
-def build_group_access_filter(*, viewer_id: UUID) -> ColumnElement[bool]:
-    """Return a SQL condition on a joined `Group`: the viewer may see its members and events."""
-    return Group.hidden_at.is_(None) & (
-        ~Group.requires_approval | build_membership_filter(Group.id, user_id=viewer_id)
-    )
-
-
 def build_restricted_group_filter(
     group_id: GroupIdColumn, *, viewer_id: UUID | BindParameter[UUID]
 ) -> ColumnElement[bool]:

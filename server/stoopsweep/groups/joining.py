@@ -12,18 +12,19 @@ from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, NotFoundError
 from stoopsweep.core.rate_limits import enforce_rate_limit
 from stoopsweep.groups.access import lock_group, lock_organized_group
-from stoopsweep.groups.memberships import add_members, enforce_group_limit, find_membership, lock_joining_user
+from stoopsweep.groups.memberships import add_members, enforce_group_limit, find_membership
 from stoopsweep.groups.messages import notify_join_approved, notify_join_declined, notify_join_requested
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval
 from stoopsweep.notifications.service import delete_target_notifications
 from stoopsweep.users.models import User
+from stoopsweep.users.service import lock_author
 
 JOIN_REQUEST_RATE_LIMIT = RateLimitItemPerHour(20)
 
 
 async def join_group(context: Context, *, user: User, group_id: UUID) -> None:
     """Add the user, or create a join request when they need approval. A repeated call changes nothing."""
-    await lock_joining_user(context, user_id=user.id)
+    await lock_author(context, user_id=user.id)
     group = await lock_group(context, group_id=group_id)
     is_member = await find_membership(context, group=group, user_id=user.id) is not None
     has_request = await context.session.get(JoinRequest, (group_id, user.id)) is not None

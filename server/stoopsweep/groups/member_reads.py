@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.pagination import PageRequest, SortColumn, fetch_page
+from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
 from stoopsweep.groups.access import build_membership_filter, require_group_access, require_organizer
 from stoopsweep.groups.models import JoinRequest, Membership, MembershipRole
 from stoopsweep.groups.schemas import JoinRequestPage, JoinRequestRead, MemberPage, MemberRead
-from stoopsweep.groups.search_keys import build_all_words_filter, build_search_key
 from stoopsweep.users.blocks import build_not_blocked_filter
 from stoopsweep.users.models import User
 from stoopsweep.users.schemas import UserSummary

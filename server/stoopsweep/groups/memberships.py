@@ -7,11 +7,10 @@ from sqlalchemy import CompoundSelect, func, select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError, UnauthorizedError
+from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError
 from stoopsweep.groups.access import lock_group, lock_organized_group, select_member_ids
 from stoopsweep.groups.messages import notify_organizer_assigned
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
-from stoopsweep.users.service import lock_user
 
 MAX_GROUPS_PER_USER = 50
 
@@ -23,13 +22,6 @@ def select_user_group_ids(user_id: UUID) -> CompoundSelect[UUID]:
         .where(Membership.user_id == user_id)
         .union_all(select(JoinRequest.group_id).where(JoinRequest.user_id == user_id))
     )
-
-
-async def lock_joining_user(context: Context, *, user_id: UUID) -> None:
-    """Serialize the user's joins with each other and with the deletion of their account."""
-    user = await lock_user(context, user_id=user_id)
-    if user.deletion_requested_at is not None:
-        raise UnauthorizedError("Account was deleted")
 
 
 async def enforce_group_limit(context: Context, *, user_id: UUID, campaign_id: UUID) -> None:

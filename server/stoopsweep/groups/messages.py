@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import Select
+
 from stoopsweep.core.context import Context
 from stoopsweep.groups.access import select_member_ids
 from stoopsweep.groups.models import Group, MembershipRole
@@ -13,45 +15,68 @@ from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
 
 
 async def notify_join_requested(context: Context, *, group: Group, user: User) -> None:
-    await notify_users(
+    await _notify_about_group(
         context,
+        group,
         user_ids=select_member_ids(group.id, role=MembershipRole.ORGANIZER),
         kind=NotificationKind.JOIN_REQUESTED,
         title=f"{user.display_name or DEFAULT_DISPLAY_NAME} asked to join",
         body=f"Approve or decline their request for {group.name}.",
-        target_id=group.id,
         mentioned_user_id=user.id,
     )
 
 
 async def notify_join_approved(context: Context, *, group: Group, user_ids: Collection[UUID]) -> None:
-    await notify_users(
+    await _notify_about_group(
         context,
+        group,
         user_ids=user_ids,
         kind=NotificationKind.JOIN_APPROVED,
         title=f"Welcome to {group.name}",
         body="Your request to join was approved.",
-        target_id=group.id,
     )
 
 
 async def notify_join_declined(context: Context, *, group: Group, user_ids: Collection[UUID]) -> None:
-    await notify_users(
+    await _notify_about_group(
         context,
+        group,
         user_ids=user_ids,
         kind=NotificationKind.JOIN_DECLINED,
         title="Your request wasn't approved",
         body=f"{group.name} didn't add you this time.",
-        target_id=group.id,
     )
 
 
 async def notify_organizer_assigned(context: Context, *, group: Group, user_id: UUID) -> None:
-    await notify_users(
+    await _notify_about_group(
         context,
+        group,
         user_ids=[user_id],
         kind=NotificationKind.ORGANIZER_ASSIGNED,
         title="You're now an organizer",
         body=f"You can host events and manage members for {group.name}.",
-        target_id=group.id,
     )
+
+
+async def _notify_about_group(
+    context: Context,
+    group: Group,
+    *,
+    user_ids: Collection[UUID] | Select[UUID],
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    mentioned_user_id: UUID | None = None,
+) -> None:
+    """Sends nothing for a hidden group, whose members can still change when an account is deleted."""
+    if group.hidden_at is None:
+        await notify_users(
+            context,
+            user_ids=user_ids,
+            kind=kind,
+            title=title,
+            body=body,
+            target_id=group.id,
+            mentioned_user_id=mentioned_user_id,
+        )

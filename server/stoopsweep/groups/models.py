@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
-from stoopsweep.groups.search_keys import build_search_key
+from stoopsweep.core.search_keys import build_search_key
 
 
 class GroupType(StrEnum):

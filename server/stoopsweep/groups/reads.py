@@ -10,13 +10,13 @@ from sqlalchemy import ColumnElement, Integer, Row, Select, case, cast, exists, 
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.pagination import PageRequest, SortColumn, fetch_page
+from stoopsweep.core.search_keys import build_all_words_filter, build_search_key, build_substring_filter
 from stoopsweep.geo.areas import get_area, select_area_name
 from stoopsweep.geo.models import Area
 from stoopsweep.groups.member_reads import list_member_preview
 from stoopsweep.groups.memberships import select_user_group_ids
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
 from stoopsweep.groups.schemas import GroupPage, GroupRead, GroupSummary, HomeArea
-from stoopsweep.groups.search_keys import build_all_words_filter, build_search_key, build_substring_filter
 from stoopsweep.stats.models import GroupScore
 from stoopsweep.stats.periods import ALL_TIME_KEY
 from stoopsweep.users.blocks import build_not_blocked_filter

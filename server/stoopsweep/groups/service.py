@@ -6,28 +6,30 @@ from limits import RateLimitItemPerDay
 from sqlalchemy import select
 
 from stoopsweep.campaigns.service import get_active_campaign
+from stoopsweep.core.client_ids import build_id_conflict, insert_with_client_id
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import ConflictError, InvalidInputError
+from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.core.rate_limits import enforce_rate_limit
+from stoopsweep.core.search_keys import build_search_key
 from stoopsweep.geo.models import Area
 from stoopsweep.groups.access import lock_organized_group
 from stoopsweep.groups.joining import approve_open_group_requests
-from stoopsweep.groups.memberships import add_members, enforce_group_limit, lock_joining_user
+from stoopsweep.groups.memberships import add_members, enforce_group_limit
 from stoopsweep.groups.models import Group, GroupType, MembershipRole
 from stoopsweep.groups.schemas import GroupCreate, GroupFields, GroupUpdate
-from stoopsweep.groups.search_keys import build_search_key
+from stoopsweep.users.service import lock_author
 
 GROUP_CREATION_RATE_LIMIT = RateLimitItemPerDay(20)
 
 
 async def create_group(context: Context, *, user_id: UUID, body: GroupCreate) -> Group:
     """Create a group with the user as its organizer. A replayed id returns the existing group."""
-    await lock_joining_user(context, user_id=user_id)
+    await lock_author(context, user_id=user_id)
     existing_group = await context.session.get(Group, body.id)
     if existing_group is not None:
         if existing_group.creator_id != user_id:
-            raise ConflictError(f"Group id {body.id} belongs to another user")
+            raise build_id_conflict(Group, body.id)
         return existing_group
     await _validate_fields(context, campaign_id=body.campaign_id, group_id=body.id, fields=body)
     await enforce_group_limit(context, user_id=user_id, campaign_id=body.campaign_id)
@@ -42,8 +44,7 @@ async def create_group(context: Context, *, user_id: UUID, body: GroupCreate) ->
         created_at=context.now,
     )
     _apply_fields(group, body)
-    context.session.add(group)
-    await context.session.flush()
+    await insert_with_client_id(context, row=group, row_id=group.id)
     add_members(context, group=group, user_ids=[user_id], role=MembershipRole.ORGANIZER)
     return group
 

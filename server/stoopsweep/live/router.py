@@ -39,7 +39,10 @@ async def stream_live_messages(websocket: WebSocket) -> None:
 
 async def _receive_topic_ids(websocket: WebSocket) -> set[UUID]:
     async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SECONDS):
-        subscription = LiveSubscription.model_validate_json(await websocket.receive_text())
+        frame = await websocket.receive()
+    if frame["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    subscription = LiveSubscription.model_validate_json(frame.get("text") or "")
     async with open_context(websocket.app.state.runtime) as context:
         user = await authenticate_token(context, token=subscription.token)
         campaign = await get_campaign(context, campaign_id=subscription.campaign_id)

@@ -1,19 +1,23 @@
 """Validates an uploaded image and re-encodes it as upright sRGB JPEGs without metadata."""
 
+from concurrent.futures import BrokenExecutor, ProcessPoolExecutor
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
+from multiprocessing import get_context
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from stoopsweep.core.error_codes import ErrorCode
-from stoopsweep.core.errors import InvalidInputError
+from stoopsweep.core.errors import InvalidInputError, ServiceUnavailableError
 
 MAX_MEGAPIXELS = 60
 PHOTO_SIZE_PX = 1600
 THUMBNAIL_SIZE_PX = 480
 JPEG_QUALITY = 82
+# A larger image is decoded in a child process, because 60 megapixels take hundreds of megabytes.
+MAX_IN_PROCESS_SIZE_PX = 2048
 MAX_CHECKED_HEIF_BOXES = 16
 # The JPEG decoder also opens the multi-picture (MPO) files of phone cameras.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
@@ -32,7 +36,10 @@ class ProcessedPhoto:
 def process_photo(content: bytes) -> ProcessedPhoto:
     """Raise InvalidInputError unless `content` is a complete image. CPU-bound: call it in a thread."""
     try:
-        image = _decode_image(content)
+        is_large = max(_read_image_size(content)) > MAX_IN_PROCESS_SIZE_PX
+        image = _decode_in_child_process(content) if is_large else _decode_image(content)
+    except BrokenExecutor as error:
+        raise ServiceUnavailableError("The image decoding process was terminated") from error
     except Image.DecompressionBombError as error:
         message = f"file exceeds the limit of {MAX_MEGAPIXELS} megapixels"
         raise InvalidInputError(message, field="file", code=ErrorCode.PHOTO_TOO_MANY_PIXELS) from error
@@ -46,11 +53,21 @@ def process_photo(content: bytes) -> ProcessedPhoto:
     return ProcessedPhoto(content=_encode_jpeg(image), thumbnail_content=_encode_jpeg(thumbnail))
 
 
-def _decode_image(content: bytes) -> Image.Image:
+def _read_image_size(content: bytes) -> tuple[int, int]:
+    """Read the header only, and apply `MAX_MEGAPIXELS`. Pillow's own limit is 178 megapixels."""
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-        # Only the header has been read. Pillow's own limit is 178 megapixels.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"Image size is {image.size}")
+        return image.size
+
+
+def _decode_in_child_process(content: bytes) -> Image.Image:
+    with ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn")) as executor:
+        return executor.submit(_decode_image, content).result()
+
+
+def _decode_image(content: bytes) -> Image.Image:
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
         if image.format == "HEIF":
             _require_complete_heif(content)
         size = _get_fitted_size(image, PHOTO_SIZE_PX)

@@ -36,6 +36,8 @@ class Media(Base):
     purpose: Mapped[MediaPurpose | None]
     sort_index: Mapped[int] = mapped_column(default=0)
     uploaded_at: Mapped[datetime]
+    # False until both files are written. Until then no response contains `url`.
+    has_files: Mapped[bool] = mapped_column(server_default="true")
     # Separate from `is_item_hidden`, so that restoring an item does not restore a photo hidden on its own.
     is_hidden: Mapped[bool] = mapped_column(default=False)
     is_item_hidden: Mapped[bool] = mapped_column(default=False)

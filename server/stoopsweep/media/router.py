@@ -7,12 +7,11 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Response, UploadFile
 
 from stoopsweep.auth.dependencies import CurrentUser
-from stoopsweep.core.body_limit import BYTES_PER_MEGABYTE, MAX_UPLOAD_BYTES
+from stoopsweep.core.body_sizes import MAX_UPLOAD_BYTES, UPLOAD_PATH, build_size_error
 from stoopsweep.core.context import RequestContext
-from stoopsweep.core.errors import PayloadTooLargeError
 from stoopsweep.media.images import process_photo
 from stoopsweep.media.schemas import MediaRead
-from stoopsweep.media.uploads import read_visible_file, store_photo
+from stoopsweep.media.uploads import read_visible_file, register_upload, store_photo
 from stoopsweep.media.urls import get_thumbnail_url
 
 PHOTO_HEADERS = {
@@ -33,8 +32,10 @@ async def upload_media(
 ) -> MediaRead:
     """Store a photo. A replayed `id` returns the first upload."""
     if file.size is not None and file.size > MAX_UPLOAD_BYTES:
-        raise PayloadTooLargeError(f"file exceeds the limit of {MAX_UPLOAD_BYTES // BYTES_PER_MEGABYTE} MB")
-    # Ending the authentication's transaction returns its connection to the pool while the image is processed.
+        raise build_size_error(UPLOAD_PATH)
+    await register_upload(context, user_id=user.id, media_id=media_id)
+    # With its row committed first, a file that an interrupted request wrote can be found and erased.
+    # The commit also returns the connection to the pool while the image is processed.
     await context.session.commit()
     photo = await asyncio.wrap_future(image_executor.submit(lambda: process_photo(file.file.read())))
     media = await store_photo(context, user_id=user.id, media_id=media_id, photo=photo)

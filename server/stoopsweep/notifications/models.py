@@ -36,6 +36,7 @@ class Notification(Base):
             "ix_notifications_unread", "user_id", "sequence_number", postgresql_where=text("read_at IS NULL")
         ),
         Index("ix_notifications_outbox", "sequence_number", postgresql_where=text("is_delivery_pending")),
+        Index(None, "message_due_at", postgresql_where=text("message_due_at IS NOT NULL")),
         Index(None, "mentioned_user_id", postgresql_where=text("mentioned_user_id IS NOT NULL")),
     )
 
@@ -51,6 +52,8 @@ class Notification(Base):
     # The recipient had muted `kind` at creation, so the notification appears in the inbox only.
     is_muted: Mapped[bool]
     is_delivery_pending: Mapped[bool]
+    # When to enqueue the e-mail or SMS next. Null when there is none to send.
+    message_due_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
 

@@ -1,6 +1,8 @@
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import delete, select, update
+import structlog
+from sqlalchemy import ColumnElement, delete, select, update
 
 from stoopsweep.adapters.interfaces import PushMessage
 from stoopsweep.core.context import Context
@@ -9,8 +11,13 @@ from stoopsweep.notifications.models import Notification, NotificationKind
 from stoopsweep.users.models import User
 from stoopsweep.users.tasks import send_account_message
 
+logger = structlog.get_logger()
+
 DELIVERY_BATCH_SIZE = 500
 NOTIFICATION_RETENTION = timedelta(days=90)
+# Longer than the worker's own retries of one job.
+MIN_MESSAGE_RETRY_DELAY = timedelta(minutes=10)
+MESSAGE_RETRY_PERIOD = timedelta(days=3)
 
 # A closed app receives no push, so these kinds also go by e-mail or SMS. Their target is an event.
 ACCOUNT_MESSAGE_KINDS = {NotificationKind.EVENT_CHANGED, NotificationKind.EVENT_CANCELLED}
@@ -19,27 +26,29 @@ ACCOUNT_MESSAGE_KINDS = {NotificationKind.EVENT_CHANGED, NotificationKind.EVENT_
 async def deliver_notifications(context: Context) -> None:
     """Deliver one batch of the outbox and enqueue the next.
 
-    The job also runs periodically, for notifications created while the broker was unreachable.
+    The job also runs periodically, so no delivery depends on a job that the broker lost.
     """
-    result = await context.session.execute(
-        select(Notification, User.identifier)
-        .join(User, User.id == Notification.user_id)
-        .where(Notification.is_delivery_pending)
-        .order_by(Notification.sequence_number)
-        .limit(DELIVERY_BATCH_SIZE)
-        .with_for_update(of=Notification, skip_locked=True)
-    )
-    delivered_ids = []
-    for notification, identifier in result:
-        await _send_push(context, notification)
-        if notification.kind in ACCOUNT_MESSAGE_KINDS and identifier is not None:
-            _enqueue_account_message(context, notification, identifier)
-        delivered_ids.append(notification.id)
-    await context.session.execute(
-        update(Notification).where(Notification.id.in_(delivered_ids)).values(is_delivery_pending=False)
-    )
-    if len(delivered_ids) == DELIVERY_BATCH_SIZE:
+    push_count = await _send_pending_pushes(context)
+    message_count = await _enqueue_due_messages(context)
+    if DELIVERY_BATCH_SIZE in (push_count, message_count):
         context.enqueue_job(deliver_notifications)
+
+
+async def send_notification_message(context: Context, *, notification_id: str) -> None:
+    """Send the e-mail or SMS of a notification, unless it was sent or the notification was deleted."""
+    is_unsent = (Notification.id == UUID(notification_id)) & Notification.message_due_at.is_not(None)
+    result = await context.session.execute(
+        select(Notification.title, Notification.body, Notification.target_id, User.identifier)
+        .join(User, User.id == Notification.user_id)
+        .where(is_unsent, User.identifier.is_not(None))
+    )
+    if (row := result.one_or_none()) is None:
+        return
+    event_url = build_share_url(context.settings, f"events/{row.target_id}")
+    await send_account_message(
+        context, identifier=row.identifier, subject=row.title, body=f"{row.title}\n{row.body}\n{event_url}"
+    )
+    await context.session.execute(update(Notification).where(is_unsent).values(message_due_at=None))
 
 
 async def delete_old_notifications(context: Context) -> None:
@@ -48,22 +57,43 @@ async def delete_old_notifications(context: Context) -> None:
     )
 
 
-async def _send_push(context: Context, notification: Notification) -> None:
-    await context.adapters.push_sender.send_push(
-        PushMessage(
-            user_id=notification.user_id,
-            notification_id=notification.id,
-            title=notification.title,
-            body=notification.body,
+async def _send_pending_pushes(context: Context) -> int:
+    notifications = await _lock_batch(context, Notification.is_delivery_pending.expression)
+    for notification in notifications:
+        await context.adapters.push_sender.send_push(
+            PushMessage(
+                user_id=notification.user_id,
+                notification_id=notification.id,
+                title=notification.title,
+                body=notification.body,
+            )
         )
-    )
+        notification.is_delivery_pending = False
+        if notification.kind in ACCOUNT_MESSAGE_KINDS:
+            notification.message_due_at = context.now
+    return len(notifications)
 
 
-def _enqueue_account_message(context: Context, notification: Notification, identifier: str) -> None:
-    event_url = build_share_url(context.settings, f"events/{notification.target_id}")
-    context.enqueue_job(
-        send_account_message,
-        identifier=identifier,
-        subject=notification.title,
-        body=f"{notification.title}\n{notification.body}\n{event_url}",
+async def _enqueue_due_messages(context: Context) -> int:
+    """Each message becomes due again, after a delay that doubles, until its job has sent it."""
+    notifications = await _lock_batch(context, Notification.message_due_at <= context.now)
+    for notification in notifications:
+        age = context.now - notification.created_at
+        if age < MESSAGE_RETRY_PERIOD:
+            context.enqueue_job(send_notification_message, notification_id=str(notification.id))
+            notification.message_due_at = context.now + max(age, MIN_MESSAGE_RETRY_DELAY)
+        else:
+            logger.error("notification_message_abandoned", notification_id=str(notification.id))
+            notification.message_due_at = None
+    return len(notifications)
+
+
+async def _lock_batch(context: Context, condition: ColumnElement[bool]) -> list[Notification]:
+    notifications = await context.session.scalars(
+        select(Notification)
+        .where(condition)
+        .order_by(Notification.sequence_number)
+        .limit(DELIVERY_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
     )
+    return list(notifications)

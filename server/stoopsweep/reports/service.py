@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from asyncpg import UniqueViolationError
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 
 from stoopsweep.campaigns.service import clamp_save_time, get_campaign_for_queued_item
+from stoopsweep.core.client_ids import build_id_conflict, insert_with_client_id
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, ForbiddenError
@@ -26,7 +25,7 @@ async def create_report(context: Context, *, user_id: UUID, body: ReportCreate) 
     replayed_report = await context.session.get(Report, body.id)
     if replayed_report is not None:
         if replayed_report.reporter_id != user_id:
-            raise _build_id_conflict(body.id)
+            raise build_id_conflict(Report, body.id)
         return replayed_report
     saved_at = clamp_save_time(context, user=user, saved_at=body.logged_at)
     campaign = await get_campaign_for_queued_item(context, campaign_id=body.campaign_id, saved_at=saved_at)
@@ -39,7 +38,7 @@ async def create_report(context: Context, *, user_id: UUID, body: ReportCreate) 
         expires_at=context.now + OPEN_DURATION,
     )
     report.set_location(await resolve_location(context, campaign_id=campaign.id, lat=body.lat, lng=body.lng))
-    await _insert_report(context, report)
+    await insert_with_client_id(context, row=report, row_id=report.id)
     await attach_media(
         context,
         user_id=user_id,
@@ -111,18 +110,3 @@ def _mark_hidden(context: Context, report: Report) -> None:
 def _mark_deleted(context: Context, report: Report) -> None:
     report.deleted_at = context.now
     _mark_hidden(context, report)
-
-
-async def _insert_report(context: Context, report: Report) -> None:
-    context.session.add(report)
-    try:
-        await context.session.flush()
-    except IntegrityError as error:
-        # The reporter's lock does not cover a concurrent request of another user with the same id.
-        if isinstance(error.driver_exception, UniqueViolationError):
-            raise _build_id_conflict(report.id) from error
-        raise
-
-
-def _build_id_conflict(report_id: UUID) -> ConflictError:
-    return ConflictError(f"Report id {report_id} belongs to another user")

@@ -2,7 +2,9 @@ import jwt
 from sqlalchemy import select
 
 from stoopsweep.auth.models import AuthSession, SignInCode
+from stoopsweep.auth.sessions import authenticate_token
 from stoopsweep.auth.tasks import delete_expired_credentials
+from stoopsweep.core.context import open_context
 from stoopsweep.core.worker import run_job
 from tests.auth.steps import request_code, sign_in
 from tests.support.clients import ApiClient
@@ -66,3 +68,19 @@ async def test_cleanup_job_deletes_expired_codes(anonymous_client, email_sender,
     await run_job(runtime, delete_expired_credentials, {})
 
     assert await fetch_scalars(runtime, select(SignInCode)) == []
+
+
+async def test_session_of_a_deleted_account_is_unauthorized(create_client, clock):
+    client = await create_client(identifier=None, deletion_requested_at=clock.now)
+
+    assert (await client.get("/me")).status_code == 401
+
+
+async def test_renewed_session_is_not_locked_for_the_rest_of_the_request(runtime, client, clock):
+    clock.advance_time(days=2)
+
+    async with open_context(runtime) as context:
+        await authenticate_token(context, token=client.token)
+        unlocked_ids = await fetch_scalars(runtime, select(AuthSession.id).with_for_update(skip_locked=True))
+
+    assert len(unlocked_ids) == 1

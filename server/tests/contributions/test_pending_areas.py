@@ -1,4 +1,4 @@
-from stoopsweep.contributions.tasks import assign_pending_contribution_areas
+from stoopsweep.area_assignment.tasks import assign_pending_contribution_areas
 from stoopsweep.core.worker import run_job
 from stoopsweep.stats.models import ScopeTotal, ScopeWeek, UserScore
 from tests.contributions.factories import get_contribution_path, log_contribution

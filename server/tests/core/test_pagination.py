@@ -1,9 +1,11 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
 from stoopsweep.core.context import open_context
 from stoopsweep.core.errors import InvalidInputError
-from stoopsweep.core.pagination import PageRequest, fetch_page
+from stoopsweep.core.pagination import PageRequest, encode_cursor, fetch_page
 from stoopsweep.users.models import User
 from tests.users.factories import create_user
 
@@ -40,3 +42,11 @@ async def test_full_last_page_has_no_cursor(runtime):
 async def test_malformed_cursor_is_refused(runtime):
     with pytest.raises(InvalidInputError, match="cursor"):
         await fetch_name_page(runtime, "not-a-cursor")
+
+
+@pytest.mark.parametrize(
+    "timestamp", ["0001-01-01T00:00+23:00", "9999-12-31T23:59-23:00", "2027-01-13T15:00"]
+)
+async def test_cursor_with_an_invalid_timestamp_is_refused(runtime, timestamp):
+    with pytest.raises(InvalidInputError, match="cursor"):
+        await fetch_name_page(runtime, encode_cursor([timestamp, "A", uuid4()]))

@@ -1,9 +1,9 @@
 from sqlalchemy import select
 
+from stoopsweep.area_assignment.tasks import assign_pending_item_areas
 from stoopsweep.core.worker import run_job
 from stoopsweep.events.models import Event
 from stoopsweep.geo.areas import select_area_name
-from stoopsweep.geo.tasks import assign_pending_item_areas
 from tests.events.factories import create_event
 from tests.geo.factories import PARK_SLOPE_POINT, PENDING_POINT, WEST_VILLAGE_POINT, create_areas
 from tests.groups.factories import create_group

@@ -1,9 +1,8 @@
 import pytest
 
-from stoopsweep.users.models import UserBlock
+from tests.activity.steps import block_user
 from tests.groups.factories import add_member
 from tests.groups.steps import get_error, get_group, join_group, list_all_items, list_member_names
-from tests.support.database import insert_row
 from tests.users.factories import create_user
 
 
@@ -12,12 +11,6 @@ async def member(runtime, open_group):
     user = await create_user(runtime, display_name="Zoë Núñez")
     await add_member(runtime, open_group, user)
     return user
-
-
-async def block_user(runtime, blocker, blocked):
-    await insert_row(
-        runtime, UserBlock(blocker_id=blocker.id, blocked_id=blocked.id, created_at=blocker.created_at)
-    )
 
 
 async def test_pages_list_organizers_and_then_the_newest_members(client, runtime, clock, open_group):
@@ -59,7 +52,7 @@ async def test_approval_group_has_no_member_preview_for_a_non_member(other_clien
 
 
 async def test_blocked_member_is_omitted_from_list_and_preview(other_client, runtime, open_group, member):
-    await block_user(runtime, other_client.user, member)
+    await block_user(runtime, blocker=other_client.user, blocked=member)
 
     preview = (await get_group(other_client, open_group))["memberPreview"]
 
@@ -68,6 +61,6 @@ async def test_blocked_member_is_omitted_from_list_and_preview(other_client, run
 
 
 async def test_organizer_still_sees_a_member_whom_they_blocked(client, runtime, open_group, member):
-    await block_user(runtime, client.user, member)
+    await block_user(runtime, blocker=client.user, blocked=member)
 
     assert await list_member_names(client, open_group) == ["Ada", "Zoë Núñez"]

@@ -55,3 +55,11 @@ async def test_socket_cannot_subscribe_to_another_user(open_socket, client, othe
 
     with pytest.raises(ConnectionClosedError, match="1008"):
         await receive_message(websocket)
+
+
+async def test_socket_with_binary_subscription_is_closed(open_socket, client, campaign):
+    websocket = await open_socket(token=client.token, campaign_id=campaign.id, is_text_frame=False)
+
+    await websocket.wait_closed()
+
+    assert websocket.close_code == 1008

@@ -1,7 +1,8 @@
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageFile
 
 from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.media.images import process_photo
@@ -121,3 +122,20 @@ def test_heic_with_missing_tiles_is_refused():
 @pytest.mark.parametrize("size", [(8000, 7501), (14000, 14000)])
 def test_image_over_60_megapixels_is_refused(size):
     assert get_refusal_code(encode_image(Image.new("1", size), "PNG")) == "photo_too_many_pixels"
+
+
+@pytest.mark.parametrize(("width", "expected_in_process"), [(2048, True), (2049, False)])
+def test_only_a_small_image_is_decoded_in_the_calling_process(width, expected_in_process):
+    content = build_image_bytes((width, 10), "PNG")
+    load_pixels = ImageFile.ImageFile.load
+
+    with patch.object(ImageFile.ImageFile, "load", autospec=True, side_effect=load_pixels) as load_spy:
+        process_photo(content)
+
+    assert load_spy.called is expected_in_process
+
+
+def test_large_truncated_image_is_refused():
+    content = encode_image(Image.effect_noise((3000, 20), 60), "PNG")
+
+    assert get_refusal_code(content[: len(content) // 2]) == "photo_truncated"

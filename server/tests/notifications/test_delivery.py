@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import select
 
 from stoopsweep.core.worker import run_job
@@ -14,6 +15,10 @@ CANCELLATION_TEXT = (
     "Cancelled\nNo sweep today.\n"
     "https://stoopsweep.example.org/share/events/00000000-0000-4000-8000-000000000001"
 )
+
+
+async def raise_connection_error(*_, **__):
+    raise ConnectionError
 
 
 async def test_notification_is_pushed_to_its_recipient(runtime, push_sender):
@@ -96,13 +101,45 @@ async def test_delivery_continues_past_one_batch(runtime, push_sender, monkeypat
 
 
 async def test_periodic_job_delivers_after_broker_outage(runtime, push_sender, monkeypatch):
-    async def refuse_job(job_name, arguments):
-        raise ConnectionError
-
     with monkeypatch.context() as patch:
-        patch.setattr(runtime.adapters.job_queue, "enqueue_job", refuse_job)
+        patch.setattr(runtime.adapters.job_queue, "enqueue_job", raise_connection_error)
         await send_notification(runtime, await create_user(runtime))
 
     await run_job(runtime, tasks.deliver_notifications, {})
 
     assert [message.title for message in push_sender.messages] == ["New event"]
+
+
+async def test_email_is_sent_after_the_broker_lost_its_job(runtime, clock, email_sender, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(runtime.adapters.job_queue, "enqueue_job", raise_connection_error)
+        await send_notification(runtime, await create_user(runtime), **CANCELLATION)
+        await run_job(runtime, tasks.deliver_notifications, {})
+
+    clock.advance_time(minutes=10)
+    await run_job(runtime, tasks.deliver_notifications, {})
+
+    assert [message.subject for message in email_sender.messages] == ["Cancelled"]
+
+
+@pytest.mark.parametrize(("outage_hours", "expected_count"), [(71, 1), (72, 0)])
+async def test_failed_email_is_retried_for_three_days(
+    runtime, clock, email_sender, monkeypatch, outage_hours, expected_count
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(email_sender, "send_email", raise_connection_error)
+        await send_notification(runtime, await create_user(runtime), **CANCELLATION)
+
+    clock.advance_time(hours=outage_hours)
+    await run_job(runtime, tasks.deliver_notifications, {})
+
+    assert len(email_sender.messages) == expected_count
+
+
+async def test_sent_email_is_not_repeated(runtime, clock, email_sender):
+    await send_notification(runtime, await create_user(runtime), **CANCELLATION)
+
+    clock.advance_time(hours=1)
+    await run_job(runtime, tasks.deliver_notifications, {})
+
+    assert len(email_sender.messages) == 1

@@ -26,9 +26,10 @@ async def open_socket(app):
 
     async with AsyncExitStack() as exit_stack:
 
-        async def open_connection(*, token, campaign_id):
+        async def open_connection(*, token, campaign_id, is_text_frame=True):
             websocket = await exit_stack.enter_async_context(connect(url, proxy=None))
-            await websocket.send(json.dumps({"token": token, "campaignId": str(campaign_id)}))
+            subscription = json.dumps({"token": token, "campaignId": str(campaign_id)})
+            await websocket.send(subscription, text=is_text_frame)
             return websocket
 
         yield open_connection

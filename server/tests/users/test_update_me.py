@@ -29,3 +29,9 @@ async def test_update_keeps_omitted_fields(client):
     user = (await client.patch("/me", json={"locationShare": "off"})).json()
 
     assert (user["locationShare"], user["displayName"]) == ("off", "Ada")
+
+
+async def test_name_of_separator_characters_is_refused(client):
+    response = await client.patch("/me", json={"displayName": "\x1f"})
+
+    assert response.status_code == 422
