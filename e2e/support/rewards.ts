@@ -13,8 +13,7 @@ export function createOffer(staff: Account, stock: number): Promise<string> {
 
 /** Also marks the reached milestones as celebrated, so that no celebration covers the screen. */
 export async function earnPoints(account: Account, points: number): Promise<void> {
-  const { campaignId } = await logCleanup(account, { bags: points / 10 });
-  await account.callApi(`POST /milestones/celebrations?campaignId=${campaignId}`);
+  await logCleanup(account, { bags: points / 10 });
 }
 
 export function redeemOffer(account: Account, offerId: string): Promise<RedemptionRead> {

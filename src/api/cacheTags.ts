@@ -8,6 +8,7 @@ const CONTRIBUTION_TAGS = [
   'events',
   'groups',
   'leaderboards',
+  'milestones',
   'reports',
   'stats',
 ] as const;
@@ -67,6 +68,9 @@ export function applyCacheTags(): void {
       updateEvent: { invalidatesTags: ['events', 'activity'] },
       cancelEvent: { invalidatesTags: ['events', 'activity'] },
       exportEventCalendar: { providesTags: [] },
+
+      // Milestones
+      claimMilestoneCelebrations: { invalidatesTags: invalidateOnSuccess(['milestones'] as const) },
 
       // Attendance
       checkInToEvent: { invalidatesTags: ['events', 'contributions', 'groups'] },

@@ -1,6 +1,7 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { MilestoneCelebration } from '../components/milestones/MilestoneCelebration';
 import { parseDeepLink } from './deepLinks';
 import { mainScreens } from './mainScreens';
 import { NavigationRoot } from './NavigationRoot';
@@ -26,6 +27,7 @@ export function MainNavigator({ incomingLink }: { incomingLink: IncomingLink }):
     <NavigationRoot ref={navigationRef} onReady={() => setIsReady(true)}>
       <ScreenStack screens={mainScreens} />
       {isReady && <SessionEffects />}
+      <MilestoneCelebration />
     </NavigationRoot>
   );
 }

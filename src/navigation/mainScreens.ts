@@ -3,6 +3,8 @@ import { CampaignPickerScreen } from '../screens/campaigns/CampaignPickerScreen'
 import { eventScreens } from '../screens/events/eventScreens';
 import { leaderboardScreens } from '../screens/leaderboard/leaderboardScreens';
 import { rewardScreens } from '../screens/rewards/rewardScreens';
+import { profileScreens } from '../screens/profile/profileScreens';
+import { settingsScreens } from '../screens/settings/settingsScreens';
 import { statsScreens } from '../screens/stats/statsScreens';
 import { groupScreens } from '../screens/groups/groupScreens';
 import { notificationScreens } from '../screens/notifications/notificationScreens';
@@ -20,6 +22,8 @@ export const mainScreens: ScreenDefinitions = {
   ...statsScreens,
   ...rewardScreens,
   ...leaderboardScreens,
+  ...profileScreens,
+  ...settingsScreens,
   ...groupScreens,
   ...notificationScreens,
   ...contributionScreens,

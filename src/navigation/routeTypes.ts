@@ -8,6 +8,8 @@ import type {
 import type { AreaKind, LeaderboardSubject, Period } from '../api/generated/endpoints';
 import type { LatLng } from '../platform/mapTypes';
 
+export type HistoryKind = 'cleanups' | 'reports' | 'events';
+
 export type TabParamList = {
   Map: { focus?: LatLng } | undefined;
   Events: undefined;
@@ -62,7 +64,7 @@ export type RootStackParamList = {
   StaffRedeem: undefined;
 
   EditProfile: undefined;
-  History: { kind?: 'cleanups' | 'reports' | 'events' } | undefined;
+  History: { kind?: HistoryKind } | undefined;
   Milestones: undefined;
   Settings: undefined;
   Privacy: undefined;

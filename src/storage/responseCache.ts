@@ -20,12 +20,14 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   // Events
   'listEvents',
   'getEvent',
+  'listMyEvents',
   'getCurrentCheckIn',
   // Stats and leaderboards
   'getStats',
   'listRankedAreas',
   'getLeaderboard',
   'getMyRank',
+  'listMilestoneLadders',
 
   // Groups and notifications
   'listMyGroups',

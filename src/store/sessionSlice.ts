@@ -18,11 +18,13 @@ interface SessionState {
 
 const initialState: SessionState = { status: 'restoring', token: null, user: null };
 
-const { getMe, updateMe, joinCampaign } = generatedApi.endpoints;
+const { getMe, updateMe, updateAvatar, deleteAvatar, joinCampaign } = generatedApi.endpoints;
 
 const isUserResponse = isAnyOf(
   getMe.matchFulfilled,
   updateMe.matchFulfilled,
+  updateAvatar.matchFulfilled,
+  deleteAvatar.matchFulfilled,
   joinCampaign.matchFulfilled,
 );
 

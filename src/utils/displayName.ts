@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+export const DEFAULT_DISPLAY_NAME = 'Volunteer';
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const displayNameSchema = z

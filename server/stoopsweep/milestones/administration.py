@@ -16,11 +16,11 @@ MAX_LADDER_LENGTH = 20
 DEFAULT_LADDERS = {
     MilestoneMetric.BAGS: {
         5: "Stoop Sweeper",
-        20: "Sidewalk Regular",
+        20: "Sidewalk Star",
         50: "Block Captain",
         100: "Avenue Ace",
         250: "Litter Buster",
-        500: "Borough Champion",
+        500: "Borough Champ",
     },
     MilestoneMetric.POUNDS: {
         25: "Warmed Up",

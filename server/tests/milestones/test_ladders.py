@@ -65,7 +65,7 @@ async def test_deleting_a_contribution_takes_back_its_milestone(client, campaign
 async def test_only_the_highest_crossed_milestone_of_each_ladder_is_celebrated(client, campaign):
     await log_contribution(client, campaign, bags=20)
 
-    assert await claim_celebrations(client, campaign) == ["Sidewalk Regular", "Good Neighbor"]
+    assert await claim_celebrations(client, campaign) == ["Sidewalk Star", "Good Neighbor"]
     assert await fetch_labels(client, campaign, "isCelebrationDue") == []
 
 
@@ -74,7 +74,7 @@ async def test_next_milestone_of_a_ladder_is_celebrated_too(client, campaign):
     await claim_celebrations(client, campaign)
     await log_contribution(client, campaign, bags=10)
 
-    assert [await claim_celebrations(client, campaign) for _ in range(2)] == [["Sidewalk Regular"], []]
+    assert [await claim_celebrations(client, campaign) for _ in range(2)] == [["Sidewalk Star"], []]
 
 
 async def test_one_of_several_concurrent_devices_celebrates(client, campaign):

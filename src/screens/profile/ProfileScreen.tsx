@@ -1,11 +1,48 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
+import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
+import { MyRankCard } from '../../components/leaderboard/MyRankCard';
+import { SyncBanner } from '../../components/offline/SyncBanner';
+import { MyClaimsSection } from '../../components/reports/MyClaimsSection';
+import { useTagRefresh } from '../../hooks/useTagRefresh';
+import { useIsLargeText } from '../../styles/useIsLargeText';
+import { GroupsSection } from './GroupsSection';
+import { HistorySection } from './HistorySection';
+import { MilestonesSection } from './MilestonesSection';
+import { PointsCard } from './PointsCard';
+import { ProfileHeader } from './ProfileHeader';
+
+const PROFILE_TAGS = [
+  'account',
+  'contributions',
+  'events',
+  'groups',
+  'leaderboards',
+  'milestones',
+  'reports',
+] as const;
 
 export function ProfileScreen(): ReactElement {
+  const refreshProfile = useTagRefresh(PROFILE_TAGS);
+  const cardStyle = useIsLargeText() ? styles.fullWidthCard : styles.halfWidthCard;
+
   return (
-    <Screen title="Profile" largeTitle>
-      {null}
+    <Screen header={<ProfileHeader />} onRefresh={refreshProfile}>
+      <SyncBanner />
+      <CampaignEndedNotice />
+      <Row align="stretch" wrap>
+        <PointsCard style={cardStyle} />
+        <MyRankCard style={cardStyle} />
+      </Row>
+      <MilestonesSection />
+      <MyClaimsSection />
+      <HistorySection />
+      <GroupsSection />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ halfWidthCard: { flex: 1 }, fullWidthCard: { width: '100%' } });

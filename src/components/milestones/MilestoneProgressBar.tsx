@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../common/AppText';
+import { ProgressBar } from '../common/ProgressBar';
+import { Row } from '../common/Row';
+import { Stack } from '../common/Stack';
+import { formatNumber } from '../../utils/formatNumber';
+import { formatMetricAmount } from './milestoneMetrics';
+import type { MilestoneProgress } from './milestoneProgress';
+
+interface MilestoneProgressBarProps {
+  progress: MilestoneProgress;
+  /** Titles the bar "4 bags to Block Captain" instead of "Block Captain". */
+  showsRemainder?: boolean;
+}
+
+function describeProgress({ progress, showsRemainder }: MilestoneProgressBarProps): {
+  title: string;
+  detail: string;
+} {
+  const { total } = progress;
+  const { metric, threshold, label, isReached } = progress.milestone;
+  if (isReached)
+    return { title: label, detail: `${formatMetricAmount(metric, total)} · Top badge` };
+  if (showsRemainder) {
+    return {
+      title: `${formatMetricAmount(metric, threshold - total)} to ${label}`,
+      detail: `${formatNumber(total)} / ${formatNumber(threshold)}`,
+    };
+  }
+  return {
+    title: label,
+    detail: `${formatNumber(total)} / ${formatMetricAmount(metric, threshold)}`,
+  };
+}
+
+/** Fills the remaining width of a `Row`. */
+export function MilestoneProgressBar(props: MilestoneProgressBarProps): ReactElement {
+  const { milestone, total } = props.progress;
+  const { title, detail } = describeProgress(props);
+
+  return (
+    <Stack grow gap="xs">
+      <Row gap="sm" justify="space-between" wrap style={styles.labels}>
+        <AppText variant="label" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="muted" style={styles.text}>
+          {detail}
+        </AppText>
+      </Row>
+      <ProgressBar value={total} max={milestone.threshold} aria-label={milestone.label} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ labels: { rowGap: 0 }, text: { flexShrink: 1 } });

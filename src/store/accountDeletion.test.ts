@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+
+import { createTestStore } from '../../test/environment';
+import { buildContributionItem } from '../../test/factories/contributions';
+import { buildId } from '../../test/factories/ids';
+import { USER_ID } from '../../test/factories/users';
+import { generatedApi } from '../api/generated/endpoints';
+import { readQueueItems, writeQueueItem } from '../offline/queueStorage';
+import { deleteAccount } from './accountDeletion';
+import { selectSessionStatus } from './sessionSlice';
+
+function writeRefusedItem(userId: string, photo: string) {
+  return writeQueueItem(
+    userId,
+    buildContributionItem({ photos: [photo], refusalCode: 'outside_region' }),
+  );
+}
+
+/** Signs in on a device that holds a queue item, its photo and a cached response. */
+async function createDevice() {
+  await writeRefusedItem(USER_ID, 'own.jpg');
+  const { api, platform, store } = await createTestStore();
+  platform.photos.fileNames.add('own.jpg');
+  await store.dispatch(generatedApi.endpoints.listCampaigns.initiate());
+
+  async function fetchUser() {
+    await store.dispatch(generatedApi.endpoints.getMe.initiate(undefined, { forceRefetch: true }));
+  }
+
+  async function loseDeletionResponse() {
+    api.onNetworkError('DELETE /me');
+    await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_error' });
+  }
+
+  async function rejectToken() {
+    api.onError('GET /me', 401, 'unauthorized');
+    await fetchUser();
+  }
+
+  return { api, platform, store, fetchUser, loseDeletionResponse, rejectToken };
+}
+
+test('deletion leaves no key, photo or token on the device', async () => {
+  const { api, platform, store } = await createDevice();
+  api.on('DELETE /me');
+
+  await store.dispatch(deleteAccount());
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect([...platform.photos.fileNames]).toEqual([]);
+  expect(await platform.tokenStorage.loadToken()).toBeNull();
+});
+
+test("deletion keeps another account's queue and photo", async () => {
+  const { api, platform, store } = await createDevice();
+  api.on('DELETE /me');
+  await writeRefusedItem(buildId(1), 'other.jpg');
+  platform.photos.fileNames.add('other.jpg');
+
+  await store.dispatch(deleteAccount());
+
+  expect(await readQueueItems(buildId(1))).toHaveLength(1);
+  expect([...platform.photos.fileNames]).toEqual(['other.jpg']);
+});
+
+test('after a lost response and a restart, the next 401 erases the device', async () => {
+  await (await createDevice()).loseDeletionResponse();
+  const { platform, rejectToken } = await createDevice();
+
+  await rejectToken();
+
+  await waitFor(() => expect([...platform.photos.fileNames]).toEqual([]));
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('once the account is found to exist, a later 401 keeps the queue', async () => {
+  const { store, fetchUser, loseDeletionResponse, rejectToken } = await createDevice();
+  await loseDeletionResponse();
+  await fetchUser();
+
+  await rejectToken();
+
+  expect(selectSessionStatus(store.getState())).toBe('expired');
+  expect(await readQueueItems(USER_ID)).toHaveLength(1);
+});
