@@ -85,7 +85,7 @@ test('recap and export', async ({ openDevice }) => {
   await clickButton(page, /^3rd Street Block Club/);
   await clickButton(page, /^Export attendance/);
   await captureWithText(page, 'Export CSV', 'group-attendance-export');
-  await page.keyboard.press('Escape');
+  await clickButton(page, 'Close');
 
   await clickButton(page, 'See all: Upcoming events');
   await page.getByRole('tab', { name: 'Past' }).click();

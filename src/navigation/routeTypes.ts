@@ -51,6 +51,7 @@ export type RootStackParamList = {
   EventJoinCode: { eventId: string };
   EventRoster: { eventId: string };
   EventRecap: { eventId: string };
+  AttendanceExport: { groupId: string };
 
   Inbox: undefined;
   NotificationSettings: undefined;

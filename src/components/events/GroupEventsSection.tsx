@@ -1,5 +1,5 @@
 import Sheet from 'lucide-react-native/icons/sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type EventPeriod, useListGroupEventsQuery } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -9,7 +9,6 @@ import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
 import { SkeletonRows } from '../common/SkeletonRows';
 import { Stack } from '../common/Stack';
-import { AttendanceExportSheet } from './AttendanceExportSheet';
 import { EventRow } from './EventRow';
 
 const PREVIEW_SIZE = 3;
@@ -69,7 +68,7 @@ export function GroupEventsSection({
   groupId,
   isOrganizer,
 }: GroupEventsSectionProps): ReactElement {
-  const [isExportVisible, setIsExportVisible] = useState(false);
+  const navigation = useAppNavigation();
   const nextStep = isOrganizer
     ? 'Host an event to get everyone outside.'
     : 'Members hear about new events first.';
@@ -84,20 +83,13 @@ export function GroupEventsSection({
       />
       <PeriodPreview groupId={groupId} period="past" title="Past events" />
       {isOrganizer && (
-        <>
-          <ListRow
-            icon={Sheet}
-            tone="event"
-            title="Export attendance"
-            subtitle="Volunteer hours for any dates, as a spreadsheet"
-            onPress={() => setIsExportVisible(true)}
-          />
-          <AttendanceExportSheet
-            groupId={groupId}
-            visible={isExportVisible}
-            onClose={() => setIsExportVisible(false)}
-          />
-        </>
+        <ListRow
+          icon={Sheet}
+          tone="event"
+          title="Export attendance"
+          subtitle="Volunteer hours for any dates, as a spreadsheet"
+          onPress={() => navigation.navigate('AttendanceExport', { groupId })}
+        />
       )}
     </>
   );

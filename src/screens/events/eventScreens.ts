@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { AttendanceExportScreen } from './AttendanceExportScreen';
 import { EventAttendeesScreen } from './EventAttendeesScreen';
 import { EventDetailScreen } from './EventDetailScreen';
 import { EventFormScreen } from './EventFormScreen';
@@ -15,4 +16,5 @@ export const eventScreens: ScreenDefinitions = {
   EventRoster: { component: EventRosterScreen },
   EventRecap: { component: EventRecapScreen },
   GroupEvents: { component: GroupEventsScreen },
+  AttendanceExport: { component: AttendanceExportScreen, isModal: true },
 };

@@ -3,14 +3,16 @@ import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '../../components/common/Button';
+import { ChipRow } from '../../components/common/ChipRow';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { DateTimeField } from '../../components/events/DateTimeField';
 import { useEventFiles } from '../../hooks/events/useEventFiles';
 import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routeTypes';
 import { serializeDate } from '../../utils/eventTime';
-import { Button } from '../common/Button';
-import { ChipRow } from '../common/ChipRow';
-import { Notice } from '../common/Notice';
-import { Sheet } from '../common/Sheet';
-import { DateTimeField } from './DateTimeField';
 
 const MAX_RANGE_DAYS = 731;
 const DEFAULT_MONTH_COUNT = 3;
@@ -38,7 +40,11 @@ function validateRange({ startDate, endDate }: DateRange): string | null {
   return dayCount > MAX_RANGE_DAYS ? 'Export up to 2 years at a time.' : null;
 }
 
-function ExportForm({ groupId }: { groupId: string }): ReactElement {
+export function AttendanceExportScreen({
+  navigation,
+  route,
+}: RootScreenProps<'AttendanceExport'>): ReactElement {
+  const { groupId } = route.params;
   const now = useNow();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { isDownloading, shareGroupAttendance } = useEventFiles(setErrorMessage);
@@ -62,7 +68,27 @@ function ExportForm({ groupId }: { groupId: string }): ReactElement {
   }
 
   return (
-    <>
+    <Screen
+      title="Export attendance"
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          <Button
+            label="Export CSV"
+            loading={isDownloading}
+            disabled={rangeError !== null}
+            onPress={exportAttendance}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        card
+        illustration="events"
+        title="Volunteer hours, as a spreadsheet"
+        message="One row per person and event, for the dates you choose."
+      />
       <ChipRow
         wrap
         aria-label="Period"
@@ -83,34 +109,6 @@ function ExportForm({ groupId }: { groupId: string }): ReactElement {
         error={rangeError}
         onChange={(endDate) => changeRange({ endDate })}
       />
-      {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button
-        label="Export CSV"
-        loading={isDownloading}
-        disabled={rangeError !== null}
-        onPress={exportAttendance}
-      />
-    </>
-  );
-}
-
-interface AttendanceExportSheetProps {
-  groupId: string;
-  visible: boolean;
-  onClose: () => void;
-}
-
-export function AttendanceExportSheet({
-  groupId,
-  ...sheetProps
-}: AttendanceExportSheetProps): ReactElement {
-  return (
-    <Sheet
-      {...sheetProps}
-      title="Export attendance"
-      subtitle="One row per person and event, with volunteer hours."
-    >
-      <ExportForm groupId={groupId} />
-    </Sheet>
+    </Screen>
   );
 }

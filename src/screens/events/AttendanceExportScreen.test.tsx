@@ -1,15 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildId } from '../../../test/factories/ids';
-import { renderComponent } from '../../../test/renderScreen';
-import { AttendanceExportSheet } from './AttendanceExportSheet';
+import { renderScreen } from '../../../test/renderScreen';
 
 const EXPORT_ROUTE = 'GET /groups/:id/attendance.csv';
 
-function renderSheet() {
-  return renderComponent(
-    <AttendanceExportSheet visible groupId={buildId(1)} onClose={jest.fn()} />,
-  );
+function renderExportScreen() {
+  return renderScreen('AttendanceExport', { groupId: buildId(1) });
 }
 
 function exportRange(startDate: string, endDate: string) {
@@ -26,7 +23,7 @@ function exportRange(startDate: string, endDate: string) {
 it.each(['Date,Zoë\r\n', '\uFEFFDate,Zoë\r\n'])(
   'shares the response %j with one byte order mark',
   async (response) => {
-    const { api, platform } = await renderSheet();
+    const { api, platform } = await renderExportScreen();
     api.on(EXPORT_ROUTE, response);
 
     exportRange('2026-09-01', '2026-12-31');
@@ -42,7 +39,7 @@ it.each(['Date,Zoë\r\n', '\uFEFFDate,Zoë\r\n'])(
 );
 
 it('refuses a range that ends before it starts', async () => {
-  await renderSheet();
+  await renderExportScreen();
 
   exportRange('2026-12-31', '2026-09-01');
 
@@ -51,7 +48,7 @@ it('refuses a range that ends before it starts', async () => {
 });
 
 it("does not share a captive portal's page", async () => {
-  const { api, platform } = await renderSheet();
+  const { api, platform } = await renderExportScreen();
   api.on(EXPORT_ROUTE, '<html>Sign in to Wi-Fi</html>');
 
   exportRange('2026-09-01', '2026-12-31');
