@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useSyncExternalStore,
+} from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -10,17 +17,38 @@ interface ModalOverlayProps {
   children: ReactNode;
 }
 
+/** Unlike `useIsFocused`, this also works outside a screen, where it returns true. */
+function useIsOwnerFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', listener);
+      const removeBlurListener = navigation?.addListener('blur', listener);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
 /**
- * Renders `children` above every screen, native modal screens included.
+ * Renders `children` above everything while the screen that owns it is focused. A link or a
+ * notification can open another screen at any time.
  *
  * On iOS a `Modal` is a view controller, and no other one (a modal screen, the camera) can be
- * presented until it is dismissed. A window overlay has no such restriction.
+ * presented until it is dismissed. A window overlay has no such restriction, but it covers every
+ * view controller: `children` must not open a date picker or the share sheet while it stays open.
  */
 export function ModalOverlay({
   'aria-label': ariaLabel,
   onRequestClose,
   children,
-}: ModalOverlayProps): ReactElement {
+}: ModalOverlayProps): ReactElement | null {
+  if (!useIsOwnerFocused()) return null;
+
   const content = <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>;
 
   if (Platform.OS === 'ios') {
