@@ -6,10 +6,13 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-test('probes our own server', () => {
+test("probes our own server instead of using the system's verdict", () => {
   createNativeConnectivity('https://api.stoopsweep.test');
 
-  expect(configure).toHaveBeenCalledWith({ reachabilityUrl: 'https://api.stoopsweep.test/health' });
+  expect(configure).toHaveBeenCalledWith({
+    reachabilityUrl: 'https://api.stoopsweep.test/health',
+    useNativeReachability: false,
+  });
 });
 
 test.each([
