@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { isApiError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsImportingPhoto } from '../../store/photoImportSlice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -24,6 +26,8 @@ export function SaveFooter<Input>({
   input,
   onSave,
 }: SaveFooterProps<Input>): ReactElement {
+  const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
+  const displayedHint = isImportingPhoto ? 'Adding your photo…' : hint;
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
 
@@ -42,12 +46,17 @@ export function SaveFooter<Input>({
   return (
     <>
       {saveError && <Notice tone="error" message={saveError} />}
-      {hint && (
+      {displayedHint && (
         <AppText variant="caption" color="muted" align="center" aria-live="polite">
-          {hint}
+          {displayedHint}
         </AppText>
       )}
-      <Button label={label} disabled={!input} loading={isSaving} onPress={saveInput} />
+      <Button
+        label={label}
+        disabled={!input || isImportingPhoto}
+        loading={isSaving}
+        onPress={saveInput}
+      />
     </>
   );
 }

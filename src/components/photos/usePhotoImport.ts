@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 import { PhotoError } from '../../platform/errors';
 import type { PhotoErrorCode, PhotoSource } from '../../platform/types';
+import { useAppDispatch } from '../../store/hooks';
+import { photoImportEnded, photoImportStarted } from '../../store/photoImportSlice';
 import { generateId } from '../../utils/generateId';
 
 const UNREADABLE_MESSAGE = "Couldn't add that photo. Try another one, or free up some storage.";
@@ -28,6 +30,7 @@ interface PhotoImport {
 
 /** Opens a system picker and stores its photos, resized, on the device. */
 export function usePhotoImport({ maxCount, onPick }: PhotoImportOptions): PhotoImport {
+  const dispatch = useAppDispatch();
   const { photos } = usePlatform();
   const [isProcessing, setIsProcessing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -44,6 +47,7 @@ export function usePhotoImport({ maxCount, onPick }: PhotoImportOptions): PhotoI
 
   /** Stores one photo at a time, which bounds memory. An unreadable one does not stop the rest. */
   async function storePhotos(sourceUris: string[]): Promise<void> {
+    dispatch(photoImportStarted());
     const fileNames: string[] = [];
     for (const sourceUri of sourceUris) {
       const fileName = `${generateId()}.jpg`;
@@ -52,6 +56,7 @@ export function usePhotoImport({ maxCount, onPick }: PhotoImportOptions): PhotoI
         .then(() => fileNames.push(fileName), reportError);
     }
     if (fileNames.length > 0) onPickRef.current(fileNames);
+    dispatch(photoImportEnded());
   }
 
   async function importPhotos(source: PhotoSource): Promise<void> {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCampaign } from '../../../test/factories/campaigns';
 import { buildGroup } from '../../../test/factories/groups';
@@ -132,4 +132,16 @@ test("a cleanup counts for the user's group without a tap on the field", async (
   await pressButton('Save · +10 points');
 
   expect(selectQueueItems(store.getState())).toMatchObject([{ groupId: buildId(1) }]);
+});
+
+test('Save waits for a photo that is still being resized', async () => {
+  const { platform } = await renderScreen('LogCleanup');
+  let finishResizing;
+  platform.photos.storePhoto.mockReturnValue(new Promise((resolve) => (finishResizing = resolve)));
+
+  for (const name of ['More bags', 'Add photo', 'Take a photo']) await pressButton(name);
+  expect(screen.getByRole('button', { name: 'Save · +10 points' })).toBeDisabled();
+
+  await act(async () => finishResizing());
+  expect(screen.getByRole('button', { name: 'Save · +10 points' })).toBeEnabled();
 });
