@@ -1,7 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { createEmitter } from '../platform/createEmitter';
 import type { StoredValueDefinition } from '../storage/storedValue';
 import { useStoredValue } from './useStoredValue';
+import { useSubscription } from './useSubscription';
+
+/** Emits the key of each draft that is saved or discarded. */
+const draftClosures = createEmitter<string>();
 
 interface DraftOptions<Values> {
   /** Must keep its identity. */
@@ -45,17 +50,21 @@ export function useDraft<Values extends object>({
     [],
   );
 
-  return {
-    values,
-    isRestored,
-    updateValues,
-    resetValues() {
-      setValues(createValues());
-      setIsRestored(false);
-    },
-    closeDraft() {
-      isClosedRef.current = true;
-      setStoredDraft(null);
-    },
-  };
+  function resetValues(): void {
+    setValues(createValues());
+    setIsRestored(false);
+  }
+
+  function closeDraft(): void {
+    isClosedRef.current = true;
+    setStoredDraft(null);
+    draftClosures.emitValue(definition.key);
+  }
+
+  // The same form can be on the stack twice, and the lower one must not save the draft again.
+  useSubscription(draftClosures.subscribe, (key) => {
+    if (key === definition.key && !isClosedRef.current) resetValues();
+  });
+
+  return { values, isRestored, updateValues, resetValues, closeDraft };
 }

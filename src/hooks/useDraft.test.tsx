@@ -1,0 +1,24 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { z } from 'zod';
+
+import { createTestStore } from '../../test/environment';
+import { useDraft } from './useDraft';
+
+const DRAFT_OPTIONS = {
+  definition: { key: 'draft', version: 1, schema: z.object({ bags: z.number() }) },
+  createValues: () => ({ bags: 0 }),
+  hasInput: ({ bags }) => bags > 0,
+};
+
+test('a form is emptied when a second form saves the same draft', async () => {
+  const { store } = await createTestStore();
+  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const lowerForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });
+  act(() => lowerForm.result.current.updateValues({ bags: 3 }));
+  const upperForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });
+
+  act(() => upperForm.result.current.closeDraft());
+
+  expect(lowerForm.result.current.values).toEqual({ bags: 0 });
+});
