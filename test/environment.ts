@@ -54,7 +54,7 @@ export async function createTestStore(options?: EnvironmentOptions) {
   const environment = createEnvironment(options);
   const { platform, user } = environment;
   const store = createStore(platform);
-  watchDevice(store, platform);
+  const stopWatchingDevice = watchDevice(store, platform);
   if (user) await store.dispatch(startSession({ token: SESSION_TOKEN, user }));
-  return { ...environment, store };
+  return { ...environment, store, stopWatchingDevice };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AxiosError } from 'axios';
 
 import { createTestStore } from '../../test/environment';
 import { CAMPAIGN_ID } from '../../test/factories/campaigns';
@@ -118,6 +119,38 @@ test.each([408, 429, 500, 503])('status %i is retried', async (status) => {
   await waitForFirstRetry();
 
   expect(getItems()).toEqual([]);
+});
+
+test('a timeout is retried', async () => {
+  const { api, saveItem, getItems } = await setUpQueue();
+  api.on(ROUTE, () => Promise.reject(new AxiosError('timeout exceeded', 'ETIMEDOUT')));
+  await saveItem();
+
+  acceptContributions(api);
+  await waitForFirstRetry();
+
+  expect(getItems()).toEqual([]);
+});
+
+test('an item that is being retried holds back the next', async () => {
+  const { api, saveItem, getSentIds } = await setUpQueue();
+  api.onNetworkError(ROUTE);
+
+  await saveItem({ id: buildId(1) });
+  await saveItem({ id: buildId(2) });
+
+  expect(getSentIds()).toEqual([buildId(1), buildId(1)]);
+});
+
+test('the store of an unmounted app stops retrying', async () => {
+  const { api, saveItem, getSentIds, stopWatchingDevice } = await setUpQueue();
+  api.onNetworkError(ROUTE);
+  await saveItem();
+
+  stopWatchingDevice();
+  await waitForFirstRetry();
+
+  expect(getSentIds()).toEqual([CONTRIBUTION_ID]);
 });
 
 test('a requested retry does not wait for the backoff', async () => {

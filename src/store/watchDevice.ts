@@ -31,5 +31,8 @@ export function watchDevice({ dispatch, getState }: AppStore, platform: Platform
   return () => {
     stopWatchingConnectivity();
     appStateSubscription.remove();
+    // Android can recreate the app, with a new store, in the same JavaScript runtime. Going offline
+    // stops this store's queue sender, which would compete with the new one's.
+    dispatch(connectivityChanged(false));
   };
 }
