@@ -48,6 +48,8 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
 ];
 
 const MAX_ENTRIES_PER_ENDPOINT = 4;
+/** Android writes a value of more than 2 MB, but then fails every read that includes it. */
+const MAX_TEXT_LENGTH = 1_500_000;
 
 /** A restored response must stay in memory until its screen is first opened. */
 const UNUSED_LIFETIME_SECONDS = 12 * 60 * 60;
@@ -90,16 +92,19 @@ export function persistResponses(startListening: StartAppListening): void {
         if (selectUser(getState())?.id !== userId) return;
         // Polling mostly returns the same data, which needs no write.
         const text = serializeLatestEntries(getState(), endpointName);
-        if (text !== storedText) await AsyncStorage.setItem(key, text);
+        if (text.length > MAX_TEXT_LENGTH) await AsyncStorage.removeItem(key);
+        else if (text !== storedText) await AsyncStorage.setItem(key, text);
       },
     });
   }
 }
 
-/** Skips a response that no longer matches its endpoint's schema. */
+/** Skips a response that cannot be read, or that no longer matches its endpoint's schema. */
 export function restoreResponses(userId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const texts = await readAccountSection(userId, 'responses');
+    const texts = await readAccountSection(userId, 'responses').catch(
+      (): Record<string, string> => ({}),
+    );
     const entries = PERSISTED_ENDPOINTS.flatMap((endpointName) =>
       (deserializeValue(ENTRIES_FORMAT, texts[endpointName]) ?? []).flatMap(({ args, data }) => {
         const result = getResponseSchema(endpointName)?.safeParse(data);
