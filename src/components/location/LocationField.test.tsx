@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 
@@ -49,6 +49,10 @@ async function dropPin(center: { lat: number; lng: number }) {
   await pressTab('Pin');
   fireEvent(screen.getByTestId('pin-picker-map'), 'viewportChange', { center, zoom: 17 });
   await act(async () => fireEvent.press(screen.getByText('Use this spot')));
+}
+
+function getPickerCamera() {
+  return within(screen.getByTestId('pin-picker-map')).getByTestId('map-camera');
 }
 
 async function searchAddress(query: string) {
@@ -197,6 +201,39 @@ describe('pin', () => {
     expect(screen.getByTestId('map-camera')).toHaveAccessibilityValue({
       text: '40.6727,-73.9833,16.5',
     });
+  });
+
+  test('moves to a first fix that arrives after the picker has opened', async () => {
+    platform.location.clearFix();
+    await renderField();
+    await pressTab('Pin');
+
+    await act(async () => platform.location.emitFix({ lat: 40.7, lng: -73.95 }));
+
+    expect(getPickerCamera()).toHaveAccessibilityValue({ text: '40.7,-73.95,16.5' });
+  });
+
+  test('is not moved by a first fix once the user has dragged the map', async () => {
+    platform.location.clearFix();
+    await renderField();
+    await pressTab('Pin');
+    const map = screen.getByTestId('pin-picker-map');
+    fireEvent(map, 'gestureStart');
+    fireEvent(map, 'viewportChange', { center: { lat: 40.6, lng: -73.9 }, zoom: 17 });
+
+    await act(async () => platform.location.emitFix({ lat: 40.7, lng: -73.95 }));
+    await act(async () => fireEvent.press(screen.getByText('Use this spot')));
+
+    expect(onChange).toHaveBeenLastCalledWith({ mode: 'pin', position: { lat: 40.6, lng: -73.9 } });
+  });
+
+  test('starts on the region when the device is far outside it', async () => {
+    platform.location.emitFix({ lat: 34.05, lng: -118.24 });
+    await renderField();
+
+    await pressTab('Pin');
+
+    expect(getPickerCamera()).toHaveAccessibilityValue({ text: /^40\.70\d*,-73\.97/ });
   });
 
   test('closing the picker keeps GPS', async () => {

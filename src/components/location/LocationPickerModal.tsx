@@ -10,7 +10,7 @@ import { PinPicker } from './PinPicker';
 
 interface LocationPickerModalProps {
   initialStep: ManualLocationMode;
-  /** Without one, the map starts on the whole campaign region. */
+  /** Without one, the map starts at the last pin and moves to the first GPS fix. */
   initialPosition: LatLng | null;
   pinKind: PinKind;
   onSelect: (value: LocationValue) => void;

@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
@@ -17,6 +17,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { BaseMap } from '../map/BaseMap';
+import { isInsideBounds } from '../map/mapGeometry';
 import { MapPin } from '../map/MapPin';
 import type { PinKind } from '../map/pinImages';
 import { locationValueSchema } from './locationValue';
@@ -53,13 +54,31 @@ export function PinPicker({
   const { fix } = useCurrentPosition();
   const [lastPin, setLastPin] = useStoredValue(LAST_PIN);
   const cameraRef = useRef<MapCameraHandle>(null);
-  const [startPosition] = useState(initialPosition ?? lastPin);
+  // Outside the region the map is blank, and the last pin can be another campaign's.
+  const [startPosition] = useState(
+    () =>
+      [initialPosition, lastPin].find((position) => position && isInsideBounds(position, region)) ??
+      null,
+  );
+  const isAwaitingFixRef = useRef(initialPosition === null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [isMoving, setIsMoving] = useState(false);
   const center = viewport?.center ?? startPosition;
   const place = usePlaceLabel(center);
 
+  useEffect(() => {
+    if (!isAwaitingFixRef.current || !fix || !isInsideBounds(fix, region)) return;
+    isAwaitingFixRef.current = false;
+    cameraRef.current?.moveCamera({ center: fix, zoom: STREET_ZOOM }, 0);
+  }, [fix, region]);
+
+  function handleGestureStart(): void {
+    isAwaitingFixRef.current = false;
+    setIsMoving(true);
+  }
+
   function centerMap(position: LatLng, zoom: number): void {
+    isAwaitingFixRef.current = false;
     // Confirming during the animation must use its destination.
     setViewport((current) => current && { ...current, center: position });
     cameraRef.current?.moveCamera({ center: position, zoom }, CAMERA_DURATION_MS);
@@ -105,7 +124,7 @@ export function PinPicker({
         }
         userPosition={fix}
         onPress={({ position }) => handleMapPress(position)}
-        onGestureStart={() => setIsMoving(true)}
+        onGestureStart={handleGestureStart}
         onViewportChange={(nextViewport) => {
           setViewport(nextViewport);
           setIsMoving(false);
