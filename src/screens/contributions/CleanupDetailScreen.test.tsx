@@ -81,13 +81,17 @@ test('deleting sends the request after a confirmation and leaves the page', asyn
   expect(api.getRequests('DELETE /contributions/:id')).toHaveLength(1);
 });
 
-test.each([
-  ["another user's cleanup", { isMine: false }, {}],
-  ['a cleanup of an ended campaign', {}, { campaign: buildCampaign({ status: 'ended' }) }],
-])('%s is read-only', async (_name, overrides, options) => {
-  await renderSavedCleanup(overrides, options);
+test("another user's cleanup is read-only", async () => {
+  await renderSavedCleanup({ isMine: false });
 
   expect(screen.queryByRole('button', { name: /^(Edit|Delete cleanup)$/ })).toBeNull();
+});
+
+test('a cleanup of an ended campaign can be deleted but not edited', async () => {
+  await renderSavedCleanup({}, { campaign: buildCampaign({ status: 'ended' }) });
+
+  expect(screen.getByRole('button', { name: 'Delete cleanup' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
 test('a cleanup that is deleted while it is open says so', async () => {

@@ -60,7 +60,9 @@ export function CleanupDetailScreen({
         />
       }
       actions={
-        canEdit && <DeleteCleanupButton contribution={contribution} onDeleted={navigation.goBack} />
+        contribution?.isMine && (
+          <DeleteCleanupButton contribution={contribution} onDeleted={navigation.goBack} />
+        )
       }
       footer={
         item?.refusalCode ? (
