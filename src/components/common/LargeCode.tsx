@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -10,8 +11,10 @@ interface LargeCodeProps {
   code: string;
 }
 
-/** A code in two lines for an inverse card, as large as the screen allows. */
+/** A code in two lines for an inverse card, as large as the screen allows. Keeps the display on. */
 export function LargeCode({ label, code }: LargeCodeProps): ReactElement {
+  // Releasing the wake lock rejects once Android has destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { width, height } = useWindowDimensions();
   const lineLength = Math.ceil(code.length / 2);
   const fontSize = Math.min(width * 0.72, height * 0.375) / lineLength;
