@@ -9,7 +9,7 @@ export const PILE_LABELS: Record<ReportSize, string> = {
   large: 'Large pile',
 };
 
-/** Of an intersection, the title names only the first street, which is the nearest. */
+/** Of an intersection, the title names only the first street. */
 export function formatReportTitle({ size, locationLabel, areaNames }: ReportSummary): string {
   const [streetName, crossStreetName] = locationLabel?.split(' & ') ?? [];
   if (crossStreetName) return `${PILE_LABELS[size]} on ${streetName}`;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getElapsedMs, type Recording, type RecordingStatus } from '../../recording/recording';
-import { selectRecording } from '../../recording/recordingSlice';
+import { selectGpsSignal, selectRecording } from '../../recording/recordingSlice';
 import { getTrackDistanceM } from '../../recording/track';
 import { useRecordingControls } from '../../recording/useRecordingControls';
 import { useAppSelector } from '../../store/hooks';
@@ -31,7 +31,8 @@ function ActiveRecordingBar({ header, track }: Recording): ReactElement {
   const navigation = useAppNavigation();
   const { setRecordingStatus } = useRecordingControls();
   const elapsedMs = getElapsedMs(header, useNow(1000));
-  const label = STATUS_LABELS[header.status];
+  const isSearching = useAppSelector(selectGpsSignal) === null && header.status === 'recording';
+  const label = isSearching ? 'Searching for GPS' : STATUS_LABELS[header.status];
   const distance = formatDistance(getTrackDistanceM(track));
 
   function resumeRecording(): void {
@@ -48,7 +49,7 @@ function ActiveRecordingBar({ header, track }: Recording): ReactElement {
         }
         style={styles.bar}
       >
-        <StatusDot isLive={header.status === 'recording'} />
+        <StatusDot isLive={header.status === 'recording' && !isSearching} />
         <AppText variant="label" color="onInverse" maxFontSizeMultiplier={1.3} style={styles.label}>
           {label}
         </AppText>
