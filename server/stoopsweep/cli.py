@@ -3,7 +3,10 @@
 import typer
 
 from stoopsweep.commands.campaigns import app as campaigns_app
+from stoopsweep.commands.exports import app as exports_app
+from stoopsweep.commands.flags import app as flags_app
 from stoopsweep.commands.milestones import app as milestones_app
+from stoopsweep.commands.moderation import app as moderation_app
 from stoopsweep.commands.offers import app as offers_app
 from stoopsweep.commands.partners import app as partners_app
 from stoopsweep.commands.region import app as region_app
@@ -20,3 +23,6 @@ app.add_typer(milestones_app)
 app.add_typer(partners_app)
 app.add_typer(offers_app)
 app.add_typer(totals_app)
+app.add_typer(flags_app)
+app.add_typer(moderation_app)
+app.add_typer(exports_app)

@@ -1,6 +1,9 @@
 """Settings and adapters of the production entry points."""
 
-from pydantic import HttpUrl, SecretStr
+from typing import Annotated, Literal
+
+from pydantic import BeforeValidator, HttpUrl, SecretStr
+from pydantic_settings import SettingsConfigDict
 
 from stoopsweep.adapters.celery_job_queue import CeleryJobQueue
 from stoopsweep.adapters.file_media_storage import FileMediaStorage
@@ -13,6 +16,9 @@ from stoopsweep.notifications.socket_push_sender import SocketPushSender
 
 
 class ProductionSettings(Settings, SMTPSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    log_level: Annotated[Literal["info", "warning"], BeforeValidator(str.lower)] = "info"
     sms_gateway_url: HttpUrl | None = None
     sms_gateway_token: SecretStr | None = None
 

@@ -1,3 +1,4 @@
+from stoopsweep.account_deletion.page_router import router as account_deletion_page_router
 from stoopsweep.account_deletion.router import router as account_deletion_router
 from stoopsweep.activity.router import router as activity_router
 from stoopsweep.attendance.router import router as attendance_router
@@ -14,6 +15,7 @@ from stoopsweep.live.router import router as live_router
 from stoopsweep.media.avatar_router import router as avatar_router
 from stoopsweep.media.router import router as media_router
 from stoopsweep.milestones.router import router as milestones_router
+from stoopsweep.moderation.router import router as moderation_router
 from stoopsweep.notifications.router import router as notifications_router
 from stoopsweep.public_pages.router import router as public_pages_router
 from stoopsweep.report_api.router import router as reports_router
@@ -21,6 +23,7 @@ from stoopsweep.rewards.router import router as rewards_router
 from stoopsweep.stats.router import router as stats_router
 
 ROUTERS = [
+    account_deletion_page_router,
     account_deletion_router,
     activity_router,
     attendance_router,
@@ -35,6 +38,7 @@ ROUTERS = [
     health_router,
     live_router,
     milestones_router,
+    moderation_router,
     notifications_router,
     public_pages_router,
     reports_router,

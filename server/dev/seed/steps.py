@@ -2,6 +2,7 @@ from collections.abc import Awaitable, Callable
 
 from dev.seed.cleanups import seed_cleanups
 from dev.seed.events import seed_events
+from dev.seed.flags import seed_flags
 from dev.seed.groups import seed_groups
 from dev.seed.milestones import seed_celebrations
 from dev.seed.presences import seed_presences
@@ -21,5 +22,6 @@ SEED_STEPS: dict[str, Callable[[SeedState], Awaitable[None]]] = {
     "reports": seed_reports,
     "routes": seed_routes,
     "rewards": seed_rewards,
+    "flags": seed_flags,
     "milestones": seed_celebrations,
 }

@@ -332,6 +332,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_kind",
+            sa.Enum(
+                "cleanup",
+                "report",
+                "photo",
+                "group",
+                "event",
+                "user",
+                name="targetkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("flagger_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "fake",
+                "offensive",
+                "privacy",
+                "spam",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["flagger_id"], ["users.id"], name=op.f("fk_flags_flagger_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
+        sa.UniqueConstraint(
+            "target_kind", "target_id", "flagger_id", name=op.f("uq_flags_target_kind_target_id_flagger_id")
+        ),
+    )
+    op.create_index(op.f("ix_flags_flagger_id"), "flags", ["flagger_id"], unique=False)
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -1054,6 +1097,7 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_table("ledger_entries")
     op.drop_table("groups")
+    op.drop_table("flags")
     op.drop_table("auth_sessions")
     op.drop_table("area_parts")
     op.drop_table("users")

@@ -19,6 +19,7 @@ from stoopsweep.groups.models import Group
 from stoopsweep.media.attachments import delete_user_media
 from stoopsweep.media.tasks import purge_media
 from stoopsweep.milestones.service import delete_user_celebrations
+from stoopsweep.moderation.flags import anonymize_user_flags
 from stoopsweep.notifications.service import delete_user_notifications
 from stoopsweep.reports.claims import release_user_claims
 from stoopsweep.reports.service import delete_user_reports
@@ -56,6 +57,7 @@ async def erase_personal_records(context: Context, *, user: User) -> None:
     await erase_user_routes(context, user_id=user.id)
     await _erase_notes(context, user.id)
     await _delete_blocks(context, user.id)
+    await anonymize_user_flags(context, user_id=user.id)
     await delete_user_presence(context, user_id=user.id)
     await delete_user_celebrations(context, user_id=user.id)
     await delete_user_notifications(context, user_id=user.id)

@@ -1,10 +1,13 @@
 import asyncio
 from collections.abc import Mapping
 
+import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError
 
 BROKER_TIMEOUT_SECONDS = 2
+# Name of both the log field and the message header that carries it to the worker.
+REQUEST_ID_KEY = "request_id"
 
 
 def create_celery_app(*, redis_url: str, redis_namespace: str) -> Celery:
@@ -31,10 +34,16 @@ class CeleryJobQueue:
         )
 
     async def enqueue_job(self, job_name: str, arguments: Mapping[str, object]) -> None:
+        headers = {REQUEST_ID_KEY: structlog.contextvars.get_contextvars().get(REQUEST_ID_KEY)}
         try:
             # kwargsrepr keeps sign-in codes and addresses out of the worker's log.
             await asyncio.to_thread(
-                self._celery_app.send_task, job_name, kwargs=dict(arguments), kwargsrepr="{...}", retry=False
+                self._celery_app.send_task,
+                job_name,
+                kwargs=dict(arguments),
+                kwargsrepr="{...}",
+                headers=headers,
+                retry=False,
             )
         except OperationalError as error:
             raise ConnectionError(f"Broker is unreachable; job {job_name} was not enqueued") from error

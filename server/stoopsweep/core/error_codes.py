@@ -86,5 +86,3 @@ class ErrorCode(StrEnum):
     REDEMPTION_LOOKUP_LOCKED = auto()
     REDEMPTION_USED = auto()
     REDEMPTION_EXPIRED = auto()
-
-    # Moderation

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable, Mapping
+from contextvars import copy_context
 from datetime import timedelta
 
 from celery import Celery
@@ -33,7 +34,8 @@ def create_worker(runtime: Runtime, job_intervals: Mapping[Job, timedelta | None
             name=job.__name__, autoretry_for=(Exception,), retry_backoff=True, max_retries=MAX_JOB_RETRIES
         )
         def run_task(**arguments: object) -> None:
-            runner.run(run_job(runtime, job, arguments))
+            # The runner's own context would keep the log fields of the first job.
+            runner.run(run_job(runtime, job, arguments), context=copy_context())
 
     for job in job_intervals:
         register_job(job)

@@ -13,6 +13,7 @@ from tests.groups.factories import create_group
 from tests.groups.steps import join_group, remove_member
 from tests.media.factories import put_avatar, upload_photo
 from tests.milestones.steps import claim_celebrations, create_default_milestones
+from tests.moderation.steps import flag_target
 from tests.reports.factories import claim_report, clean_report, submit_report
 from tests.rewards.factories import create_offer, create_partner, create_staff_role
 from tests.rewards.steps import post_use, redeem_offer
@@ -41,6 +42,7 @@ class Scenario:
         await self.add_rewards()
         await self.add_celebration()
         await self.add_blocks()
+        await self.add_flags()
 
     async def add_profile(self):
         profile = {"displayName": DISPLAY_NAME, "locationShare": "nearby"}
@@ -110,6 +112,10 @@ class Scenario:
     async def add_blocks(self):
         await block_user(self.runtime, blocker=self.client.user, blocked=self.other_client.user)
         await block_user(self.runtime, blocker=self.other_client.user, blocked=self.client.user)
+
+    async def add_flags(self):
+        await flag_target(self.client, "user", self.other_client.user.id, note=NOTE)
+        await flag_target(self.other_client, "user", self.client.user.id, note=DISPLAY_NAME)
 
     async def log_pin(self):
         photo_urls = [await upload_photo(self.client)]

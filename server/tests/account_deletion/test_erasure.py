@@ -70,8 +70,8 @@ async def test_scenario_covers_every_reference_to_users(runtime, owner_client):
 async def test_scan_finds_the_personal_values_of_an_existing_account(runtime, owner_client):
     assert await find_stored_values(runtime, PERSONAL_VALUES) == {
         IDENTIFIER: ["sign_in_codes", "users"],
-        DISPLAY_NAME: ["notifications", "users"],
-        NOTE: ["contributions"],
+        DISPLAY_NAME: ["flags", "notifications", "users"],
+        NOTE: ["contributions", "flags"],
         ROUTE_START_LATITUDE: ["route_tracks"],
     }
 

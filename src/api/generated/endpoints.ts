@@ -9,6 +9,7 @@ export const addTagTypes = [
   "groups",
   "leaderboards",
   "milestones",
+  "moderation",
   "notifications",
   "reports",
   "rewards",
@@ -684,6 +685,38 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["milestones"],
+      }),
+      createFlag: build.mutation<CreateFlagApiResponse, CreateFlagApiArg>({
+        query: (queryArg) => ({
+          url: `/flags`,
+          method: "POST",
+          body: queryArg.flagCreate,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -1374,6 +1407,24 @@ export type ClaimMilestoneCelebrationsApiResponse =
   /** status 200 Successful Response */ MilestonePage;
 export type ClaimMilestoneCelebrationsApiArg = {
   campaignId: string;
+};
+export type CreateFlagApiResponse = unknown;
+export type CreateFlagApiArg = {
+  flagCreate: FlagCreate;
+};
+export type ListBlocksApiResponse =
+  /** status 200 Successful Response */ BlockPage;
+export type ListBlocksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
 };
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
@@ -2190,6 +2241,26 @@ export type MilestonePage = {
   items: MilestoneRead[];
   nextCursor: string | null;
 };
+export type TargetKind =
+  "cleanup" | "report" | "photo" | "group" | "event" | "user";
+export type FlagReason = "fake" | "offensive" | "privacy" | "spam" | "other";
+export type FlagCreate = {
+  targetKind: TargetKind;
+  /** Required unless `photoUrl` is set. */
+  targetId?: string | null;
+  /** Identifies a target of kind `photo`. */
+  photoUrl?: string | null;
+  reason: FlagReason;
+  note?: string | null;
+};
+export type BlockRead = {
+  user: UserSummary;
+  createdAt: string;
+};
+export type BlockPage = {
+  items: BlockRead[];
+  nextCursor: string | null;
+};
 export type NotificationKind =
   | "event_created"
   | "event_changed"
@@ -2587,6 +2658,11 @@ export const {
   useListMilestoneLaddersQuery,
   useLazyListMilestoneLaddersQuery,
   useClaimMilestoneCelebrationsMutation,
+  useCreateFlagMutation,
+  useListBlocksQuery,
+  useLazyListBlocksQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useGetUnreadNotificationsQuery,

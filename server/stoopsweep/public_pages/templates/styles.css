@@ -5,6 +5,8 @@
   --muted: #5a6769;
   --accent: #007474;
   --sky: #c9f4ee;
+  --surface: #f4f7f7;
+  --error: #c2203c;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -14,6 +16,8 @@
     --muted: #a3b0b3;
     --accent: #5fe8da;
     --sky: #123634;
+    --surface: #1a2023;
+    --error: #ff8a9b;
   }
 }
 
@@ -76,4 +80,67 @@ p {
 .hint {
   font-size: 0.85rem;
   text-align: center;
+}
+
+p + .hint {
+  margin-top: 28px;
+}
+
+.hint a {
+  color: var(--accent);
+}
+
+strong {
+  color: var(--text);
+}
+
+label {
+  display: block;
+  margin: 24px 0 6px;
+  font-weight: 600;
+}
+
+input,
+button {
+  box-sizing: border-box;
+  width: 100%;
+  font: inherit;
+}
+
+input {
+  padding: 13px 16px;
+  border: 1px solid var(--muted);
+  border-radius: 14px;
+  background: var(--surface);
+  color: var(--text);
+}
+
+input:focus {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}
+
+button {
+  border: 0;
+  cursor: pointer;
+}
+
+.button:active {
+  opacity: 0.8;
+}
+
+.button.danger {
+  background: var(--error);
+  color: var(--background);
+}
+
+.button.neutral {
+  margin-top: 0;
+  background: var(--surface);
+  color: var(--text);
+}
+
+[role='alert'] {
+  margin-top: 6px;
+  color: var(--error);
 }
