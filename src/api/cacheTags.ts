@@ -15,6 +15,18 @@ const CONTRIBUTION_TAGS = [
 
 const REPORT_TAGS = ['reports', 'activity'] as const;
 
+/** Everything that shows another user or their content. */
+const BLOCK_TAGS = [
+  'activity',
+  'contributions',
+  'events',
+  'groups',
+  'leaderboards',
+  'moderation',
+  'notifications',
+  'reports',
+] as const;
+
 /** For the queue's requests: a failed attempt is retried, and must not cause refetches each time. */
 function invalidateOnSuccess<Tag>(tags: readonly Tag[]): (result: unknown) => readonly Tag[] {
   return (result) => (result ? tags : []);
@@ -87,6 +99,9 @@ export function applyCacheTags(): void {
       markRedemptionUsed: { invalidatesTags: [] },
 
       // Moderation
+      createFlag: { invalidatesTags: [] },
+      blockUser: { invalidatesTags: BLOCK_TAGS },
+      unblockUser: { invalidatesTags: BLOCK_TAGS },
     },
   });
 }

@@ -11,12 +11,14 @@ import { notificationScreens } from '../screens/notifications/notificationScreen
 import { contributionScreens } from '../screens/contributions/contributionScreens';
 import { reportScreens } from '../screens/reports/reportScreens';
 import { routeScreens } from '../screens/routes/routeScreens';
+import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen';
 import type { ScreenDefinitions } from './screenDefinition';
 import { TabNavigator } from './TabNavigator';
 
 export const mainScreens: ScreenDefinitions = {
   Tabs: { component: TabNavigator },
   CampaignPicker: { component: CampaignPickerScreen, isModal: true },
+  BlockedUsers: { component: BlockedUsersScreen, path: 'blocked-users' },
   CommunityRules: { component: CommunityRulesScreen },
   ...eventScreens,
   ...statsScreens,

@@ -8,6 +8,7 @@ import type { GroupRead } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
+import { useSafetyMenu } from '../moderation/useSafetyMenu';
 import { isOnlyMember, LeaveGroupSheet } from './LeaveGroupSheet';
 
 interface GroupMenuProps {
@@ -19,6 +20,7 @@ interface GroupMenuProps {
 export function GroupMenu({ group, isEditable }: GroupMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'leave' | null>(null);
+  const { listSafetyActions, safetySheets } = useSafetyMenu();
   const routeParams = { groupId: group.id };
 
   const actions: SheetAction[] = [];
@@ -35,6 +37,8 @@ export function GroupMenu({ group, isEditable }: GroupMenuProps): ReactElement {
       icon: Users,
       onPress: () => navigation.navigate('GroupMembers', routeParams),
     });
+  } else {
+    actions.push(...listSafetyActions({ kind: 'group', reference: group.id }));
   }
   if (group.myRole !== null) {
     actions.push({
@@ -47,14 +51,12 @@ export function GroupMenu({ group, isEditable }: GroupMenuProps): ReactElement {
 
   return (
     <>
-      {actions.length > 0 && (
-        <IconButton
-          icon={Ellipsis}
-          variant="floating"
-          aria-label="Group options"
-          onPress={() => setOpenSheet('menu')}
-        />
-      )}
+      <IconButton
+        icon={Ellipsis}
+        variant="floating"
+        aria-label="Group options"
+        onPress={() => setOpenSheet('menu')}
+      />
       <ActionSheet
         visible={openSheet === 'menu'}
         title={group.name}
@@ -66,6 +68,7 @@ export function GroupMenu({ group, isEditable }: GroupMenuProps): ReactElement {
         visible={openSheet === 'leave'}
         onClose={() => setOpenSheet(null)}
       />
+      {safetySheets}
     </>
   );
 }

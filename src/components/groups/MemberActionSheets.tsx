@@ -11,6 +11,8 @@ import { useToast } from '../../context/ToastContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { ActionSheet } from '../common/ActionSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { buildUserTarget } from '../moderation/safetyTarget';
+import { useSafetyMenu } from '../moderation/useSafetyMenu';
 import { listMemberActions, type MemberAction } from './memberActions';
 
 interface MemberActionSheetsProps {
@@ -20,7 +22,7 @@ interface MemberActionSheetsProps {
   onClose: () => void;
 }
 
-/** An organizer's menu for one member, and the confirmation of the chosen action. */
+/** The menu for one member, and the confirmation of the chosen action. */
 export function MemberActionSheets({
   group,
   member,
@@ -28,6 +30,7 @@ export function MemberActionSheets({
 }: MemberActionSheetsProps): ReactElement {
   const viewerId = useCurrentUser().id;
   const { showToast } = useToast();
+  const { listSafetyActions, safetySheets } = useSafetyMenu();
   const [chosenAction, setChosenAction] = useState<MemberAction | null>(null);
   const [updateMember, updateState] = useUpdateGroupMemberMutation();
   const [removeMember, removalState] = useRemoveGroupMemberMutation();
@@ -55,12 +58,15 @@ export function MemberActionSheets({
       <ActionSheet
         visible={member !== null}
         title={member?.user.displayName ?? ''}
-        actions={actions.map((action) => ({
-          label: action.label,
-          icon: action.icon,
-          destructive: action.nextRole === null,
-          onPress: () => setChosenAction(action),
-        }))}
+        actions={[
+          ...actions.map((action) => ({
+            label: action.label,
+            icon: action.icon,
+            destructive: action.nextRole === null,
+            onPress: () => setChosenAction(action),
+          })),
+          ...(member ? listSafetyActions(buildUserTarget(member.user)) : []),
+        ]}
         onClose={onClose}
       />
       <ConfirmSheet
@@ -74,6 +80,7 @@ export function MemberActionSheets({
         onConfirm={() => chosenAction && runAction(chosenAction)}
         onClose={closeConfirmation}
       />
+      {safetySheets}
     </>
   );
 }

@@ -75,6 +75,7 @@ export function PhotoField({
     <Stack gap="sm">
       <PhotoGrid
         photos={value}
+        isMine
         columnCount={isSingle ? 1 : THUMBNAIL_COLUMN_COUNT}
         renderOverlay={renderRemoveButton}
       />

@@ -10,6 +10,7 @@ const MAX_DEFAULT_COLUMN_COUNT = 3;
 interface PhotoGridProps {
   /** Local file names or server URLs. */
   photos: string[];
+  isMine?: boolean;
   /** Default: one column a photo, up to three. A single column is wide rather than square. */
   columnCount?: number;
   /** Renders absolutely positioned content over a cell. */
@@ -19,6 +20,7 @@ interface PhotoGridProps {
 /** Thumbnails that open the full-screen viewer. */
 export function PhotoGrid({
   photos,
+  isMine,
   columnCount = Math.min(photos.length, MAX_DEFAULT_COLUMN_COUNT),
   renderOverlay,
 }: PhotoGridProps): ReactElement | null {
@@ -44,7 +46,12 @@ export function PhotoGrid({
         </View>
       ))}
       {openIndex !== null && (
-        <PhotoViewer photos={photos} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
+        <PhotoViewer
+          photos={photos}
+          isMine={isMine}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </View>
   );

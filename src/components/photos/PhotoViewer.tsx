@@ -6,16 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../styles/tokens';
+import { isLocalPhoto } from '../../utils/photoReference';
 import { IconButton } from '../common/IconButton';
 import { ModalOverlay } from '../common/ModalOverlay';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { SafetyMenuButton } from '../moderation/SafetyMenuButton';
 import { PhotoImage } from './PhotoImage';
 import { type SwipeDirection, ZoomableView } from './ZoomableView';
 
 interface PhotoViewerProps {
   /** Local file names or server URLs. */
   photos: string[];
+  /** Omits the button that flags a photo. */
+  isMine?: boolean;
   initialIndex?: number;
   onClose: () => void;
 }
@@ -23,6 +27,7 @@ interface PhotoViewerProps {
 /** A full-screen viewer, dark in both themes. */
 export function PhotoViewer({
   photos,
+  isMine,
   initialIndex = 0,
   onClose,
 }: PhotoViewerProps): ReactElement | null {
@@ -34,6 +39,9 @@ export function PhotoViewer({
   if (photo === undefined) return null;
 
   const title = lastIndex === 0 ? 'Photo' : `Photo ${index + 1} of ${photos.length}`;
+  const flagButton = !isMine && !isLocalPhoto(photo) && (
+    <SafetyMenuButton variant="surface" target={{ kind: 'photo', reference: photo }} />
+  );
 
   function handleSwipe(direction: SwipeDirection): void {
     if (direction === 'down') onClose();
@@ -43,7 +51,7 @@ export function PhotoViewer({
   return (
     <ModalOverlay aria-label="Photo viewer" onRequestClose={onClose}>
       <ThemeProvider appearance="dark">
-        <Screen scroll={false} title={title} onClose={onClose}>
+        <Screen scroll={false} title={title} actions={flagButton} onClose={onClose}>
           <ZoomableView key={photo} aria-label={title} onSwipe={handleSwipe}>
             <PhotoImage photo={photo} fullSize resizeMode="contain" />
           </ZoomableView>

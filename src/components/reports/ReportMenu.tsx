@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
+import { useSafetyMenu } from '../moderation/useSafetyMenu';
 import { formatReportTitle } from './reportText';
 
 function canRemoveReport({ isMine, status, isClaimedByMe }: ReportRead): boolean {
@@ -21,6 +22,7 @@ export function ReportMenu({ report }: { report: ReportRead }): ReactElement {
   const { showToast } = useToast();
   const [deleteReport, deletion] = useDeleteReportMutation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | null>(null);
+  const { listSafetyActions, safetySheets } = useSafetyMenu({ onBlocked: navigation.goBack });
   const focus = { lat: report.lat, lng: report.lng };
 
   const actions: SheetAction[] = [
@@ -29,6 +31,7 @@ export function ReportMenu({ report }: { report: ReportRead }): ReactElement {
       icon: MapIcon,
       onPress: () => navigation.popTo('Tabs', { screen: 'Map', params: { focus } }),
     },
+    ...listSafetyActions({ kind: 'report', reference: report.id, author: report.reporter }),
   ];
   if (canRemoveReport(report)) {
     actions.push({
@@ -77,6 +80,7 @@ export function ReportMenu({ report }: { report: ReportRead }): ReactElement {
         onConfirm={removeReport}
         onClose={closeSheet}
       />
+      {safetySheets}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { CleanupFigures } from '../../components/contributions/CleanupFigures';
 import { CleanupLinks } from '../../components/contributions/CleanupLinks';
 import { DeleteCleanupButton } from '../../components/contributions/DeleteCleanupButton';
 import { MapPreview } from '../../components/map/MapPreview';
+import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { QueueItemBadge } from '../../components/offline/QueueItemBadge';
 import { QueueItemNotice } from '../../components/offline/QueueItemNotice';
 import { RefusedItemActions } from '../../components/offline/RefusedItemActions';
@@ -60,8 +61,15 @@ export function CleanupDetailScreen({
         />
       }
       actions={
-        contribution?.isMine && (
-          <DeleteCleanupButton contribution={contribution} onDeleted={navigation.goBack} />
+        contribution?.isMine === false ? (
+          <SafetyMenuButton
+            target={{ kind: 'cleanup', reference: contributionId, author: contribution.author }}
+            onBlocked={navigation.goBack}
+          />
+        ) : (
+          contribution && (
+            <DeleteCleanupButton contribution={contribution} onDeleted={navigation.goBack} />
+          )
         )
       }
       footer={
@@ -90,7 +98,7 @@ export function CleanupDetailScreen({
       <CleanupFigures summary={summary} isQueued={item !== null} />
       {segments && contribution?.isMine !== false && <RoutePrivacyNote />}
       {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
-      <PhotoGrid photos={summary.photos} />
+      <PhotoGrid photos={summary.photos} isMine={contribution?.isMine} />
       {contribution && <CleanupLinks contribution={contribution} />}
       {isReadOnly && <CampaignEndedNotice />}
     </HeroScreen>

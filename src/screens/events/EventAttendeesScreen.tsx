@@ -7,6 +7,8 @@ import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { UserAvatar } from '../../components/events/UserAvatars';
+import { buildUserTarget } from '../../components/moderation/safetyTarget';
+import { useSafetyMenu } from '../../components/moderation/useSafetyMenu';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -22,6 +24,7 @@ export function EventAttendeesScreen({
   const currentUser = useCurrentUser();
   const hasEnded = useEvent(eventId).event?.status === 'ended';
   const list = usePagedList('listEventAttendees', { eventId });
+  const { openSafetySheet, safetySheets } = useSafetyMenu();
 
   return (
     <Screen title={hasEnded ? 'Who came' : "Who's going"} scroll={false} onBack={navigation.goBack}>
@@ -45,9 +48,15 @@ export function EventAttendeesScreen({
               guestCount > 0 && `+${formatCount(guestCount, 'guest')}`,
             ])}
             trailing={isCheckedIn && !hasEnded && <Badge icon={Check} label="Here" />}
+            onPress={
+              user.id === currentUser.id
+                ? undefined
+                : () => openSafetySheet('menu', buildUserTarget(user))
+            }
           />
         )}
       />
+      {safetySheets}
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ import { EventPlaceholderScreen } from '../../components/events/EventPlaceholder
 import { GuestSheet } from '../../components/events/GuestSheet';
 import { OrganizerTools } from '../../components/events/OrganizerTools';
 import { MapPreview } from '../../components/map/MapPreview';
+import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useRsvp } from '../../hooks/events/useRsvp';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -90,7 +91,17 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
         />
       }
       actions={
-        <IconButton variant="floating" icon={Share} aria-label="Share event" onPress={shareEvent} />
+        <>
+          {!event.isOrganizer && (
+            <SafetyMenuButton target={{ kind: 'event', reference: event.id }} />
+          )}
+          <IconButton
+            variant="floating"
+            icon={Share}
+            aria-label="Share event"
+            onPress={shareEvent}
+          />
+        </>
       }
       footer={
         <EventActions

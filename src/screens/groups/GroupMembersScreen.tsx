@@ -29,11 +29,13 @@ export function GroupMembersScreen({
   const list = usePagedList('listGroupMembers', { groupId, query });
 
   function renderMember({ item: member }: { item: MemberRead }): ReactElement {
-    const hasActions = group !== undefined && listMemberActions(group, member, viewerId).length > 0;
+    const isViewer = member.user.id === viewerId;
+    const hasActions =
+      group && (!isViewer || listMemberActions(group, member, viewerId).length > 0);
     return (
       <MemberRow
         member={member}
-        isViewer={member.user.id === viewerId}
+        isViewer={isViewer}
         onOpenMenu={hasActions ? () => setSelectedMember(member) : undefined}
       />
     );

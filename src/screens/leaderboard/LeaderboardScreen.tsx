@@ -8,6 +8,8 @@ import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { describeStanding } from '../../components/leaderboard/rankLabels';
+import { buildUserTarget } from '../../components/moderation/safetyTarget';
+import { useSafetyMenu } from '../../components/moderation/useSafetyMenu';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -34,6 +36,7 @@ export function LeaderboardScreen({
   route,
 }: RootScreenProps<'Leaderboard'>): ReactElement {
   const campaign = useActiveCampaign();
+  const { openSafetySheet, safetySheets } = useSafetyMenu();
   const isEnded = campaign.status === 'ended';
   const filter: LeaderboardFilter = {
     subject: route.params?.subject ?? 'individuals',
@@ -51,9 +54,13 @@ export function LeaderboardScreen({
   const podiumEntries = entries?.slice(0, podiumSize) ?? [];
   const rowEntries = useMemo(() => entries?.slice(podiumSize), [entries, podiumSize]);
   const isGroups = filter.subject === 'groups';
-  const openEntry = isGroups
-    ? (groupId: string): void => navigation.navigate('GroupDetail', { groupId })
-    : undefined;
+  const openGroup = (groupId: string): void => navigation.navigate('GroupDetail', { groupId });
+
+  function openEntry({ id, name, isMine }: LeaderboardEntry): void {
+    if (isGroups) openGroup(id);
+    else if (isMine) navigation.popTo('Tabs', { screen: 'Profile' });
+    else openSafetySheet('menu', buildUserTarget({ id, displayName: name }));
+  }
 
   function renderOwnEntry(): ReactNode {
     if (!firstPage) return null;
@@ -78,7 +85,7 @@ export function LeaderboardScreen({
             isGroups ? 'Your group' : 'You',
             describeStanding(ownEntry.standing),
           ])}
-          onPress={openEntry && (() => openEntry(ownEntry.id))}
+          onPress={isGroups ? () => openGroup(ownEntry.id) : undefined}
         />
       </View>
     );
@@ -118,10 +125,11 @@ export function LeaderboardScreen({
             {...item}
             subtitle={describeEntry(item)}
             subtitleLines={1}
-            onPress={openEntry && (() => openEntry(item.id))}
+            onPress={() => openEntry(item)}
           />
         )}
       />
+      {safetySheets}
     </Screen>
   );
 }

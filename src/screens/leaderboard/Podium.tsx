@@ -27,7 +27,7 @@ function getStepAppearance(rank: number): { tone: Tone; height: number; avatarSi
 
 interface PodiumColumnProps {
   entry: LeaderboardEntry;
-  onPressEntry?: (id: string) => void;
+  onPressEntry: (entry: LeaderboardEntry) => void;
 }
 
 function PodiumColumn({ entry, onPressEntry }: PodiumColumnProps): ReactElement {
@@ -37,8 +37,8 @@ function PodiumColumn({ entry, onPressEntry }: PodiumColumnProps): ReactElement 
   const pointsLabel = formatCount(entry.points, 'point');
   const label = `Rank ${entry.rank}, ${entry.name}, ${pointsLabel}`;
 
-  const content = (
-    <>
+  return (
+    <AppPressable aria-label={label} onPress={() => onPressEntry(entry)} style={styles.column}>
       {entry.rank === 1 && <Icon icon={Crown} size={22} color="points" />}
       <Avatar name={entry.name} imageUrl={resolveMediaUrl(entry.avatarUrl)} size={avatarSize} />
       <View style={styles.text}>
@@ -59,17 +59,7 @@ function PodiumColumn({ entry, onPressEntry }: PodiumColumnProps): ReactElement 
           {entry.rank}
         </AppText>
       </View>
-    </>
-  );
-
-  return onPressEntry ? (
-    <AppPressable aria-label={label} onPress={() => onPressEntry(entry.id)} style={styles.column}>
-      {content}
     </AppPressable>
-  ) : (
-    <View accessible role="group" aria-label={label} style={styles.column}>
-      {content}
-    </View>
   );
 }
 
@@ -85,7 +75,7 @@ function EmptyColumn({ rank }: { rank: number }): ReactElement {
 
 interface PodiumProps {
   entries: LeaderboardEntry[];
-  onPressEntry?: (id: string) => void;
+  onPressEntry: (entry: LeaderboardEntry) => void;
 }
 
 export function Podium({ entries, onPressEntry }: PodiumProps): ReactElement {

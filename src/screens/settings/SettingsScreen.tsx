@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Flag from 'lucide-react-native/icons/flag';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -44,6 +45,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           title="Notifications"
           subtitle="Choose what you hear about"
           onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <ListRow
+          icon={Ban}
+          tone="report"
+          title="Blocked users"
+          onPress={() => navigation.navigate('BlockedUsers')}
         />
       </SettingsGroup>
       <LocationSharingCard />
