@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -14,6 +15,8 @@ from stoopsweep.core.body_sizes import build_size_error
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
 from stoopsweep.core.schemas import ApiModel
+
+logger = structlog.get_logger()
 
 # PostgreSQL rejects U+0000 in text (22021) and in JSON (22P05).
 NUL_CHARACTER_SQLSTATES = {"22021", "22P05"}
@@ -30,6 +33,11 @@ class ErrorBody(ApiModel, json_schema_serialization_defaults_required=False):
 def build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorBody(code=error.code, message=error.message, fields=error.fields)
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
+
+
+def _report_outage(message: str) -> JSONResponse:
+    logger.warning("service_unavailable", cause=message)
+    return build_error_response(ServiceUnavailableError(message))
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -62,19 +70,19 @@ def add_error_handlers(app: FastAPI) -> None:
         if sqlstate in NUL_CHARACTER_SQLSTATES:
             return build_error_response(InvalidInputError("Text must not contain U+0000", field="body"))
         if error.connection_invalidated:
-            return build_error_response(ServiceUnavailableError("The database connection was lost"))
+            return _report_outage("The database connection was lost")
         if sqlstate in TRANSIENT_SQLSTATES:
-            return build_error_response(ServiceUnavailableError(f"PostgreSQL returned SQLSTATE {sqlstate}"))
+            return _report_outage(f"PostgreSQL returned SQLSTATE {sqlstate}")
         raise error
 
     @app.exception_handler(PoolTimeoutError)
     async def handle_pool_timeout(_: Request, __: PoolTimeoutError) -> JSONResponse:
-        return build_error_response(ServiceUnavailableError("The database connection pool is exhausted"))
+        return _report_outage("The database connection pool is exhausted")
 
     @app.exception_handler(ConnectionError)
     @app.exception_handler(RedisError)
     async def handle_connection_error(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(ServiceUnavailableError("PostgreSQL or Redis is unreachable"))
+        return _report_outage("PostgreSQL or Redis is unreachable")
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
