@@ -11,7 +11,6 @@ export function createOffer(staff: Account, stock: number): Promise<string> {
   return staff.callApi<string>(`POST /dev/offers?stock=${stock}`);
 }
 
-/** Also marks the reached milestones as celebrated, so that no celebration covers the screen. */
 export async function earnPoints(account: Account, points: number): Promise<void> {
   await logCleanup(account, { bags: points / 10 });
 }
