@@ -34,6 +34,7 @@ from stoopsweep.contributions.models import Contribution
 from stoopsweep.contributions.reads import IS_CONTRIBUTION_ACTIVE
 from stoopsweep.geo.models import LocatedMixin
 from stoopsweep.geo.spatial import inline_constant
+from stoopsweep.groups.access import build_restricted_group_filter
 from stoopsweep.reports.visibility import build_active_claim_filter
 from stoopsweep.stats.map_cell_models import UUID_BIT_COUNT, MapCell
 from stoopsweep.stats.map_grid import CellRange, get_columns_per_degree, get_rows_per_degree
@@ -165,6 +166,7 @@ def _select_blocked_cells() -> AnySelect:
             Contribution.logged_at >= bindparam("rollup_start"),
             Contribution.campaign_id == CAMPAIGN_ID,
             IS_CONTRIBUTION_ACTIVE,
+            ~build_restricted_group_filter(Contribution.group_id, viewer_id=VIEWER_ID),
         )
     )
     return _group_by_cell(blocked_rows, Contribution).add_columns(

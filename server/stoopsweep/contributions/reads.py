@@ -34,7 +34,10 @@ IS_CONTRIBUTION_ACTIVE = Contribution.status == inline_constant(ContributionStat
 
 
 def build_visibility_filter(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
-    return and_(IS_CONTRIBUTION_ACTIVE, build_not_blocked_filter(Contribution.user_id, viewer_id=viewer_id))
+    """A block does not hide an anonymous contribution, whose absence would reveal its author."""
+    is_not_blocked = build_not_blocked_filter(Contribution.user_id, viewer_id=viewer_id)
+    is_anonymous = build_restricted_group_filter(Contribution.group_id, viewer_id=viewer_id)
+    return and_(IS_CONTRIBUTION_ACTIVE, is_not_blocked | is_anonymous)
 
 
 def select_visible_contributions(viewer_id: UUID) -> ContributionSelect:
