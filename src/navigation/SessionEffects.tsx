@@ -1,3 +1,6 @@
+import type { ReactElement } from 'react';
+
+import { ClaimedReportsCache } from '../components/reports/ClaimedReportsCache';
 import { useEventSync } from '../hooks/events/useEventSync';
 import { useRewardsSync } from '../hooks/rewards/useRewardsSync';
 import { useMyGroups } from '../hooks/useMyGroups';
@@ -8,7 +11,7 @@ import { useQueueToasts } from '../offline/useQueueToasts';
 import { useRouteRecorder } from '../recording/useRouteRecorder';
 
 /** Runs the hooks that are active on every screen. They can navigate and show toasts. */
-export function SessionEffects(): null {
+export function SessionEffects(): ReactElement {
   useLiveSocket();
   useIncomingNotifications();
   useNotificationTaps();
@@ -18,5 +21,5 @@ export function SessionEffects(): null {
   useMyGroups();
   useQueueToasts();
   useRouteRecorder();
-  return null;
+  return <ClaimedReportsCache />;
 }
