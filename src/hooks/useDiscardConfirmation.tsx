@@ -37,10 +37,14 @@ export function useDiscardConfirmation({
     }
   });
 
-  const leaveScreen = useCallback((navigate: () => void) => {
-    isLeavingRef.current = true;
-    navigate();
-  }, []);
+  const leaveScreen = useCallback(
+    (navigate: () => void) => {
+      isLeavingRef.current = true;
+      // After a slow save another screen can be on top, and `navigate` would remove that one.
+      if (navigation.isFocused()) navigate();
+    },
+    [navigation],
+  );
 
   function discardChanges(): void {
     if (!blockedAction) return;

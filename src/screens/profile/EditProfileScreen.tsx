@@ -14,7 +14,8 @@ import { TextField } from '../../components/common/TextField';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsImportingPhoto } from '../../store/photoImportSlice';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../utils/displayName';
 import { AvatarField } from './AvatarField';
 import { profileFormSchema, type ProfileFormValues, saveProfile } from './saveProfile';
@@ -22,6 +23,7 @@ import { profileFormSchema, type ProfileFormValues, saveProfile } from './savePr
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName: user.displayName ?? '', photo: user.avatarUrl },
@@ -34,7 +36,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   async function submitValues(values: ProfileFormValues): Promise<void> {
     try {
       await dispatch(saveProfile(user, values));
-      if (navigation.isFocused()) leaveScreen(navigation.goBack);
+      leaveScreen(navigation.goBack);
     } catch (error) {
       const field = getErrorCode(error) === 'display_name_is_identifier' ? 'displayName' : 'root';
       setError(field, { message: getErrorMessage(error) });
@@ -50,7 +52,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
           {errors.root?.message ? <Notice tone="error" message={errors.root.message} /> : null}
           <Button
             label="Save"
-            disabled={!isDirty}
+            disabled={!isDirty || isImportingPhoto}
             loading={isSubmitting}
             onPress={() => handleSubmit(submitValues)()}
           />
