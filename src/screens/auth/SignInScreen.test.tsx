@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/factories/users';
@@ -103,4 +104,14 @@ test('a locked code can be replaced at once', async () => {
 
   expect(await screen.findByText('New code sent')).toBeOnTheScreen();
   expect(api.getRequests('POST /auth/request')).toHaveLength(2);
+});
+
+test('a storage failure after a correct code is shown instead of an endless spinner', async () => {
+  const { api } = await openCodeScreen();
+  api.on('POST /auth/verify', { token: 'issued-token', user: buildUser() });
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+  await enterText('6-digit code', '481902');
+
+  expect(await screen.findByText("Couldn't open your data on this phone")).toBeOnTheScreen();
 });

@@ -37,10 +37,20 @@ export function VerifyCodeScreen({
   const isCodeVoid = errorCode === 'sign_in_code_expired' || errorCode === 'sign_in_code_locked';
   const isSigningIn = verification.isLoading || verification.isSuccess;
 
+  function reportStorageFailure(): void {
+    verification.reset();
+    setCode('');
+    showToast({
+      title: "Couldn't open your data on this phone",
+      message: 'Free up some space, then send a new code.',
+      variant: 'error',
+    });
+  }
+
   async function submitCode(completeCode: string): Promise<void> {
     const result = await verifyCode({ signInCodeVerification: { identifier, code: completeCode } });
     if (result.data) {
-      await dispatch(startSession(result.data));
+      await dispatch(startSession(result.data)).catch(reportStorageFailure);
     } else if (!isConnectionError(result.error)) {
       setCode('');
     }
