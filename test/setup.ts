@@ -1,3 +1,5 @@
+import './unmountAfterEach';
+
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 
