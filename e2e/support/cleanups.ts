@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ContributionPage, ContributionRead } from '../../src/api/generated/endpoints';
-import type { LatLng } from '../../src/utils/distance';
+import type { LatLng } from '../../src/platform/mapTypes';
 import type { Account } from './api';
 import { moveMap } from './map';
 

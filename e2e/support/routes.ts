@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { LatLng } from '../../src/utils/distance';
+import type { LatLng } from '../../src/platform/mapTypes';
 
 const PLAYBACK_RATE = 200;
 

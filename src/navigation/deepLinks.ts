@@ -12,10 +12,6 @@ interface DeepLinkTarget {
   params?: object;
 }
 
-export function buildDeepLink(path: string): string {
-  return `${URL_SCHEME}${path}`;
-}
-
 /** Returns the route that `url` names, or null. The query string never becomes route params. */
 export function parseDeepLink(url: string, screens: ScreenDefinitions): DeepLinkTarget | null {
   if (!PREFIX_PATTERN.test(url)) return null;

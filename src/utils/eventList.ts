@@ -3,7 +3,8 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { EventList, EventSummary } from '../api/generated/endpoints';
-import { getDistanceMeters, type LatLng } from './distance';
+import type { LatLng } from '../platform/mapTypes';
+import { getDistanceMeters } from './distance';
 import { type EventPhase, getEventPhase, getWallClockDate, isCheckInOpen } from './eventTime';
 import { hasResponded } from './rsvp';
 

@@ -7,7 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { EventSummary } from '../api/generated/endpoints';
 
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const CHECK_IN_LEAD_MINUTES = 30;
 export const ROSTER_GRACE_HOURS = 24;

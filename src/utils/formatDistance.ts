@@ -3,7 +3,7 @@ import { formatNumber } from './formatNumber';
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 
-export function convertMetersToMiles(meters: number): number {
+function convertMetersToMiles(meters: number): number {
   return meters / METERS_PER_MILE;
 }
 

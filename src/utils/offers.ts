@@ -1,5 +1,6 @@
 import type { OfferRead } from '../api/generated/endpoints';
-import { getDistanceMeters, type LatLng } from './distance';
+import type { LatLng } from '../platform/mapTypes';
+import { getDistanceMeters } from './distance';
 import { formatNumber } from './formatNumber';
 
 export interface NearbyOffer extends OfferRead {

@@ -3,11 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { useIsLargeText } from '../../styles/useIsLargeText';
+import { formatCompactNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+export interface Figure {
+  value: string;
+  label: string;
+}
+
+export function buildFigure(count: number, singular: string, plural?: string): Figure {
+  return { value: formatCompactNumber(count), label: pluralizeNoun(count, singular, plural) };
+}
+
 interface FigureRowProps {
-  figures: readonly { value: string; label: string }[];
+  figures: readonly Figure[];
   /** Omits the card. */
   plain?: boolean;
 }

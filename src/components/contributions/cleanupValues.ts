@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { getMessageForCode } from '../../api/errorMessages';
-import type { LatLng } from '../../utils/distance';
+import type { LatLng } from '../../platform/mapTypes';
 import {
   createLocationValue,
   isManualLocation,

@@ -6,7 +6,7 @@ import { joinDetails } from '../../utils/formatAmount';
 import { formatCompactNumber, formatNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { FigureRow } from '../common/FigureRow';
+import { buildFigure, FigureRow } from '../common/FigureRow';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 
@@ -20,10 +20,6 @@ function HeadlineFigure({ value, noun }: { value: number; noun: string }): React
       <AppText color="onInverseMuted">{label}</AppText>
     </Stack>
   );
-}
-
-function buildFigure(value: number, noun: string): { value: string; label: string } {
-  return { value: formatCompactNumber(value), label: pluralizeNoun(value, noun) };
 }
 
 export function RecapSummary({

@@ -6,11 +6,11 @@ import type { GroupRead } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/formatAmount';
-import { formatCompactNumber, formatCount, pluralizeNoun } from '../../utils/formatNumber';
+import { formatCount } from '../../utils/formatNumber';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { FigureRow } from '../common/FigureRow';
+import { buildFigure, FigureRow } from '../common/FigureRow';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { UserAvatarStack } from '../events/UserAvatars';
@@ -19,10 +19,6 @@ import { GROUP_TYPES } from './groupTypes';
 interface GroupOverviewProps {
   group: GroupRead;
   onInvite: () => unknown;
-}
-
-function buildFigure(amount: number, noun: string): { value: string; label: string } {
-  return { value: formatCompactNumber(amount), label: pluralizeNoun(amount, noun) };
 }
 
 function MemberPreview({ group }: { group: GroupRead }): ReactElement {

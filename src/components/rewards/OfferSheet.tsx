@@ -14,7 +14,7 @@ import { getUnavailableReason, type NearbyOffer } from '../../utils/offers';
 import { CODE_LIFETIME_MINUTES } from '../../utils/redemptions';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { FigureRow } from '../common/FigureRow';
+import { type Figure, FigureRow } from '../common/FigureRow';
 import { Notice } from '../common/Notice';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { Sheet } from '../common/Sheet';
@@ -29,10 +29,7 @@ const NON_RETRYABLE_ERROR_CODES = new Set<string | null>([
   'rewards_disabled',
 ] satisfies ErrorCode[]);
 
-function buildFigures(
-  { costPoints, stock }: NearbyOffer,
-  balance: number,
-): { value: string; label: string }[] {
+function buildFigures({ costPoints, stock }: NearbyOffer, balance: number): Figure[] {
   const canRedeem = stock > 0 && balance >= costPoints;
   return [
     { value: formatCompactNumber(balance), label: 'you have' },

@@ -1,4 +1,4 @@
-import type { LatLng } from '../../utils/distance';
+import type { LatLng } from '../../platform/mapTypes';
 import { computeBounds } from '../map/mapGeometry';
 
 /** GeoJSON MultiLineString coordinates. */

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
 import { useGetRouteQuery, type ContributionRead } from '../../api/generated/endpoints';
-import type { LatLng } from '../../utils/distance';
+import type { LatLng } from '../../platform/mapTypes';
 import { convertOutlineToSegments } from './outlineGeometry';
 
 /** Returns a saved route's line: its outline until the track has loaded. Undefined for a pin. */

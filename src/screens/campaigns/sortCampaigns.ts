@@ -1,5 +1,6 @@
 import type { CampaignRead } from '../../api/generated/endpoints';
-import { getDistanceMeters, type LatLng } from '../../utils/distance';
+import type { LatLng } from '../../platform/mapTypes';
+import { getDistanceMeters } from '../../utils/distance';
 
 interface CampaignWithDistance {
   campaign: CampaignRead;

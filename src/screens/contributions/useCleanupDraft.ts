@@ -6,8 +6,8 @@ import {
 } from '../../components/contributions/cleanupValues';
 import { restoreLocationValue } from '../../components/location/locationValue';
 import { useDraft, type Draft } from '../../hooks/useDraft';
+import type { LatLng } from '../../platform/mapTypes';
 import type { StoredValueDefinition } from '../../storage/storedValue';
-import type { LatLng } from '../../utils/distance';
 
 const CLEANUP_DRAFT: StoredValueDefinition<CleanupValues> = {
   key: 'cleanupDraft',

@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { SyncBanner } from '../../components/offline/SyncBanner';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { TabParamList } from '../../navigation/routeTypes';
+import type { TabScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOpenQueueItem } from '../../hooks/useOpenQueueItem';
 import type { LatLng, MapPressEvent } from '../../platform/mapTypes';
@@ -34,7 +33,8 @@ import { usePresences } from './usePresences';
 
 const CLUSTER_ZOOM_STEP = 2;
 
-function CampaignMap({ focus }: { focus: LatLng | undefined }): ReactElement {
+export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
+  const focus = route.params?.focus;
   const navigation = useAppNavigation();
   const openQueueItem = useOpenQueueItem();
   const campaign = useActiveCampaign();
@@ -167,11 +167,6 @@ function CampaignMap({ focus }: { focus: LatLng | undefined }): ReactElement {
       />
     </View>
   );
-}
-
-export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>): ReactElement {
-  // The key resets the camera, the selection and the retained data when the campaign changes.
-  return <CampaignMap key={useActiveCampaign().id} focus={route.params?.focus} />;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FigureRow } from '../../components/common/FigureRow';
+import { type Figure, FigureRow } from '../../components/common/FigureRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -14,7 +14,7 @@ import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryRow } from './HistoryRow';
 import { HISTORY_OPTIONS, useHistory } from './useHistory';
 
-function buildTotalFigure(total: number, noun: string): { value: string; label: string } {
+function buildTotalFigure(total: number, noun: string): Figure {
   return { value: formatNumber(total), label: `${pluralizeNoun(total, noun)} in all` };
 }
 

@@ -15,7 +15,7 @@ import { MilestonesSection } from './MilestonesSection';
 import { PointsCard } from './PointsCard';
 import { ProfileHeader } from './ProfileHeader';
 
-const PROFILE_TAGS = [
+const REFRESHED_TAGS = [
   'account',
   'contributions',
   'events',
@@ -26,7 +26,7 @@ const PROFILE_TAGS = [
 ] as const;
 
 export function ProfileScreen(): ReactElement {
-  const refreshProfile = useTagRefresh(PROFILE_TAGS);
+  const refreshProfile = useTagRefresh(REFRESHED_TAGS);
   const cardStyle = useIsLargeText() ? styles.fullWidthCard : styles.halfWidthCard;
 
   return (

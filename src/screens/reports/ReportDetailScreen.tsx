@@ -28,9 +28,9 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ReportItem } from '../../offline/queueItem';
 import { selectQueueItem } from '../../offline/queueSlice';
+import type { LatLng } from '../../platform/mapTypes';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
-import type { LatLng } from '../../utils/distance';
 import { joinDetails } from '../../utils/formatAmount';
 import { formatRelativeTime } from '../../utils/formatTime';
 

@@ -25,7 +25,7 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { generateId } from '../../utils/generateId';
 import { type NearbyOffer, sortOffers } from '../../utils/offers';
 
-const REFRESH_TAGS = ['rewards', 'account'] as const;
+const REFRESHED_TAGS = ['rewards', 'account'] as const;
 const LOCATION_REASON = 'Stoopsweep sorts offers on your phone, so the closest come first.';
 
 interface OfferSelection {
@@ -39,7 +39,7 @@ export function RewardsScreen({ navigation }: RootScreenProps<'Rewards'>): React
   const openRedemptions = useOpenRedemptions();
   const { position, isLoading: isLocating } = usePassivePosition();
   const locationPrompt = usePermissionPrompt('location', LOCATION_REASON);
-  const refreshQueries = useTagRefresh(REFRESH_TAGS);
+  const refreshQueries = useTagRefresh(REFRESHED_TAGS);
   const { currentData, isError } = useListOffersQuery({ campaignId: useActiveCampaign().id });
   const offers = useMemo(
     () => currentData && sortOffers(currentData.items, position),

@@ -3,20 +3,11 @@ import type { ReactElement } from 'react';
 import { useGetStatsQuery } from '../../api/generated/endpoints';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
-import { FigureRow } from '../../components/common/FigureRow';
+import { buildFigure, FigureRow } from '../../components/common/FigureRow';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatCompactNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { StatsSkeleton } from './StatsSkeleton';
 import { WeeklyChartCard } from './WeeklyChartCard';
-
-function buildFigure(
-  count: number,
-  singular: string,
-  plural?: string,
-): { value: string; label: string } {
-  return { value: formatCompactNumber(count), label: pluralizeNoun(count, singular, plural) };
-}
 
 /** The figures and weekly chart of an area or, without `areaId`, of the campaign. */
 export function ScopeTotals({ areaId }: { areaId: string | undefined }): ReactElement {
