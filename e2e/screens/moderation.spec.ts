@@ -15,14 +15,15 @@ test('flag and block sheets', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada'), path: `/cleanups/${id}` });
 
   await page.getByLabel('View photo 1 of 1').click();
-  await clickButton(page, 'Flag this photo');
   await captureScreen(page, 'moderation-photo');
-  await page.goto(`/cleanups/${id}`);
+  await clickButton(page, 'Close');
 
   await clickButton(page, 'Flag or block');
   await captureScreen(page, 'moderation-menu');
 
   await clickButton(page, 'Flag this cleanup');
+  await captureScreen(page, 'moderation-flag-reasons');
+
   await page.getByRole('radio', { name: "Invades someone's privacy" }).click();
   await page.getByLabel('Details (optional)').fill('The photo shows my front door.');
   await page.route(`${API_URL}/flags`, (route) => route.abort(), { times: 1 });
