@@ -36,6 +36,10 @@ test('offers and history', async ({ openDevice }) => {
   await captureWithHeading(page, 'Any small coffee', 'rewards-confirm');
   await tapButton(page, 'Not now');
 
+  await tapButton(page, /^Bike tune-up/);
+  await captureWithHeading(page, 'Bike tune-up', 'rewards-not-enough-points');
+  await tapButton(page, 'Back to offers');
+
   await tapButton(page, 'Points history');
   await expect(page.getByText('Unused code refunded')).toBeVisible();
   await captureScreen(page, 'rewards-history');

@@ -32,6 +32,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

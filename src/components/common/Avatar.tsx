@@ -5,26 +5,25 @@ import { useTheme } from '../../context/ThemeContext';
 import type { Tone } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 import { AppText } from './AppText';
-
-const AVATAR_TONES: readonly Tone[] = ['contribution', 'report', 'event', 'points'];
-
-function getAvatarTone(name: string): Tone {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'contribution';
-}
+import { getAvatarInitial, getAvatarTone } from './avatarAppearance';
 
 interface AvatarProps {
   name: string;
   imageUrl?: string | null;
   size?: number;
+  /** Default: derived from `name`. */
+  tone?: Tone;
 }
 
 /** Displays the initial of `name` until the image loads, and when it is absent or fails. */
-export function Avatar({ name, imageUrl, size = 40 }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  imageUrl,
+  size = 40,
+  tone = getAvatarTone(name),
+}: AvatarProps): ReactElement {
   const { tones } = useTheme();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const tone = getAvatarTone(name);
-  const [initial = '?'] = Array.from(name.trim());
 
   return (
     <View
@@ -37,7 +36,7 @@ export function Avatar({ name, imageUrl, size = 40 }: AvatarProps): ReactElement
         allowFontScaling={false}
         style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
       >
-        {initial.toUpperCase()}
+        {getAvatarInitial(name)}
       </AppText>
       {imageUrl && imageUrl !== failedUrl ? (
         <Image

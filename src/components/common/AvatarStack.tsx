@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayerColor } from '../../context/LayerContext';
 import { radii } from '../../styles/tokens';
 import { Avatar } from './Avatar';
+import { listAvatarTones } from './avatarAppearance';
 import { Row } from './Row';
 
 interface AvatarStackProps {
@@ -20,14 +21,17 @@ export function AvatarStack({
   const backgroundColor = useLayerColor();
   if (people.length === 0) return null;
 
+  const visiblePeople = people.slice(0, maxCount);
+  const tones = listAvatarTones(visiblePeople.map(({ name }) => name));
+
   return (
     <Row gap="none">
-      {people.slice(0, maxCount).map(({ name, imageUrl }, index) => (
+      {visiblePeople.map(({ name, imageUrl }, index) => (
         <View
           key={index}
           style={[styles.outline, { backgroundColor, marginLeft: index === 0 ? 0 : -size * 0.3 }]}
         >
-          <Avatar name={name} imageUrl={imageUrl} size={size} />
+          <Avatar name={name} imageUrl={imageUrl} size={size} tone={tones[index]} />
         </View>
       ))}
     </Row>

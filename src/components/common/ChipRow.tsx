@@ -9,6 +9,7 @@ import { Row } from './Row';
 interface ChipRowProps<Value extends OptionValue> extends OptionGroupProps<Value> {
   /** Wraps onto further lines instead of scrolling across the screen margin. */
   wrap?: boolean;
+  compact?: boolean;
 }
 
 export function ChipRow<Value extends OptionValue>({
@@ -17,12 +18,13 @@ export function ChipRow<Value extends OptionValue>({
   onChange,
   'aria-label': ariaLabel,
   wrap,
+  compact,
 }: ChipRowProps<Value>): ReactElement {
   const chips = (
     <Row
       role="radiogroup"
       aria-label={ariaLabel}
-      gap="sm"
+      gap={compact ? 'xs' : 'sm'}
       wrap={wrap}
       style={wrap ? styles.wrapped : styles.scrolled}
     >
@@ -32,6 +34,7 @@ export function ChipRow<Value extends OptionValue>({
           role="radio"
           label={option.label}
           icon={option.icon}
+          compact={compact}
           disabled={option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

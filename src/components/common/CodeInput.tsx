@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
@@ -20,12 +21,14 @@ interface CodeBoxProps {
   character: string;
   isFocused: boolean;
   isInvalid: boolean;
+  /** Adds the space that separates the two halves of a displayed code. */
+  hasLeadingSpace: boolean;
 }
 
-function CodeBox({ character, isFocused, isInvalid }: CodeBoxProps): ReactElement {
+function CodeBox({ character, isFocused, isInvalid, hasLeadingSpace }: CodeBoxProps): ReactElement {
   const fieldStyle = useFieldStyle({ isFocused, isInvalid });
   return (
-    <View style={[fieldStyle, styles.box]}>
+    <View style={[fieldStyle, styles.box, hasLeadingSpace && styles.spacedBox]}>
       <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.character}>
         {character}
       </AppText>
@@ -59,6 +62,7 @@ export function CodeInput({
   disabled = false,
 }: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isLong = length > 6;
   const cursorIndex = Math.min(value.length, length - 1);
 
   // The input has no `maxLength`, which would truncate a pasted code that contains separators.
@@ -73,13 +77,14 @@ export function CodeInput({
   return (
     <Stack gap="sm">
       <View style={disabled && styles.disabled}>
-        <Row aria-hidden gap={length > 6 ? 'xs' : 'sm'}>
+        <Row aria-hidden gap={isLong ? 'xs' : 'sm'}>
           {Array.from({ length }, (_, index) => (
             <CodeBox
               key={index}
               character={value.charAt(index)}
               isFocused={isFocused && index === cursorIndex}
               isInvalid={Boolean(error)}
+              hasLeadingSpace={isLong && index === length / 2}
             />
           ))}
         </Row>
@@ -104,6 +109,7 @@ export function CodeInput({
 
 const styles = StyleSheet.create({
   box: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
+  spacedBox: { marginLeft: spacing.sm },
   character: { fontSize: 25, lineHeight: 34 },
   // iOS excludes views with an opacity of 0.01 or less from hit testing.
   input: { opacity: 0.02, color: 'transparent' },

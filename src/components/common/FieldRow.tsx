@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -31,6 +32,7 @@ export function FieldRow({
   disabled,
 }: FieldRowProps): ReactElement {
   const fieldStyle = useFieldStyle({ isFocused: false, isInvalid: Boolean(error) });
+  const isLargeText = useIsLargeText();
   const displayValue = value || placeholder;
 
   return (
@@ -41,17 +43,19 @@ export function FieldRow({
         onPress={() => onPress()}
         style={[fieldStyle, styles.field]}
       >
-        {icon && <Icon icon={icon} color="muted" />}
-        <AppText style={styles.label}>{label}</AppText>
-        <AppText
-          variant={value ? 'label' : 'body'}
-          color={value && !disabled ? 'text' : 'muted'}
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {displayValue}
-        </AppText>
+        {icon && !isLargeText && <Icon icon={icon} color="muted" />}
+        <View style={[styles.text, !isLargeText && styles.inlineText]}>
+          <AppText style={!isLargeText && styles.inlineLabel}>{label}</AppText>
+          <AppText
+            variant={value ? 'label' : 'body'}
+            color={value && !disabled ? 'text' : 'muted'}
+            align={isLargeText ? 'left' : 'right'}
+            numberOfLines={isLargeText ? 3 : 2}
+            style={!isLargeText && styles.inlineValue}
+          >
+            {displayValue}
+          </AppText>
+        </View>
         {!disabled && <Icon icon={ChevronRight} color="muted" />}
       </AppPressable>
       <FieldError message={error} />
@@ -61,6 +65,8 @@ export function FieldRow({
 
 const styles = StyleSheet.create({
   field: { paddingVertical: spacing.sm },
-  label: { maxWidth: '45%' },
-  value: { flex: 1 },
+  text: { flex: 1 },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineLabel: { maxWidth: '45%' },
+  inlineValue: { flex: 1 },
 });

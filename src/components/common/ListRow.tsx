@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ForegroundColor } from '../../styles/foregroundColor';
 import type { Tone } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -50,16 +51,23 @@ export function ListRow({
   'aria-label': ariaLabel,
   children,
 }: ListRowProps): ReactElement {
+  // Large text takes the width of the decorative icon, and twice the lines.
+  const isLargeText = useIsLargeText();
+  const lineMultiplier = isLargeText ? 2 : 1;
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="label" color={titleColor} numberOfLines={titleLines}>
+        <AppText variant="label" color={titleColor} numberOfLines={titleLines * lineMultiplier}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={subtitleLines}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={subtitleLines && subtitleLines * lineMultiplier}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { Tone } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -32,12 +33,13 @@ export function Notice({
   onAction,
 }: NoticeProps): ReactElement {
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'error' || tone === 'report';
   useAnnouncement(isAlert ? message : null);
 
   return (
     <Row style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
-      <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={tone} />
+      {!isLargeText && <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={tone} />}
       <Stack grow gap="none">
         {title ? (
           <AppText variant="label" color={tone}>

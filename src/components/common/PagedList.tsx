@@ -8,7 +8,6 @@ import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { SkeletonRows } from './SkeletonRows';
 import { Stack } from './Stack';
-import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> extends Pick<
@@ -43,7 +42,6 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
-  const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const renderSeparator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
 
@@ -84,12 +82,13 @@ export function PagedList<Item>({
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={<View>{renderPlaceholder()}</View>}
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
-      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomInset }}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   footer: { paddingVertical: spacing.md },
 });

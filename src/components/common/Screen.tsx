@@ -44,7 +44,9 @@ export function Screen({
   const hasHeader = Object.values(headerProps).some(Boolean);
 
   return (
-    <View style={[styles.screen, { paddingTop: topInset }]}>
+    <View
+      style={[styles.screen, { paddingTop: topInset, paddingBottom: footer ? 0 : bottomInset }]}
+    >
       {header ?? (hasHeader && <ScreenHeader {...headerProps} />)}
       {scroll ? (
         <KeyboardAwareScrollView
@@ -54,10 +56,7 @@ export function Screen({
           refreshControl={refreshControl}
           tabIndex={0}
           style={styles.body}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
-          ]}
+          contentContainerStyle={styles.content}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -76,6 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     gap: spacing.md,
     paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
     paddingHorizontal: spacing.screen,
   },
 }));

@@ -41,6 +41,7 @@ export function ScreenHeader({
         variant="heading"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}

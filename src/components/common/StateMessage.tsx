@@ -23,14 +23,19 @@ export function StateMessage({
   card,
 }: StateMessageProps): ReactElement {
   const content = (
-    <Stack align="center">
+    <Stack align="center" gap={card ? 'md' : 'lg'}>
       {graphic}
       <Stack gap="xs" style={styles.text}>
-        <AppText role="heading" variant="subheading" align="center">
+        <AppText
+          role="heading"
+          variant={card ? 'subheading' : 'heading'}
+          align="center"
+          style={!card && styles.plainTitle}
+        >
           {title}
         </AppText>
         {message ? (
-          <AppText variant="caption" color="muted" align="center">
+          <AppText variant={card ? 'caption' : 'body'} color="muted" align="center">
             {message}
           </AppText>
         ) : null}
@@ -42,6 +47,7 @@ export function StateMessage({
 }
 
 const styles = StyleSheet.create({
-  plain: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  plain: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xxxl },
+  plainTitle: { fontSize: 18, lineHeight: 25 },
   text: { alignSelf: 'stretch' },
 });

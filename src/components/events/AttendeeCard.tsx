@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { EventRead } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { joinDetails } from '../../utils/formatAmount';
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 import { Card } from '../common/Card';
@@ -29,6 +30,7 @@ function describeAvailability({ spotsLeft, waitlistCount, attendeeCount }: Event
 /** Who is going or, after the end, who attended. */
 export function AttendeeCard({ event, hasEnded, children }: AttendeeCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const headcount = hasEnded ? event.attendeeCount : event.goingCount;
   const subtitle = hasEnded ? null : describeAvailability(event);
 
@@ -42,7 +44,7 @@ export function AttendeeCard({ event, hasEnded, children }: AttendeeCardProps): 
         />
       ) : (
         <ListRow
-          leading={<UserAvatarStack users={event.goingPreview} />}
+          leading={!isLargeText && <UserAvatarStack users={event.goingPreview} />}
           title={`${formatNumber(headcount)} ${hasEnded ? 'attended' : 'going'}`}
           subtitle={subtitle}
           onPress={() => navigation.navigate('EventAttendees', { eventId: event.id })}

@@ -8,7 +8,8 @@ import { CHECK_IN_LEAD_MINUTES, type EventPhase, isCheckInOpen } from '../../uti
 import { hasResponded } from '../../utils/rsvp';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Row } from '../common/Row';
+import { ButtonRow } from '../common/ButtonRow';
+import { useShareEvent } from './useShareEvent';
 
 interface EventActionsProps {
   event: EventRead;
@@ -29,10 +30,10 @@ export function EventActions({
   onCheckIn,
 }: EventActionsProps): ReactElement {
   const navigation = useAppNavigation();
+  const shareEvent = useShareEvent();
   const openRecap = (): void => navigation.navigate('EventRecap', { eventId: event.id });
-  const isOpen = isCheckInOpen(phase);
   const rsvpLabel = event.spotsLeft === 0 ? 'Join waitlist' : 'RSVP';
-  const checkInButton = <Button grow label="Check in" disabled={!isOpen} onPress={onCheckIn} />;
+  const cancelButton = <Button variant="tinted" label="Can't go" onPress={onCancelRsvp} />;
 
   if (phase === 'cancelled') {
     return (
@@ -45,41 +46,51 @@ export function EventActions({
   if (phase === 'ended') return <Button label="See the recap" onPress={openRecap} />;
   if (event.isCheckedIn) {
     return (
-      <Row>
-        <Button variant="tinted" label="Totals" onPress={openRecap} />
-        <Button
-          grow
-          icon={Plus}
-          label="Log a cleanup"
-          onPress={() => navigation.navigate('LogCleanup')}
-        />
-      </Row>
+      <ButtonRow
+        secondary={<Button variant="tinted" label="Totals" onPress={openRecap} />}
+        primary={
+          <Button
+            icon={Plus}
+            label="Log a cleanup"
+            onPress={() => navigation.navigate('LogCleanup')}
+          />
+        }
+      />
     );
   }
-  if (hasResponded(event)) {
+
+  if (isCheckInOpen(phase)) {
+    const rsvpButton = <Button variant="tinted" label={rsvpLabel} onPress={onRsvp} />;
+    return (
+      <ButtonRow
+        secondary={hasResponded(event) ? cancelButton : rsvpButton}
+        primary={<Button label="Check in" onPress={onCheckIn} />}
+      />
+    );
+  }
+
+  if (event.rsvpStatus === 'waitlisted') {
+    return <Button variant="neutral" label="Leave the waitlist" onPress={onCancelRsvp} />;
+  }
+
+  if (event.rsvpStatus === 'going') {
     return (
       <>
-        {!isOpen && (
-          <AppText variant="caption" color="muted" align="center">
-            Check-in opens {CHECK_IN_LEAD_MINUTES} minutes before the start.
-          </AppText>
-        )}
-        <Row>
-          <Button variant="tinted" label="Can't go" onPress={onCancelRsvp} />
-          {checkInButton}
-        </Row>
+        <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+          Check-in opens {CHECK_IN_LEAD_MINUTES} minutes before the start.
+        </AppText>
+        <ButtonRow
+          secondary={cancelButton}
+          primary={<Button label="Invite friends" onPress={() => shareEvent(event)} />}
+        />
       </>
     );
   }
-  return isOpen ? (
-    <Row>
-      <Button variant="tinted" label={rsvpLabel} onPress={onRsvp} />
-      {checkInButton}
-    </Row>
-  ) : (
-    <Row>
-      <Button variant="tinted" icon={UserPlus} label="Guests" onPress={onEditGuests} />
-      <Button grow label={rsvpLabel} onPress={onRsvp} />
-    </Row>
+
+  return (
+    <ButtonRow
+      secondary={<Button variant="tinted" icon={UserPlus} label="Guests" onPress={onEditGuests} />}
+      primary={<Button label={rsvpLabel} onPress={onRsvp} />}
+    />
   );
 }

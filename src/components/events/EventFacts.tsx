@@ -3,12 +3,14 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { EventRead } from '../../api/generated/endpoints';
 import { useEventFiles } from '../../hooks/events/useEventFiles';
 import { useDirections } from '../../hooks/useDirections';
 import { usePassivePosition } from '../../hooks/usePassivePosition';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../styles/tokens';
 import { getDistanceMeters } from '../../utils/distance';
 import { formatLongDate, formatTimeRange, getEventPhase, isFinished } from '../../utils/eventTime';
 import { joinDetails } from '../../utils/formatAmount';
@@ -19,6 +21,13 @@ import { ListRow } from '../common/ListRow';
 import { Stack } from '../common/Stack';
 import { GROUP_TYPES } from '../groups/groupTypes';
 
+/** Below this distance, GPS error dominates the figure. */
+const ARRIVAL_DISTANCE_M = 25;
+
+function describeDistance(distanceM: number): string {
+  return distanceM < ARRIVAL_DISTANCE_M ? "You're here" : `${formatDistance(distanceM)} away`;
+}
+
 /** When and where an event is, and who hosts it. */
 export function EventFacts({ event, now }: { event: EventRead; now: number }): ReactElement {
   const navigation = useAppNavigation();
@@ -28,7 +37,8 @@ export function EventFacts({ event, now }: { event: EventRead; now: number }): R
   const hasActions = !isFinished(getEventPhase(event, now));
   const repeatLabel =
     event.repeatRule && `Repeats ${event.repeatRule === 'weekly' ? 'weekly' : 'monthly'}`;
-  const distanceLabel = position && `${formatDistance(getDistanceMeters(position, event))} away`;
+  const distanceLabel =
+    hasActions && position && describeDistance(getDistanceMeters(position, event));
 
   return (
     <Stack gap="none">
@@ -45,6 +55,7 @@ export function EventFacts({ event, now }: { event: EventRead; now: number }): R
               aria-label="Add to calendar"
               loading={isDownloading}
               onPress={() => shareCalendarFile(event)}
+              style={styles.action}
             />
           )
         }
@@ -62,6 +73,7 @@ export function EventFacts({ event, now }: { event: EventRead; now: number }): R
               icon={Navigation}
               aria-label="Directions"
               onPress={() => openDirections(event)}
+              style={styles.action}
             />
           )
         }
@@ -75,3 +87,6 @@ export function EventFacts({ event, now }: { event: EventRead; now: number }): R
     </Stack>
   );
 }
+
+// Aligns the icons with the chevron of the host row.
+const styles = StyleSheet.create({ action: { marginRight: -spacing.md } });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { useIsNarrowScreen } from '../../styles/useIsNarrowScreen';
 import type { EventFilter } from '../../utils/eventList';
 import { Button } from '../common/Button';
 import { ChipRow } from '../common/ChipRow';
@@ -27,6 +28,7 @@ export function EventListControls({
   onFilterChange,
   onQueryChange,
 }: EventListControlsProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const options: Option<EventFilter>[] = [
     { value: 'all', label: hasPosition ? 'Nearby' : 'All' },
     { value: 'weekend', label: 'This weekend' },
@@ -38,6 +40,7 @@ export function EventListControls({
     <View style={styles.controls}>
       {query === null ? (
         <ChipRow
+          compact={isNarrowScreen}
           aria-label="Filter events"
           options={options}
           value={filter}

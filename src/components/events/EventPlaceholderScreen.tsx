@@ -30,8 +30,8 @@ export function EventPlaceholderScreen({ query }: { query: EventQuery }): ReactE
           <EmptyState
             illustration="groups"
             title="This event is for group members"
-            message="Ask to join the group that hosts it. Once you're approved, you can open the event."
-            actionLabel="Find the group"
+            message="Ask whoever sent you this link for an invite to their group. Once you're approved, the event opens."
+            actionLabel="Search groups"
             onAction={() => navigation.navigate('Groups')}
           />
         );
@@ -58,5 +58,9 @@ export function EventPlaceholderScreen({ query }: { query: EventQuery }): ReactE
     }
   }
 
-  return <Screen onBack={navigation.goBack}>{renderContent()}</Screen>;
+  return (
+    <Screen title="Event" onBack={navigation.goBack}>
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -87,7 +87,7 @@ export function GroupEventsSection({
           icon={Sheet}
           tone="event"
           title="Export attendance"
-          subtitle="Volunteer hours for any dates, as a spreadsheet"
+          subtitle="A spreadsheet of volunteer hours"
           onPress={() => navigation.navigate('AttendanceExport', { groupId })}
         />
       )}

@@ -38,7 +38,7 @@ function GuestForm({ event, onSave }: GuestFormProps): ReactElement {
         />
       </Card>
       {isWaitlisted && (
-        <Notice message="You'll move off the waitlist when there's room for all of you." />
+        <Notice message="There aren't enough spots right now. When there's room for your whole party, you're in." />
       )}
       {!isWaitlisted && isAtCapacity && (
         <Notice message="This event has no room for more guests." />

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 
 import type { CheckInMethod, RosterEntry } from '../../api/generated/endpoints';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { formatTimeOfDay } from '../../utils/eventTime';
 import { joinDetails } from '../../utils/formatAmount';
 import { formatCount } from '../../utils/formatNumber';
@@ -39,6 +40,7 @@ export const RosterRow = memo(function RosterRow({
   onCheckIn,
   onUndo,
 }: RosterRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { user, guestCount, checkedInAt } = entry;
   const action = checkedInAt ? (
     <IconButton
@@ -60,7 +62,7 @@ export const RosterRow = memo(function RosterRow({
 
   return (
     <ListRow
-      leading={<UserAvatar user={user} />}
+      leading={!isLargeText && <UserAvatar user={user} />}
       title={user.displayName}
       subtitle={joinDetails([
         describeStatus(entry),

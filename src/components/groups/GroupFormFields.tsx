@@ -20,7 +20,10 @@ import { GroupBanner } from './GroupBanner';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, type GroupFormValues } from './groupFormValues';
 import { GROUP_TYPES } from './groupTypes';
 
-const TYPE_OPTIONS = zGroupType.options.map((value) => ({ value, ...GROUP_TYPES[value] }));
+const TYPE_OPTIONS = zGroupType.options.map((value) => ({
+  value,
+  label: value === 'other' ? 'Other' : GROUP_TYPES[value].label,
+}));
 
 const ACCESS_OPTIONS: Option<'open' | 'approval'>[] = [
   {

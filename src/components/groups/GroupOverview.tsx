@@ -10,6 +10,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DetailTitle } from '../common/DetailTitle';
 import { buildFigure, FigureRow } from '../common/FigureRow';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
@@ -24,12 +25,6 @@ interface GroupOverviewProps {
 function MemberPreview({ group }: { group: GroupRead }): ReactElement {
   const navigation = useAppNavigation();
   const countLabel = formatCount(group.memberCount, 'member');
-  const countText = (
-    <AppText variant="caption" color="muted" style={styles.memberCount}>
-      {countLabel}
-    </AppText>
-  );
-  if (!group.canViewContent) return countText;
 
   return (
     <AppPressable
@@ -38,7 +33,9 @@ function MemberPreview({ group }: { group: GroupRead }): ReactElement {
       style={styles.memberPreview}
     >
       <UserAvatarStack users={group.memberPreview} />
-      {countText}
+      <AppText variant="caption" color="muted" style={styles.memberCount}>
+        {countLabel}
+      </AppText>
     </AppPressable>
   );
 }
@@ -50,18 +47,18 @@ export function GroupOverview({ group, onInvite }: GroupOverviewProps): ReactEle
   return (
     <>
       <Stack gap="xs">
-        <AppText role="heading" variant="title">
-          {group.name}
-        </AppText>
+        <DetailTitle title={group.name} />
         <AppText variant="caption" color="muted">
           {joinDetails([
             GROUP_TYPES[group.type].label,
             boroughName ? `${areaName}, ${boroughName}` : areaName,
-            group.requiresApproval ? 'By approval' : null,
+            group.canViewContent
+              ? group.requiresApproval && 'By approval'
+              : formatCount(group.memberCount, 'member'),
           ])}
         </AppText>
       </Stack>
-      {!group.isClosed && (
+      {!group.isClosed && group.canViewContent && (
         <Row gap="sm" justify="space-between" wrap>
           <MemberPreview group={group} />
           {group.myRole !== null && (

@@ -13,13 +13,14 @@ import { MembershipBadge } from './MembershipBadge';
 
 export function GroupRow({ group }: { group: GroupSummary }): ReactElement {
   const navigation = useAppNavigation();
-  const { label, icon } = GROUP_TYPES[group.type];
+  const { label, icon, tone } = GROUP_TYPES[group.type];
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} size={54} />}
+      leading={<IconTile icon={icon} tone={tone} size={54} />}
       title={group.name}
       subtitle={joinDetails([label, group.homeArea.name])}
+      subtitleLines={1}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
     >
       <Row gap="sm" wrap>

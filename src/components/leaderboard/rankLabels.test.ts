@@ -1,7 +1,7 @@
 import { describeStanding, formatGroupRank } from './rankLabels';
 
 test.each([
-  [{ rank: null, gap: null }, 'Log a cleanup to get a rank'],
+  [{ rank: null, gap: null }, 'One cleanup earns a rank'],
   [{ rank: 1, gap: null }, 'In the lead'],
   [{ rank: 1205, gap: { rank: 1200, points: 1 } }, '1 point from #1,200'],
 ])('describeStanding formats %j as %p', (standing, expected) => {

@@ -2,7 +2,7 @@ import type { GroupRankRead, Standing } from '../../api/generated/endpoints';
 import { formatCount, formatRank } from '../../utils/formatNumber';
 
 export function describeStanding({ rank, gap }: Standing): string {
-  if (rank === null) return 'Log a cleanup to get a rank';
+  if (rank === null) return 'One cleanup earns a rank';
   if (gap === null) return 'In the lead';
   return `${formatCount(gap.points, 'point')} from ${formatRank(gap.rank)}`;
 }

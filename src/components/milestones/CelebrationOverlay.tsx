@@ -57,6 +57,9 @@ export function CelebrationOverlay({
               />
             ))}
           </Row>
+          <AppText variant="captionStrong" color="onInverseMuted" align="center">
+            Tap to continue
+          </AppText>
         </Card>
       </Animated.View>
     </Pressable>

@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../styles/tokens';
@@ -31,7 +30,6 @@ export function PhotoViewer({
   initialIndex = 0,
   onClose,
 }: PhotoViewerProps): ReactElement | null {
-  const { bottom: bottomInset } = useSafeAreaInsets();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const lastIndex = photos.length - 1;
   const index = Math.max(0, Math.min(selectedIndex, lastIndex));
@@ -55,7 +53,7 @@ export function PhotoViewer({
           <ZoomableView key={photo} aria-label={title} onSwipe={handleSwipe}>
             <PhotoImage photo={photo} fullSize resizeMode="contain" />
           </ZoomableView>
-          <Row gap="xxl" justify="center" style={[styles.pager, { marginBottom: bottomInset }]}>
+          <Row gap="xxl" justify="center" style={styles.pager}>
             {lastIndex > 0 && (
               <>
                 <IconButton

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 
@@ -55,6 +56,7 @@ export function OfferSheet({ offer, redemptionId }: OfferSheetProps): ReactEleme
   const [createRedemption, { error, isLoading }] = useCreateRedemptionMutation();
   const isAvailable =
     unavailableReason === null && !NON_RETRYABLE_ERROR_CODES.has(getErrorCode(error));
+  const missingPoints = offer.stock > 0 ? offer.costPoints - balance : 0;
   // The expiry is exclusive, and usually the midnight after the last day.
   const lastValidDate = format(Date.parse(offer.expiresAt) - 1, 'MMM d, yyyy');
 
@@ -68,14 +70,27 @@ export function OfferSheet({ offer, redemptionId }: OfferSheetProps): ReactEleme
     navigation.navigate('Redemption', { redemptionId });
   }
 
+  function openLogScreen(): void {
+    setIsVisible(false);
+    navigation.navigate('LogCleanup');
+  }
+
   function renderNotice(): ReactElement | null {
     if (error) return <Notice tone="error" message={getErrorMessage(error)} />;
+    if (missingPoints > 0) {
+      return (
+        <Notice
+          icon={Sparkles}
+          message={`Earn ${formatCount(missingPoints, 'more point')} and it's yours.`}
+        />
+      );
+    }
     if (!isAvailable) return null;
     if (!isOnline) return <OfflineBanner message="You need a connection to get a code." />;
     return (
       <Notice
         icon={Timer}
-        message={`Redeem at the counter: your code lasts ${CODE_LIFETIME_MINUTES} minutes. If you don't use it, your points come back.`}
+        message={`Redeem at the counter: a code lasts ${CODE_LIFETIME_MINUTES} minutes. Unused codes are refunded.`}
       />
     );
   }
@@ -92,12 +107,16 @@ export function OfferSheet({ offer, redemptionId }: OfferSheetProps): ReactEleme
       <PartnerRow partner={offer.partner} distanceM={offer.distanceM} />
       <FigureRow figures={buildFigures(offer, balance)} />
       {renderNotice()}
-      <Button
-        label={unavailableReason ?? `Redeem for ${formatCount(offer.costPoints, 'point')}`}
-        disabled={!isAvailable || !isOnline}
-        loading={isLoading}
-        onPress={redeemOffer}
-      />
+      {missingPoints > 0 ? (
+        <Button label="Log a cleanup" onPress={openLogScreen} />
+      ) : (
+        <Button
+          label={unavailableReason ?? `Redeem for ${formatCount(offer.costPoints, 'point')}`}
+          disabled={!isAvailable || !isOnline}
+          loading={isLoading}
+          onPress={redeemOffer}
+        />
+      )}
       <Button
         variant="text"
         label={isAvailable ? 'Not now' : 'Back to offers'}

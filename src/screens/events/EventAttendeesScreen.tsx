@@ -1,20 +1,27 @@
 import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/common/Badge';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { EventDateTile } from '../../components/events/EventDateTile';
 import { UserAvatar } from '../../components/events/UserAvatars';
+import { useShareEvent } from '../../components/events/useShareEvent';
 import { buildUserTarget } from '../../components/moderation/safetyTarget';
 import { useSafetyMenu } from '../../components/moderation/useSafetyMenu';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { RootScreenProps } from '../../navigation/routeTypes';
+import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/formatAmount';
-import { formatCount } from '../../utils/formatNumber';
+import { formatCount, formatNumber } from '../../utils/formatNumber';
 
 export function EventAttendeesScreen({
   navigation,
@@ -22,14 +29,46 @@ export function EventAttendeesScreen({
 }: RootScreenProps<'EventAttendees'>): ReactElement {
   const { eventId } = route.params;
   const currentUser = useCurrentUser();
-  const hasEnded = useEvent(eventId).event?.status === 'ended';
+  const shareEvent = useShareEvent();
+  const { event } = useEvent(eventId);
+  const hasEnded = event?.status === 'ended';
   const list = usePagedList('listEventAttendees', { eventId });
   const { openSafetySheet, safetySheets } = useSafetyMenu();
 
   return (
-    <Screen title={hasEnded ? 'Who came' : "Who's going"} scroll={false} onBack={navigation.goBack}>
+    <Screen
+      title={hasEnded ? 'Who came' : "Who's going"}
+      scroll={false}
+      onBack={navigation.goBack}
+      footer={
+        event &&
+        !hasEnded && (
+          <Button
+            variant="tinted"
+            icon={UserPlus}
+            label="Invite friends"
+            onPress={() => shareEvent(event)}
+          />
+        )
+      }
+    >
       <PagedList
         {...list}
+        header={
+          event && (
+            <Card style={styles.eventCard}>
+              <ListRow
+                leading={<EventDateTile startsAt={event.startsAt} isMuted={hasEnded} />}
+                title={event.title}
+                subtitle={
+                  hasEnded
+                    ? `${formatNumber(event.attendeeCount)} attended`
+                    : `${formatNumber(event.goingCount)} going, guests included`
+                }
+              />
+            </Card>
+          )
+        }
         errorTitle="Couldn't load the list"
         empty={
           <EmptyState
@@ -60,3 +99,5 @@ export function EventAttendeesScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ eventCard: { paddingVertical: spacing.sm } });

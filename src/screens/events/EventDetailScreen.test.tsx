@@ -91,6 +91,24 @@ it('asks before giving up a spot at a full event', async () => {
   expect(screen.getByText('Give up your spot?')).toBeOnTheScreen();
 });
 
+it('asks before leaving the waitlist', async () => {
+  await renderEvent(buildEvent({ ...FULL_EVENT_FIELDS, rsvpStatus: 'waitlisted' }));
+
+  pressButton('Leave the waitlist');
+
+  expect(screen.getByText('Leave the waitlist?')).toBeOnTheScreen();
+});
+
+it('lets an attendee invite friends before check-in opens', async () => {
+  const { platform } = await renderEvent(buildEvent({ rsvpStatus: 'going' }));
+
+  pressButton('Invite friends');
+
+  expect(platform.sharing.shareText).toHaveBeenCalledWith(
+    expect.objectContaining({ url: expect.stringContaining(`/share/events/${EVENT_ID}`) }),
+  );
+});
+
 it('shares the calendar file', async () => {
   const { api, platform } = await renderEvent(buildEvent());
   api.on('GET /events/:id/calendar.ics', 'BEGIN:VCALENDAR');

@@ -8,6 +8,7 @@ import type { EventRead } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { DetailTitle } from '../../components/common/DetailTitle';
 import { Divider } from '../../components/common/Divider';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { IconButton } from '../../components/common/IconButton';
@@ -26,6 +27,7 @@ import { EventFacts } from '../../components/events/EventFacts';
 import { EventPlaceholderScreen } from '../../components/events/EventPlaceholderScreen';
 import { GuestSheet } from '../../components/events/GuestSheet';
 import { OrganizerTools } from '../../components/events/OrganizerTools';
+import { useShareEvent } from '../../components/events/useShareEvent';
 import { MapPreview } from '../../components/map/MapPreview';
 import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { useEvent } from '../../hooks/events/useEvent';
@@ -33,11 +35,10 @@ import { useRsvp } from '../../hooks/events/useRsvp';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { useNow } from '../../hooks/useNow';
-import { useShareLink } from '../../hooks/useShareLink';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii } from '../../styles/tokens';
-import { formatEventStart, getEventPhase, isFinished } from '../../utils/eventTime';
+import { getEventPhase, isFinished } from '../../utils/eventTime';
 import { hasResponded } from '../../utils/rsvp';
 
 const NOTIFICATION_REASON = "We'll remind you before the event and tell you if plans change.";
@@ -52,7 +53,7 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
   const { top: topInset } = useSafeAreaInsets();
   const now = useNow();
   const isOnline = useIsOnline();
-  const shareLink = useShareLink();
+  const shareEvent = useShareEvent();
   const { promptSheet, promptForNotifications } = useNotificationPrompt();
   const { event, changeRsvp } = useRsvp(confirmedEvent);
   const [openSheet, setOpenSheet] = useState<'checkIn' | 'guests' | 'cancelRsvp' | null>(null);
@@ -68,13 +69,6 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
   function cancelRsvp(): void {
     closeSheet();
     void changeRsvp({ kind: 'cancel' });
-  }
-
-  function shareEvent(): void {
-    void shareLink({
-      path: `events/${event.id}`,
-      message: `${event.title} · ${formatEventStart(event)}`,
-    });
   }
 
   return (
@@ -99,7 +93,7 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
             variant="floating"
             icon={Share}
             aria-label="Share event"
-            onPress={shareEvent}
+            onPress={() => shareEvent(event)}
           />
         </>
       }
@@ -127,9 +121,7 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
           <RsvpBadge event={event} phase={phase} />
           {event.isMembersOnly && <Badge tone="neutral" icon={Lock} label="Members only" />}
         </Row>
-        <AppText role="heading" variant="heading">
-          {event.title}
-        </AppText>
+        <DetailTitle title={event.title} />
       </Stack>
       {phase === 'cancelled' && (
         <Notice tone="error" message="The organizer cancelled this event." />
@@ -184,7 +176,7 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
         title={rsvpStatus === 'waitlisted' ? 'Leave the waitlist?' : 'Give up your spot?'}
         message="This event is full. If you change your mind, you'll join the end of the waitlist."
         confirmLabel="Cancel my RSVP"
-        cancelLabel="Keep it"
+        cancelLabel={rsvpStatus === 'waitlisted' ? 'Stay in line' : 'Keep my spot'}
         onConfirm={cancelRsvp}
         onClose={closeSheet}
       />

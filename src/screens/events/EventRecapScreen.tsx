@@ -1,9 +1,11 @@
+import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 
 import { type ContributionRead, useGetEventRecapQuery } from '../../api/generated/endpoints';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -14,6 +16,7 @@ import { EventPlaceholderScreen } from '../../components/events/EventPlaceholder
 import { RecapPhotos } from '../../components/events/RecapPhotos';
 import { RecapSummary } from '../../components/events/RecapSummary';
 import { UserAvatar } from '../../components/events/UserAvatars';
+import { useShareEvent } from '../../components/events/useShareEvent';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventFiles } from '../../hooks/events/useEventFiles';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -21,6 +24,7 @@ import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatAmounts, joinDetails } from '../../utils/formatAmount';
+import { formatCount } from '../../utils/formatNumber';
 
 const REFRESHED_TAGS = ['events'] as const;
 
@@ -43,6 +47,7 @@ export function EventRecapScreen({
   route,
 }: RootScreenProps<'EventRecap'>): ReactElement {
   const { eventId } = route.params;
+  const shareEvent = useShareEvent();
   const refreshRecap = useTagRefresh(REFRESHED_TAGS);
   const { event, error: eventError } = useEvent(eventId);
   const { currentData: recap, error: recapError } = useGetEventRecapQuery({ eventId });
@@ -57,10 +62,21 @@ export function EventRecapScreen({
   }
 
   const hasEnded = event.status === 'ended';
+  const totalsLabel = joinDetails([
+    formatCount(event.attendeeCount, 'volunteer'),
+    formatAmounts(recap),
+  ]);
   return (
     <Screen
       title={hasEnded ? 'Recap' : 'Totals so far'}
       scroll={false}
+      actions={
+        <IconButton
+          icon={Share}
+          aria-label="Share the totals"
+          onPress={() => shareEvent(event, totalsLabel)}
+        />
+      }
       footer={
         event.isOrganizer && (
           <Button

@@ -24,6 +24,7 @@ import { usePassivePosition } from '../../hooks/usePassivePosition';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { TabScreenProps } from '../../navigation/routeTypes';
+import { useIsNarrowScreen } from '../../styles/useIsNarrowScreen';
 import { arrangeEvents, type EventFilter, isSortedByDistance } from '../../utils/eventList';
 
 const POLLING_INTERVAL_MS = 60_000;
@@ -33,6 +34,7 @@ const LOCATION_REASON = 'Your location sorts events by distance. It stays on you
 export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactElement {
   const campaign = useActiveCampaign();
   const now = useNow();
+  const isNarrowScreen = useIsNarrowScreen();
   const isFocused = useIsFocused();
   const refreshEvents = useTagRefresh(REFRESHED_TAGS);
   const { position, isLoading: isLocating } = usePassivePosition();
@@ -93,7 +95,7 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
           <Button
             variant="tinted"
             size="small"
-            icon={Users}
+            icon={isNarrowScreen ? undefined : Users}
             label="Groups"
             onPress={() => navigation.navigate('Groups')}
           />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorCode } from '../../api/apiError';
 import { useGetGroupQuery } from '../../api/generated/endpoints';
@@ -11,6 +12,7 @@ import { GROUP_TYPES } from '../../components/groups/groupTypes';
 import { JoinRequestRow } from '../../components/groups/JoinRequestRow';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { RootScreenProps } from '../../navigation/routeTypes';
+import { spacing } from '../../styles/tokens';
 import { formatCount } from '../../utils/formatNumber';
 
 export function JoinRequestsScreen({
@@ -43,11 +45,13 @@ export function JoinRequestsScreen({
         )}
         header={
           group && (
-            <Card>
+            <Card style={styles.groupCard}>
               <ListRow
                 icon={GROUP_TYPES[group.type].icon}
+                tone={GROUP_TYPES[group.type].tone}
                 title={group.name}
                 subtitle={formatCount(group.memberCount, 'member')}
+                onPress={() => navigation.popTo('GroupDetail', { groupId })}
               />
             </Card>
           )
@@ -65,3 +69,5 @@ export function JoinRequestsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ groupCard: { paddingVertical: spacing.sm } });

@@ -42,7 +42,7 @@ export function CompetitorRow({
     <View accessible={!onPress} style={isMine && styles.highlighted}>
       <ListRow
         title={name}
-        titleLines={isLargeText ? 2 : 1}
+        titleLines={1}
         subtitle={subtitle}
         subtitleLines={subtitleLines}
         onPress={onPress}

@@ -40,7 +40,12 @@ function PodiumColumn({ entry, onPressEntry }: PodiumColumnProps): ReactElement 
   return (
     <AppPressable aria-label={label} onPress={() => onPressEntry(entry)} style={styles.column}>
       {entry.rank === 1 && <Icon icon={Crown} size={22} color="points" />}
-      <Avatar name={entry.name} imageUrl={resolveMediaUrl(entry.avatarUrl)} size={avatarSize} />
+      <Avatar
+        name={entry.name}
+        imageUrl={resolveMediaUrl(entry.avatarUrl)}
+        size={avatarSize}
+        tone={tone}
+      />
       <View style={styles.text}>
         <AppText
           variant="captionStrong"

@@ -27,7 +27,7 @@ export function GroupsSection(): ReactElement {
         <ListRow
           icon={Users}
           title="Join or start a group"
-          subtitle="Team up with your block, school or organization."
+          subtitle="Team up with your block or school"
           onPress={openGroups}
         />
       );

@@ -23,6 +23,8 @@ import { joinDetails } from '../../utils/formatAmount';
 
 /** The header does not scroll, so its text must leave room for the content. */
 const MAX_FONT_SCALE = 1.4;
+/** Longer names use a smaller variant. */
+const MAX_HEADING_LENGTH = 16;
 
 /** Adds the year once the month alone would be ambiguous. */
 function formatJoinMonth(createdAt: string): string {
@@ -53,13 +55,17 @@ export function ProfileHeader(): ReactElement {
           </View>
         </View>
         <Stack grow gap="none">
-          <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant={name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {name}
           </AppText>
           <AppText
             variant="caption"
             color="muted"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {details}

@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { MyRankCard } from '../../components/leaderboard/MyRankCard';
 import { SyncBanner } from '../../components/offline/SyncBanner';
 import { MyClaimsSection } from '../../components/reports/MyClaimsSection';
+import { StaffModeCard } from '../../components/rewards/StaffModeCard';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import { useIsLargeText } from '../../styles/useIsLargeText';
 import { GroupsSection } from './GroupsSection';
@@ -23,6 +24,7 @@ const REFRESHED_TAGS = [
   'leaderboards',
   'milestones',
   'reports',
+  'rewards',
 ] as const;
 
 export function ProfileScreen(): ReactElement {
@@ -37,6 +39,7 @@ export function ProfileScreen(): ReactElement {
         <PointsCard style={cardStyle} />
         <MyRankCard style={cardStyle} />
       </Row>
+      <StaffModeCard />
       <MilestonesSection />
       <MyClaimsSection />
       <HistorySection />

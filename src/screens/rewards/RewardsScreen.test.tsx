@@ -87,6 +87,15 @@ test('pending points exclude refused cleanups and cannot be spent', async () => 
   expect(screen.getByText('60 points pending')).toBeOnTheScreen();
 });
 
+test('an offer above the balance leads to logging a cleanup', async () => {
+  const { getCurrentRoute } = await renderRewards({ user: buildUser({ points: 100 }) });
+
+  fireEvent.press(await screen.findByText('Any small coffee'));
+  fireEvent.press(screen.getByRole('button', { name: 'Log a cleanup' }));
+
+  expect(getCurrentRoute().name).toBe('LogCleanup');
+});
+
 test('Redeem is disabled while offline', async () => {
   const platform = createFakePlatform();
   platform.connectivity.setOnline(false);

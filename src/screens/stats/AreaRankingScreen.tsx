@@ -31,7 +31,13 @@ export function AreaRankingScreen({
         isError={isError}
         errorTitle="Couldn't load the ranking"
         onRefresh={refetch}
-        renderItem={({ item }) => <RankedAreaRow area={item} onPress={() => openArea(item.id)} />}
+        renderItem={({ item }) => (
+          <RankedAreaRow
+            area={item}
+            maxBagCount={currentData?.items[0]?.bags ?? 0}
+            onPress={() => openArea(item.id)}
+          />
+        )}
       />
     </Screen>
   );

@@ -28,7 +28,12 @@ export function TopAreas({ kind, areas, onPick }: TopAreasProps): ReactElement |
         onAction={() => navigation.navigate('AreaRanking', { kind })}
       />
       {topAreas.map((area) => (
-        <RankedAreaRow key={area.id} area={area} onPress={() => onPick(area.id)} />
+        <RankedAreaRow
+          key={area.id}
+          area={area}
+          maxBagCount={areas[0]?.bags ?? 0}
+          onPress={() => onPick(area.id)}
+        />
       ))}
     </Stack>
   );

@@ -1,16 +1,18 @@
 import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { WeekTotals } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ChipRow } from '../../components/common/ChipRow';
-import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import type { Option } from '../../components/common/option';
 import { Row } from '../../components/common/Row';
 import { Sheet } from '../../components/common/Sheet';
 import { Stack } from '../../components/common/Stack';
+import { spacing } from '../../styles/tokens';
 import { formatAmounts } from '../../utils/formatAmount';
 import { describeTrend, formatWeekAmount, formatWeekStart, type WeekMetric } from './weekLabels';
 import { WeeklyBars } from './WeeklyBars';
@@ -43,8 +45,8 @@ export function WeeklyChartCard({
   return (
     <Card>
       <Stack gap="sm">
-        <Row>
-          <Stack grow gap="none">
+        <Row gap="xs" wrap>
+          <Stack gap="none" style={styles.summary}>
             <AppText role="heading" variant="subheading">
               {isCurrentWeek ? `${amount} this week` : amount}
             </AppText>
@@ -54,10 +56,13 @@ export function WeeklyChartCard({
                 : `Week of ${formatWeekStart(selectedWeek)}`}
             </AppText>
           </Stack>
-          <IconButton
-            icon={List}
-            aria-label="Show weeks as a list"
-            onPress={() => setIsListVisible(true)}
+          <ChipRow
+            wrap
+            compact
+            aria-label="Chart"
+            options={METRIC_OPTIONS}
+            value={metric}
+            onChange={setMetric}
           />
         </Row>
         <WeeklyBars
@@ -66,12 +71,13 @@ export function WeeklyChartCard({
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
-        <ChipRow
-          wrap
-          aria-label="Chart"
-          options={METRIC_OPTIONS}
-          value={metric}
-          onChange={setMetric}
+        <Button
+          variant="text"
+          size="small"
+          icon={List}
+          label="Show weeks as a list"
+          onPress={() => setIsListVisible(true)}
+          style={styles.listButton}
         />
       </Stack>
       <Sheet visible={isListVisible} title="Week by week" onClose={() => setIsListVisible(false)}>
@@ -92,3 +98,8 @@ export function WeeklyChartCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexBasis: '55%' },
+  listButton: { marginVertical: -spacing.sm },
+});

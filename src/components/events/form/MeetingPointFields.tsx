@@ -2,7 +2,6 @@ import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 
-import { formatDistance } from '../../../utils/formatDistance';
 import { SectionHeader } from '../../common/SectionHeader';
 import { LocationField } from '../../location/LocationField';
 import { ChoiceField } from './ChoiceField';
@@ -10,11 +9,11 @@ import { EVENT_LIMITS, type EventFormValues } from './eventFormValues';
 import { FormTextField } from './FormTextField';
 
 const RADIUS_OPTIONS = [
-  { value: 75, description: 'A corner or a playground' },
-  { value: 150, description: 'A block' },
-  { value: 400, description: 'A few blocks' },
-  { value: 800, description: 'A large park or a shoreline' },
-].map((option) => ({ ...option, label: `Within ${formatDistance(option.value)}` }));
+  { value: 75, label: 'About 250 ft', description: 'A corner or a playground' },
+  { value: 150, label: 'About 500 ft', description: 'A block' },
+  { value: 400, label: 'About ¼ mile', description: 'A few blocks' },
+  { value: 800, label: 'About ½ mile', description: 'A large park or a shoreline' },
+];
 
 export function MeetingPointFields(): ReactElement {
   const { control } = useFormContext<EventFormValues>();
