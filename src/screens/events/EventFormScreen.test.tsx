@@ -5,6 +5,7 @@ import { buildGroup } from '../../../test/factories/groups';
 import { buildPage } from '../../../test/factories/pages';
 import { createFakeApi, type FakeApi } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 import type { MembershipRole } from '../../api/generated/endpoints';
 import type { RootStackParamList } from '../../navigation/routeTypes';
 
@@ -28,10 +29,6 @@ async function renderValidForm() {
 
 async function enterTitle(title: string) {
   await fireEventAsync.changeText(await screen.findByLabelText('Event name'), title);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function pickValue(fieldName: RegExp, value: string) {

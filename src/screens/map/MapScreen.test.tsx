@@ -8,15 +8,12 @@ import { buildPage } from '../../../test/factories/pages';
 import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { findPin, renderMapScreen } from '../../../test/renderMapScreen';
+import { pressButton } from '../../../test/userActions';
 
 const CLUSTER = buildMarker({ cleanupCount: 40, itemId: null });
 
 function waitForCamera(text: string | RegExp) {
   return waitFor(() => expect(screen.getByTestId('map-camera')).toHaveAccessibilityValue({ text }));
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty campaign shows the first-pin prompt', async () => {
