@@ -45,7 +45,7 @@ test('the oldest of 40 cleanups at one point can be opened', async ({
   await logCleanup(account, { bags: 9, note: 'The very first' });
   for (let index = 1; index < 40; index += 1) await logCleanup(account, { bags: 1 });
   const page = await openDevice({ account });
-  await expect.poll(() => getMapZoom(page)).toBe(14.5);
+  await expect.poll(() => getMapZoom(page)).toBe(14);
 
   await tapPin(page, { count: 40 });
   await expect.poll(() => getMapZoom(page)).toBe(17);
@@ -82,7 +82,7 @@ test('the map starts with its last pins when there is no connection', async ({
 
 test('a long press starts a log with a pin', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada') });
-  await expect.poll(() => getMapZoom(page)).toBe(14.5);
+  await expect.poll(() => getMapZoom(page)).toBe(14);
   await waitForMapIdle(page);
 
   await getMap(page).click({ position: { x: 120, y: 300 }, delay: 1500 });

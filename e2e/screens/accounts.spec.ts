@@ -59,3 +59,20 @@ test('campaign picker for switching', async ({ openDevice }) => {
   await expect(page.getByText('Joined')).toBeVisible();
   await captureScreen(page, 'campaign-picker-switch');
 });
+
+test('loading, empty and invalid campaign picker', async ({ openDevice }) => {
+  const page = await openDevice({ account: await signInAccount(generateEmail()) });
+  await tapButton(page, 'Join Clean NYC');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'campaign-picker-name-missing');
+
+  await page.route(`${API_URL}/campaigns`, (route) => route.fulfill({ json: { items: [] } }));
+  await page.reload();
+  await expect(page.getByText('No campaigns are running')).toBeVisible();
+  await captureScreen(page, 'campaign-picker-empty');
+
+  await page.route(`${API_URL}/campaigns`, () => undefined);
+  await page.reload();
+  await expect(page.getByLabel('Your name')).toBeVisible();
+  await captureScreen(page, 'campaign-picker-loading');
+});

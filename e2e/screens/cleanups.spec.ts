@@ -82,3 +82,17 @@ test('logging in an ended campaign', async ({ campaign, createAccount, openDevic
   await expect(page.getByRole('heading', { name: 'Log a cleanup' })).toBeVisible();
   await captureScreen(page, 'log-campaign-ended');
 });
+
+test('a cleanup that is loading or fails to load', async ({ createAccount, openDevice }) => {
+  const path = `/cleanups/${randomUUID()}`;
+  const page = await openDevice({ account: await createAccount('Ada'), path });
+  await page.route('**/contributions/*', () => undefined);
+  await page.goto(path);
+  await expect(page.getByRole('heading', { name: 'Cleanup' })).toBeVisible();
+  await captureScreen(page, 'cleanup-loading');
+
+  await page.route('**/contributions/*', (route) => route.abort());
+  await page.goto(path);
+  await expect(page.getByText("Couldn't load this cleanup")).toBeVisible();
+  await captureScreen(page, 'cleanup-error');
+});

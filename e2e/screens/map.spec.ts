@@ -8,7 +8,7 @@ import { getMapZoom, listPins, moveMap, tapPin } from '../support/map';
 
 test('map with demo data', async ({ openDevice }) => {
   const page = await openDevice({ account: await signInAccount('volunteer@example.org') });
-  await expect.poll(() => getMapZoom(page)).toBe(14.5);
+  await expect.poll(() => getMapZoom(page)).toBe(14);
   await expect.poll(() => listPins(page)).not.toEqual([]);
   await captureScreen(page, 'map');
 
@@ -68,4 +68,41 @@ test('empty, failed, offline and ended map', async ({ campaign, createAccount, o
   await updateControls(page, { isOnline: true });
   await expect(page.getByText('This campaign has ended')).toBeVisible();
   await captureScreen(page, 'map-ended');
+});
+
+test('a long campaign name and counts in the millions', async ({
+  campaign,
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount('Ada');
+  await logCleanup(account, { bags: 1 });
+  const page = await openDevice({ account });
+  const counts = { cleanupCount: 1_234_567, reportCount: 1, claimedReportCount: 0, eventCount: 1 };
+  const markers = [{ ...PARK_SLOPE, ...counts, cell: '0', itemId: null }];
+  await page.route(/\/map\?/, (route) =>
+    route.fulfill({ json: { gridZoom: 14, markers, routes: [] } }),
+  );
+  await page.route('**/me', (route) =>
+    route.fulfill({ json: { ...account.user, points: 1_234_567 } }),
+  );
+  await page.route(`**/campaigns/${campaign.id}`, (route) =>
+    route.fulfill({ json: { ...campaign, name: 'Greater Brooklyn Waterfront Spring Sweep' } }),
+  );
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^1,234,567 points/ })).toBeVisible();
+  await captureScreen(page, 'map-large-counts');
+});
+
+test('loading map and its location prompt', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({
+    account: await createAccount('Ada'),
+    controls: { permissions: { location: 'requestable' } },
+  });
+  await page.route(/\/(map|feed)\?/, () => undefined);
+  await expect(page.getByRole('button', { name: 'Show my location' })).toBeVisible();
+  await captureScreen(page, 'map-loading');
+
+  await page.getByRole('button', { name: 'Show my location' }).click();
+  await captureScreen(page, 'map-location-prompt');
 });

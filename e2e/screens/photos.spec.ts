@@ -22,3 +22,14 @@ test('photo field and viewer', async ({ createAccount, openDevice }) => {
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'photos-camera-denied');
 });
+
+test('a required photo without camera or library access', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({
+    account: await createAccount('Ada'),
+    controls: { permissions: { camera: 'blocked', photoLibrary: 'blocked' } },
+    path: '/report',
+  });
+
+  await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'photos-denied');
+});

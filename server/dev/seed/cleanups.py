@@ -15,6 +15,7 @@ from dev.logins import DEMO_LOGINS, ORGANIZER_LOGIN, VOLUNTEER_LOGIN
 from dev.seed.photos import PhotoScene, upload_demo_photo
 from dev.seed.positions import generate_positions
 from dev.seed.state import SeedState
+from dev.seed.street_grid import FIFTH_AVENUE_AND_THIRD_STREET, get_grid_position
 from stoopsweep.contributions.models import ContributionKind
 from stoopsweep.contributions.schemas import ContributionCreate
 from stoopsweep.contributions.service import create_contribution
@@ -22,12 +23,27 @@ from stoopsweep.core.context import open_context
 from stoopsweep.geo.models import Area, AreaKind
 from stoopsweep.users.models import User
 
-CLEANUP_COUNT = 480
+CLEANUP_COUNT = 450
 HISTORY_DURATION = timedelta(weeks=12)
+RECENT_DURATION = timedelta(days=6)
+RECENT_CLEANUPS_PER_GROUP = 3
 # Weights of a volunteer's own neighborhood and of the nearest ones.
 NEIGHBORHOOD_WEIGHTS = [10, 3, 2, 2, 1, 1, 1, 1]
 PHOTO_SHARE = 0.12
 RECENT_PHOTO_SHARE = 0.5
+# The map opens on the last seven days of Park Slope. Those cleanups have fixed (avenue, street)
+# positions, so that their clusters do not absorb the pins of the reports and events.
+DEFAULT_VIEW_CLEANUP_COUNTS = {
+    (5, -4): 12,
+    (5, 12.5): 7,
+    (3, 7): 1,
+    (4, 0): 1,
+    (4, 12): 1,
+    (6, 13): 1,
+    (7, -2): 1,
+}
+DEFAULT_VIEW_GROUP_NAME = "3rd Street Block Club"
+DEFAULT_VIEW_RADIUS_DEGREES = 0.012
 NOTES = [
     "Cleared the tree pits on the whole block.",
     "Mostly coffee cups by the bus stop.",
@@ -50,10 +66,22 @@ class Volunteer:
     neighborhood_ids: list[UUID]
 
 
+@dataclass(frozen=True)
+class DemoCleanup:
+    author: Volunteer
+    position: tuple[float, float]
+    time: datetime
+
+
 async def seed_cleanups(state: SeedState) -> None:
     async with open_context(state.runtime) as context:
         volunteers = await _load_volunteers(context.session, state)
         authors = state.random.choices(volunteers, _choose_activity_weights(state), k=CLEANUP_COUNT)
+        max_ages = [HISTORY_DURATION] * CLEANUP_COUNT
+        # Every group, and with it every borough, has cleanups in the map's default period.
+        for member in {volunteer.group_id: volunteer for volunteer in volunteers}.values():
+            authors += [member] * RECENT_CLEANUPS_PER_GROUP
+            max_ages += [RECENT_DURATION] * RECENT_CLEANUPS_PER_GROUP
         area_ids = [
             state.random.choices(author.neighborhood_ids, NEIGHBORHOOD_WEIGHTS)[0] for author in authors
         ]
@@ -61,9 +89,33 @@ async def seed_cleanups(state: SeedState) -> None:
             area_id: await generate_positions(context.session, area_id=area_id, count=count)
             for area_id, count in Counter(area_ids).items()
         }
-    times = sorted(_choose_time(state) for _ in authors)
-    for author, area_id, time in zip(authors, area_ids, times, strict=True):
-        await _log_cleanup(state, author, position=positions_by_area[area_id].pop(), time=time)
+    random_cleanups = [
+        DemoCleanup(author, positions_by_area[area_id].pop(), _choose_time(state, max_age=max_age))
+        for author, area_id, max_age in zip(authors, area_ids, max_ages, strict=True)
+    ]
+    cleanups = [cleanup for cleanup in random_cleanups if not _is_in_default_view(state, cleanup)]
+    cleanups += _build_default_view_cleanups(state, volunteers)
+    for cleanup in sorted(cleanups, key=lambda cleanup: cleanup.time):
+        await _log_cleanup(state, cleanup.author, position=cleanup.position, time=cleanup.time)
+
+
+def _is_in_default_view(state: SeedState, cleanup: DemoCleanup) -> bool:
+    distance_degrees = math.dist(cleanup.position, FIFTH_AVENUE_AND_THIRD_STREET)
+    return distance_degrees < DEFAULT_VIEW_RADIUS_DEGREES and state.now - cleanup.time < timedelta(days=8)
+
+
+def _build_default_view_cleanups(state: SeedState, volunteers: list[Volunteer]) -> list[DemoCleanup]:
+    group_id = state.groups[DEFAULT_VIEW_GROUP_NAME].group.id
+    members = [volunteer for volunteer in volunteers if volunteer.group_id == group_id]
+    return [
+        DemoCleanup(
+            state.random.choice(members),
+            get_grid_position(avenue, street + state.random.uniform(-0.5, 0.5)),
+            _choose_time(state, max_age=RECENT_DURATION),
+        )
+        for (avenue, street), cleanup_count in DEFAULT_VIEW_CLEANUP_COUNTS.items()
+        for _ in range(cleanup_count)
+    ]
 
 
 async def _load_volunteers(session: AsyncSession, state: SeedState) -> list[Volunteer]:
@@ -97,9 +149,9 @@ def _choose_activity_weights(state: SeedState) -> list[float]:
     return [3.5 if user in regulars else 0.5 + 3 * state.random.random() ** 2 for user in state.users]
 
 
-def _choose_time(state: SeedState) -> datetime:
+def _choose_time(state: SeedState, *, max_age: timedelta) -> datetime:
     """Return a time whose likelihood grows toward now, in the daytime unless it is within the last day."""
-    age = HISTORY_DURATION * math.pow(state.random.random(), 1.3)
+    age = max_age * math.pow(state.random.random(), 1.3)
     time = (state.now - age).astimezone(ZoneInfo(state.campaign.time_zone))
     if age > timedelta(days=1):
         time = time.replace(hour=state.random.randint(7, 17))

@@ -1,4 +1,4 @@
-"""Reports in Park Slope. The volunteer login has one in each status, and holds one claim."""
+"""Reports in every borough. The volunteer login has one in each status, and holds one claim."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -22,8 +22,8 @@ CLAIM_DELAY = timedelta(hours=3, minutes=20)
 
 @dataclass(frozen=True)
 class DemoReport:
-    # (avenue, street)
-    grid_point: tuple[float, float]
+    # (lat, lng)
+    position: tuple[float, float]
     size: ReportSize
     age_hours: int
     reporter: User
@@ -35,16 +35,30 @@ async def seed_reports(state: SeedState) -> None:
     volunteer = state.get_login_user(VOLUNTEER_LOGIN)
     neighbors = state.users[len(DEMO_LOGINS) :]
     reports = [
-        DemoReport((6, 2.5), ReportSize.MEDIUM, 2, neighbors[0]),
-        DemoReport((4.4, 9), ReportSize.LARGE, 9, neighbors[1]),
-        DemoReport((7.5, 8), ReportSize.SMALL, 30, neighbors[2]),
-        DemoReport((3.4, 3), ReportSize.LARGE, 75, neighbors[3]),
-        DemoReport((5.5, 11), ReportSize.SMALL, 20, volunteer),
-        DemoReport((4.5, 6), ReportSize.MEDIUM, 14, neighbors[4], claimer=volunteer),
-        DemoReport((7, 4.5), ReportSize.LARGE, 22, volunteer, claimer=neighbors[5]),
-        DemoReport((5.5, 7), ReportSize.MEDIUM, 60, volunteer, claimer=neighbors[6], is_cleaned=True),
-        DemoReport((6.5, 9), ReportSize.MEDIUM, 150, neighbors[7], claimer=volunteer, is_cleaned=True),
-        DemoReport((8, 10.5), ReportSize.SMALL, 900, volunteer),
+        DemoReport(get_grid_position(6, -1), ReportSize.MEDIUM, 2, neighbors[0]),
+        DemoReport(get_grid_position(4.4, 9), ReportSize.LARGE, 9, neighbors[1]),
+        DemoReport(get_grid_position(7.5, 8), ReportSize.SMALL, 30, neighbors[2]),
+        DemoReport(get_grid_position(7.5, 16), ReportSize.LARGE, 75, neighbors[3]),
+        DemoReport(get_grid_position(8.5, 14), ReportSize.SMALL, 20, volunteer),
+        DemoReport(get_grid_position(4.5, 6), ReportSize.MEDIUM, 14, neighbors[4], claimer=volunteer),
+        DemoReport(get_grid_position(8, -3), ReportSize.LARGE, 22, volunteer, claimer=neighbors[5]),
+        DemoReport(
+            get_grid_position(5.5, 7), ReportSize.MEDIUM, 60, volunteer, claimer=neighbors[6], is_cleaned=True
+        ),
+        DemoReport(
+            get_grid_position(6.5, 9),
+            ReportSize.MEDIUM,
+            200,
+            neighbors[7],
+            claimer=volunteer,
+            is_cleaned=True,
+        ),
+        DemoReport(get_grid_position(8, 10.5), ReportSize.SMALL, 900, volunteer),
+        # Central Park, Astoria, Fordham and St. George.
+        DemoReport((40.7726, -73.9762), ReportSize.SMALL, 5, neighbors[8]),
+        DemoReport((40.7651, -73.9224), ReportSize.MEDIUM, 28, neighbors[9]),
+        DemoReport((40.8614, -73.8962), ReportSize.LARGE, 46, neighbors[10]),
+        DemoReport((40.6416, -74.0781), ReportSize.MEDIUM, 70, neighbors[11]),
     ]
     for variant, report in enumerate(reports):
         report_time = state.now - timedelta(hours=report.age_hours)
@@ -60,7 +74,7 @@ async def seed_reports(state: SeedState) -> None:
 
 
 async def _submit_report(state: SeedState, report: DemoReport, variant: int, time: datetime) -> UUID:
-    lat, lng = get_grid_position(*report.grid_point)
+    lat, lng = report.position
     async with state.open_user_context(report.reporter, time) as (context, user):
         url = await upload_demo_photo(context, user=user, scene=PhotoScene.LITTER, variant=variant)
         body = ReportCreate(

@@ -4,6 +4,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactElement } from 'react';
 
 import type { CampaignRead } from '../../api/generated/endpoints';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { formatDistance } from '../../utils/formatDistance';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -36,6 +37,7 @@ export function CampaignCard({
   disabled,
   onJoin,
 }: CampaignCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const hasEnded = campaign.status === 'ended';
 
   function renderAction(): ReactElement {
@@ -62,7 +64,7 @@ export function CampaignCard({
           title={campaign.name}
           titleLines={3}
           subtitle={describeDistance(distanceM)}
-          action={<Stack>{renderAction()}</Stack>}
+          action={!isLargeText && <Stack>{renderAction()}</Stack>}
         />
         {campaign.description ? <AppText color="muted">{campaign.description}</AppText> : null}
         {campaign.rewardsEnabled && !hasEnded && (
@@ -70,6 +72,7 @@ export function CampaignCard({
             <Badge label="Local rewards" tone="points" icon={Gift} />
           </Row>
         )}
+        {isLargeText && renderAction()}
       </Stack>
     </Card>
   );

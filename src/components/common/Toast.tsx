@@ -18,6 +18,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { plain: Check, points: Sparkles, error: CircleAlert };
 const INITIAL_OFFSET = -120;
+const MAX_FONT_SCALE = 1.5;
 
 export interface ToastContent {
   title: string;
@@ -45,11 +46,15 @@ export function Toast({ title, message, variant = 'plain' }: ToastContent): Reac
             <Icon icon={ICONS[variant]} color="onPrimary" />
           </View>
           <Stack grow gap="none">
-            <AppText variant="subheading" color="onInverse">
+            <AppText variant="subheading" color="onInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </AppText>
             {message ? (
-              <AppText variant="caption" color="onInverseMuted">
+              <AppText
+                variant="caption"
+                color="onInverseMuted"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {message}
               </AppText>
             ) : null}

@@ -31,7 +31,7 @@ function PoundsField({ value, onChange }: AmountFieldsProps): ReactElement {
   return (
     <Stack gap="sm">
       <Row>
-        <Icon icon={Weight} color="muted" />
+        {!isLargeText && <Icon icon={Weight} color="muted" />}
         <AppText variant="label" style={styles.label}>
           Weight{' '}
           <AppText variant="caption" color="muted">

@@ -1,6 +1,7 @@
 import type { ContributionRead, PointsCap } from '../../api/generated/endpoints';
 import type { ContributionItem } from '../../offline/queueItem';
 import { joinDetails } from '../../utils/formatAmount';
+import { formatLocatedTitle } from '../../utils/formatLocatedTitle';
 import { formatRelativeTime } from '../../utils/formatTime';
 import { previewPoints } from '../../utils/points';
 import type { CleanupInput, CleanupOrigin } from './cleanupValues';
@@ -27,9 +28,8 @@ function formatAreas({ areaNames, isAreaPending }: ContributionRead): string {
 export function summarizeContribution(contribution: ContributionRead): CleanupSummary {
   const { lat, lng, locationLabel, bags, pounds, distanceM, groupId, points, pointsCap } =
     contribution;
-  const [subject, preposition] = distanceM ? ['Walk', 'near'] : ['Cleanup', 'at'];
   return {
-    title: locationLabel ? `${subject} ${preposition} ${locationLabel}` : subject,
+    title: formatLocatedTitle(distanceM ? 'Walk' : 'Cleanup', { locationLabel }),
     subtitle: joinDetails([
       getAuthorName(contribution),
       formatRelativeTime(contribution.loggedAt),

@@ -6,15 +6,17 @@ import { useIllustrationPalette } from './palette';
 import { Scene } from './Scene';
 import { Broom, Sparkle, TrashBag, Tree } from './shapes';
 
-export function StreetIllustration(): ReactElement {
+/** `isCompact` removes a floor from each house, so that the sky fits a short parent. */
+export function StreetIllustration({ isCompact }: { isCompact: boolean }): ReactElement {
   const palette = useIllustrationPalette();
+  const floorCount = isCompact ? 1 : 2;
   return (
-    <Scene sunHeight={256}>
-      <Brownstone x={-36} hue="peach" upperFloorCount={2} />
-      <Brownstone x={156} hue="sand" upperFloorCount={2} />
-      <Brownstone x={348} hue="violet" upperFloorCount={2} />
-      <Brownstone x={60} hue="teal" upperFloorCount={3} />
-      <Brownstone x={252} hue="brick" upperFloorCount={3} />
+    <Scene sunHeight={isCompact ? 194 : 256}>
+      <Brownstone x={-36} hue="peach" upperFloorCount={floorCount} />
+      <Brownstone x={156} hue="sand" upperFloorCount={floorCount} />
+      <Brownstone x={348} hue="violet" upperFloorCount={floorCount} />
+      <Brownstone x={60} hue="teal" upperFloorCount={floorCount + 1} />
+      <Brownstone x={252} hue="brick" upperFloorCount={floorCount + 1} />
       <Rect y={38} width={400} height={6} fill={palette.curb} />
       <Ellipse cx={264} cy={26} rx={22} ry={5} fill={palette.grass} />
       <Tree x={264} y={27} scale={1.08} />

@@ -40,7 +40,7 @@ function buildGpsPrompt({ status, fix }: CurrentPosition): GpsPrompt {
         icon: LocateOff,
         tone: 'points',
         title: 'No GPS signal',
-        message: "Check that your phone's location is on, or drop a pin instead.",
+        message: 'Check that location is on, or drop a pin.',
         hasSettingsLink: true,
       };
     case 'stale':

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import type { LatLng } from '../../platform/mapTypes';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { formatFeet } from '../../utils/formatDistance';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { Stack } from '../common/Stack';
 import { MapPreview } from '../map/MapPreview';
 import type { PinKind } from '../map/pinImages';
 import { PlaceLabelText } from './PlaceLabelText';
@@ -34,8 +36,16 @@ export function LocationCard({
   onPress,
 }: LocationCardProps): ReactElement {
   const place = usePlaceLabel(position);
+  const isLargeText = useIsLargeText();
   const isGps = accuracyM !== undefined;
   const title = label ?? place.title ?? (isGps ? 'Your location' : 'Dropped pin');
+  const accessory = isGps ? (
+    <Badge label={`Within ${formatFeet(accuracyM)}`} />
+  ) : (
+    <AppText aria-hidden variant="captionStrong" color="contribution">
+      Change
+    </AppText>
+  );
 
   return (
     <Card padded={false} onPress={onPress} style={styles.card}>
@@ -45,16 +55,13 @@ export function LocationCard({
         pinKind={pinKind}
         style={styles.map}
       />
-      <Row gap="sm" style={styles.details}>
-        <PlaceLabelText {...place} title={title} />
-        {isGps ? (
-          <Badge label={`Within ${formatFeet(accuracyM)}`} />
-        ) : (
-          <AppText aria-hidden variant="captionStrong" color="contribution">
-            Change
-          </AppText>
-        )}
-      </Row>
+      <Stack gap="xs" style={styles.details}>
+        <Row gap="sm">
+          <PlaceLabelText {...place} title={title} />
+          {!isLargeText && accessory}
+        </Row>
+        {isLargeText && <Row>{accessory}</Row>}
+      </Stack>
     </Card>
   );
 }

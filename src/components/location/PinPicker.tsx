@@ -132,7 +132,7 @@ export function PinPicker({
       />
       <View style={[styles.upperHalf, isMoving && styles.liftedPin]}>
         <Card variant="floating" style={styles.hint}>
-          <AppText variant="captionStrong" align="center">
+          <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
             Drag or tap the map to move the pin
           </AppText>
         </Card>

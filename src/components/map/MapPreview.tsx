@@ -16,7 +16,7 @@ import { PIN_SIZE, type PinKind } from './pinImages';
 
 const PIN_ZOOM = 15.6;
 
-interface MapPreviewProps {
+export interface MapPreviewProps {
   position: LatLng;
   pinKind: PinKind;
   /** Radius of a circle around `position`. The camera fits it. */

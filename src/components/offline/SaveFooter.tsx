@@ -47,7 +47,13 @@ export function SaveFooter<Input>({
     <>
       {saveError && <Notice tone="error" message={saveError} />}
       {displayedHint && (
-        <AppText variant="caption" color="muted" align="center" aria-live="polite">
+        <AppText
+          variant="caption"
+          color="muted"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+        >
           {displayedHint}
         </AppText>
       )}

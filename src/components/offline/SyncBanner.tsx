@@ -64,7 +64,13 @@ export function SyncBanner(): ReactElement | null {
     >
       <Row>
         <Icon icon={icon} color={tone} />
-        <AppText variant="caption" color={tone} aria-live="polite" style={styles.message}>
+        <AppText
+          variant="caption"
+          color={tone}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {hasItems && <Icon icon={ChevronRight} color={tone} />}

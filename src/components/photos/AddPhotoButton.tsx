@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -11,6 +12,8 @@ import { Icon } from '../common/Icon';
 
 interface AddPhotoButtonProps {
   label: string;
+  /** Keeps `label` in the accessible name only. */
+  hideLabel?: boolean;
   caption?: string;
   loading: boolean;
   disabled: boolean;
@@ -20,6 +23,7 @@ interface AddPhotoButtonProps {
 
 export function AddPhotoButton({
   label,
+  hideLabel = false,
   caption,
   loading,
   disabled,
@@ -41,11 +45,13 @@ export function AddPhotoButton({
       {loading ? (
         <ActivityIndicator aria-hidden color={colors.accent} />
       ) : (
-        <Icon icon={Camera} size={24} color={color} />
+        <Icon icon={hideLabel ? ImagePlus : Camera} size={24} color={color} />
       )}
-      <AppText variant="captionStrong" color={color} align="center">
-        {label}
-      </AppText>
+      {!hideLabel && (
+        <AppText variant="captionStrong" color={color} align="center">
+          {label}
+        </AppText>
+      )}
       {caption ? (
         <AppText variant="caption" color="muted" align="center">
           {caption}

@@ -49,7 +49,12 @@ test('limits the picker to the remaining count', async () => {
   await chooseSource('Choose from library');
 
   expect(platform.photos.pickPhotos).toHaveBeenCalledWith('library', 1);
-  expect(await screen.findByLabelText('Add photo')).toBeDisabled();
+});
+
+test('hides the add button at the maximum count', async () => {
+  await renderField(['a.jpg', 'b.jpg', 'c.jpg', 'd.jpg']);
+
+  expect(screen.queryByLabelText('Add photo')).toBeNull();
 });
 
 test('keeps the readable photos of a selection', async () => {

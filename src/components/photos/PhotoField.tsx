@@ -5,19 +5,18 @@ import { View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { radii, sizes } from '../../styles/tokens';
+import { radii, sizes, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { AppPressable } from '../common/AppPressable';
 import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
-import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { AddPhotoButton } from './AddPhotoButton';
 import { PhotoGrid } from './PhotoGrid';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** With more columns, the remove button's touch target would cover a thumbnail's center. */
-const THUMBNAIL_COLUMN_COUNT = 3;
+const THUMBNAIL_COLUMN_COUNT = 4;
 
 interface PhotoFieldProps {
   /** Local file names or server URLs. Removing a photo does not delete its file. */
@@ -27,7 +26,7 @@ interface PhotoFieldProps {
   label?: string;
   required?: boolean;
   error?: string | null;
-  /** Rendered beside the add button when `maxCount` is above 1. */
+  /** Rendered beside the add button while `value` is empty, and below the thumbnails otherwise. */
   children?: ReactNode;
 }
 
@@ -48,11 +47,17 @@ export function PhotoField({
     onPick: (fileNames) => onChange([...value, ...fileNames].slice(0, maxCount)),
   });
   const isSingle = maxCount === 1;
+  const isTile = !useIsLargeText() && Boolean(children);
   const isEmpty = value.length === 0;
   const isBlocked = picker.isBlocked && required && isEmpty;
+  const addButtonProps = {
+    label,
+    loading: picker.isProcessing,
+    disabled: isBlocked,
+    onPress: picker.openPicker,
+  };
 
   function getCaption(): string | undefined {
-    if (!isEmpty) return `${value.length} of ${maxCount}`;
     if (required) return 'Required';
     return isSingle ? 'Optional' : undefined;
   }
@@ -62,7 +67,7 @@ export function PhotoField({
       <AppPressable
         aria-label={isSingle ? `Remove ${label.toLowerCase()}` : `Remove photo ${index + 1}`}
         onPress={() => onChange(value.filter((_, photoIndex) => photoIndex !== index))}
-        style={styles.removeButton}
+        style={[styles.removeButton, !isSingle && styles.thumbnailRemoveButton]}
       >
         <View style={styles.removeIcon}>
           <Icon icon={X} size={14} />
@@ -78,20 +83,24 @@ export function PhotoField({
         isMine
         columnCount={isSingle ? 1 : THUMBNAIL_COLUMN_COUNT}
         renderOverlay={renderRemoveButton}
+        trailingCell={
+          remainingCount > 0 && (
+            <AddPhotoButton {...addButtonProps} hideLabel style={styles.gridCell} />
+          )
+        }
       />
-      {(isEmpty || !isSingle) && (
-        <Row align="stretch">
-          <AddPhotoButton
-            label={label}
-            caption={getCaption()}
-            loading={picker.isProcessing}
-            disabled={isBlocked || remainingCount <= 0}
-            onPress={picker.openPicker}
-            style={children ? styles.tile : styles.wideFrame}
-          />
-          {children ? <Stack grow>{children}</Stack> : null}
-        </Row>
-      )}
+      {isEmpty || children ? (
+        <View style={[styles.addSection, isTile && styles.row]}>
+          {isEmpty && (
+            <AddPhotoButton
+              {...addButtonProps}
+              caption={getCaption()}
+              style={isTile ? styles.tile : styles.wideFrame}
+            />
+          )}
+          {children ? <Stack grow={isTile}>{children}</Stack> : null}
+        </View>
+      ) : null}
       {isBlocked && (
         <Notice
           icon={CameraOff}
@@ -108,8 +117,11 @@ export function PhotoField({
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  tile: { minWidth: 88, minHeight: 88 },
-  wideFrame: { flex: 1, minHeight: 120 },
+  addSection: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  tile: { minWidth: 92, minHeight: 92 },
+  gridCell: { aspectRatio: 1, borderRadius: radii.input },
+  wideFrame: { minHeight: 120 },
   removeButton: {
     position: 'absolute',
     top: 0,
@@ -119,6 +131,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
   },
+  // The offset keeps the touch target clear of the thumbnail's center.
+  thumbnailRemoveButton: { top: -10, right: -10 },
   removeIcon: {
     padding: 5,
     borderRadius: radii.full,

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -15,6 +15,8 @@ interface PhotoGridProps {
   columnCount?: number;
   /** Renders absolutely positioned content over a cell. */
   renderOverlay?: (index: number) => ReactNode;
+  /** The content of an additional cell after the last photo. */
+  trailingCell?: ReactNode;
 }
 
 /** Thumbnails that open the full-screen viewer. */
@@ -23,6 +25,7 @@ export function PhotoGrid({
   isMine,
   columnCount = Math.min(photos.length, MAX_DEFAULT_COLUMN_COUNT),
   renderOverlay,
+  trailingCell,
 }: PhotoGridProps): ReactElement | null {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -30,11 +33,12 @@ export function PhotoGrid({
   const isWide = columnCount === 1;
   // Rounded down, so that floating-point error cannot wrap the last cell of a row.
   const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  const cellStyle: StyleProp<ViewStyle> = [styles.cell, { width: `${widthPercent}%` }];
 
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo} style={[styles.cell, { width: `${widthPercent}%` }]}>
+        <View key={photo} style={cellStyle}>
           <PhotoThumbnail
             photo={photo}
             aria-label={`View photo ${index + 1} of ${photos.length}`}
@@ -45,6 +49,7 @@ export function PhotoGrid({
           {renderOverlay?.(index)}
         </View>
       ))}
+      {trailingCell ? <View style={cellStyle}>{trailingCell}</View> : null}
       {openIndex !== null && (
         <PhotoViewer
           photos={photos}

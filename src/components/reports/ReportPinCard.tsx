@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
@@ -30,6 +31,7 @@ interface ReportPinCardProps {
 export function ReportPinCard({ reportId, onNavigate }: ReportPinCardProps): ReactElement {
   const navigation = useAppNavigation();
   const hasWidePhoto = useWindowDimensions().height >= MIN_WIDE_PHOTO_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   const { report, ...query } = useReport(reportId);
   if (!report) return <UnloadedReport {...query} onBack={onNavigate} />;
 
@@ -43,7 +45,7 @@ export function ReportPinCard({ reportId, onNavigate }: ReportPinCardProps): Rea
       {hasWidePhoto && <ReportPhotos report={report} height={PHOTO_HEIGHT} />}
       <AppPressable onPress={openReport}>
         <Row>
-          {!hasWidePhoto && report.photoUrl && (
+          {!hasWidePhoto && !isLargeText && report.photoUrl && (
             <PhotoThumbnail photo={report.photoUrl} aria-label="Photo" style={styles.thumbnail} />
           )}
           <ReportHeading report={report} />
@@ -51,7 +53,7 @@ export function ReportPinCard({ reportId, onNavigate }: ReportPinCardProps): Rea
         </Row>
       </AppPressable>
       <Stack gap="xs">
-        <ReportProgress status={report.status} />
+        {!isLargeText && <ReportProgress status={report.status} />}
         <ReportStatusRow report={report} />
       </Stack>
       <ReportActions report={report} onNavigate={onNavigate} />

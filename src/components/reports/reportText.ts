@@ -1,4 +1,5 @@
 import type { ReportRead, ReportSize, ReportSummary } from '../../api/generated/endpoints';
+import { formatLocatedTitle } from '../../utils/formatLocatedTitle';
 import { formatRelativeTime } from '../../utils/formatTime';
 
 export const CLAIM_DURATION_HOURS = 48;
@@ -9,14 +10,11 @@ export const PILE_LABELS: Record<ReportSize, string> = {
   large: 'Large pile',
 };
 
-/** Of an intersection, the title names only the first street. */
 export function formatReportTitle({ size, locationLabel, areaNames }: ReportSummary): string {
-  const [streetName, crossStreetName] = locationLabel?.split(' & ') ?? [];
-  if (crossStreetName) return `${PILE_LABELS[size]} on ${streetName}`;
-  if (locationLabel) return `${PILE_LABELS[size]} at ${locationLabel}`;
-  return areaNames.neighborhood
-    ? `${PILE_LABELS[size]} in ${areaNames.neighborhood}`
-    : PILE_LABELS[size];
+  return formatLocatedTitle(PILE_LABELS[size], {
+    locationLabel,
+    neighborhoodName: areaNames.neighborhood,
+  });
 }
 
 export function formatReportByline({ createdAt, isMine, reporter }: ReportRead): string {

@@ -15,17 +15,20 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSessionStatus } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { sizes, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 
 /** Keeps the field's error and the button under it above the keyboard. */
 const KEYBOARD_CLEARANCE = sizes.button + 72;
 
-/** The height of the roofs as a share of the illustration's width. The status bar stays above it. */
+/** The compact illustration's height divided by its width. The status bar stays above it. */
 const SKYLINE_RATIO = 0.7;
+const TALL_SCREEN_RATIO = 2.1;
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const sessionStatus = useAppSelector(selectSessionStatus);
 
   return (
@@ -38,7 +41,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
     >
       <View style={[styles.hero, { minHeight: topInset + width * SKYLINE_RATIO }]}>
         <View style={StyleSheet.absoluteFill}>
-          <StreetIllustration />
+          <StreetIllustration isCompact={isLargeText || height / width < TALL_SCREEN_RATIO} />
         </View>
       </View>
       <Stack gap="lg" style={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}>

@@ -1,3 +1,5 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState, type ReactElement } from 'react';
 
 import { getErrorCode, isConnectionError } from '../../api/apiError';
@@ -10,6 +12,7 @@ import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CodeInput } from '../../components/common/CodeInput';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Stack } from '../../components/common/Stack';
 import { useToast } from '../../context/ToastContext';
@@ -87,7 +90,10 @@ export function VerifyCodeScreen({
             {isEmail ? 'Check your email' : 'Check your texts'}
           </AppText>
           <AppText color="muted">
-            We sent a 6-digit code to <AppText>{identifier}</AppText>. It works for 10 minutes.
+            We sent a 6-digit code to{'\n'}
+            <AppText variant="label" maxFontSizeMultiplier={1.5}>
+              {identifier}
+            </AppText>
           </AppText>
         </Stack>
         <CodeInput
@@ -106,6 +112,11 @@ export function VerifyCodeScreen({
         isCodeVoid={isCodeVoid}
         loading={isResending}
         onPress={resendCode}
+      />
+      <Notice
+        tone="neutral"
+        icon={isEmail ? Mail : MessageSquare}
+        message={`The code works for 10 minutes. Can't find it? ${isEmail ? 'Look in your spam folder.' : 'Go back and check your number.'}`}
       />
     </Screen>
   );

@@ -112,5 +112,5 @@ test('a failed load can be retried', async () => {
   acceptContributions(api);
   await pressButton('Try again');
 
-  expect(await screen.findByText('Cleanup at 5th Ave & 3rd St')).toBeOnTheScreen();
+  expect(await screen.findByText('Cleanup on 5th Ave')).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
 import { AppText } from '../../components/common/AppText';
@@ -11,7 +10,7 @@ import { Stack } from '../../components/common/Stack';
 import { CleanupFigures } from '../../components/contributions/CleanupFigures';
 import { CleanupLinks } from '../../components/contributions/CleanupLinks';
 import { DeleteCleanupButton } from '../../components/contributions/DeleteCleanupButton';
-import { MapPreview } from '../../components/map/MapPreview';
+import { HeroMap } from '../../components/map/HeroMap';
 import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { QueueItemBadge } from '../../components/offline/QueueItemBadge';
 import { QueueItemNotice } from '../../components/offline/QueueItemNotice';
@@ -21,18 +20,18 @@ import { RoutePrivacyNote } from '../../components/routes/RoutePrivacyNote';
 import { useRouteSegments } from '../../components/routes/useRouteSegments';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { radii, sizes } from '../../styles/tokens';
 import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
 import { useCleanup } from './useCleanup';
 
 const ROUTE_HERO_HEIGHT = 280;
+/** Keeps the pin and the route below the points toast. */
+const TOAST_CLEARANCE = 68;
 
 export function CleanupDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'CleanupDetail'>): ReactElement {
   const { contributionId } = route.params;
-  const { top: topInset } = useSafeAreaInsets();
   const campaign = useActiveCampaign();
   const cleanup = useCleanup(contributionId);
   const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
@@ -52,12 +51,12 @@ export function CleanupDetailScreen({
       onBack={navigation.goBack}
       heroHeight={segments && ROUTE_HERO_HEIGHT}
       hero={
-        <MapPreview
+        <HeroMap
           aria-label="Where this cleanup happened"
           position={summary.position}
           pinKind={item ? 'pending' : 'cleanup'}
           route={segments}
-          padding={{ top: topInset + sizes.touchTarget, bottom: radii.sheet }}
+          topPadding={TOAST_CLEARANCE}
         />
       }
       actions={

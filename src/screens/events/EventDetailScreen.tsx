@@ -2,7 +2,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { EventRead } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
@@ -28,7 +27,7 @@ import { EventPlaceholderScreen } from '../../components/events/EventPlaceholder
 import { GuestSheet } from '../../components/events/GuestSheet';
 import { OrganizerTools } from '../../components/events/OrganizerTools';
 import { useShareEvent } from '../../components/events/useShareEvent';
-import { MapPreview } from '../../components/map/MapPreview';
+import { HeroMap } from '../../components/map/HeroMap';
 import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useRsvp } from '../../hooks/events/useRsvp';
@@ -37,7 +36,6 @@ import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { useNow } from '../../hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { radii } from '../../styles/tokens';
 import { getEventPhase, isFinished } from '../../utils/eventTime';
 import { hasResponded } from '../../utils/rsvp';
 
@@ -50,7 +48,6 @@ interface EventDetailProps {
 
 function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElement {
   const navigation = useAppNavigation();
-  const { top: topInset } = useSafeAreaInsets();
   const now = useNow();
   const isOnline = useIsOnline();
   const shareEvent = useShareEvent();
@@ -76,11 +73,10 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
       title={event.title}
       heroHeight={210}
       hero={
-        <MapPreview
+        <HeroMap
           position={event}
           pinKind="event"
           radiusM={event.radiusM}
-          padding={{ top: topInset, bottom: radii.sheet }}
           aria-label="Map of the meeting point and its check-in area"
         />
       }

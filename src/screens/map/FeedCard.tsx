@@ -13,8 +13,9 @@ import { ListRow } from '../../components/common/ListRow';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { joinDetails } from '../../utils/formatAmount';
-import { formatCount } from '../../utils/formatNumber';
+import { formatCompactNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { formatRelativeTime } from '../../utils/formatTime';
 import { formatItemTitle, formatPresenceSummary, ITEM_APPEARANCES } from './activityItems';
 import { FirstPinPrompt } from './FirstPinPrompt';
@@ -40,6 +41,7 @@ export function FeedCard({
   onResetFilters,
 }: FeedCardProps): ReactElement | null {
   const campaign = useActiveCampaign();
+  const isLargeText = useIsLargeText();
   const kindFilters = getKindFilters(filters);
   // A whole page is loaded, so that the expanded list opens at once, also offline.
   const query = useListFeedQuery(
@@ -60,18 +62,20 @@ export function FeedCard({
     if (newestItem) {
       return (
         <ListRow
-          {...ITEM_APPEARANCES[newestItem.kind]}
+          {...(!isLargeText && ITEM_APPEARANCES[newestItem.kind])}
           aria-label={`Live feed: ${formatItemTitle(newestItem)}`}
           title={formatItemTitle(newestItem)}
           titleLines={1}
           subtitle={joinDetails([
             formatRelativeTime(newestItem.occurredAt),
-            visibleCleanupCount > 0 && `${formatCount(visibleCleanupCount, 'cleanup')} in view`,
+            !isLargeText &&
+              visibleCleanupCount > 0 &&
+              `${formatCompactNumber(visibleCleanupCount)} ${pluralizeNoun(visibleCleanupCount, 'cleanup')} in view`,
           ])}
           trailing={<Icon icon={ChevronUp} color="muted" />}
           onPress={onExpand}
         >
-          {presenceSummary && (
+          {presenceSummary && !isLargeText && (
             <AppText variant="captionStrong" color="contribution" numberOfLines={2}>
               {presenceSummary}
             </AppText>

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/common/Chip';
 import { OptionSheet } from '../../components/common/OptionSheet';
@@ -42,14 +43,15 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
         onPress={() => setIsPeriodSheetVisible(true)}
       />
       {KIND_CHIPS.map(({ filterName, ...chipProps }) => (
-        <Chip
-          {...chipProps}
-          key={filterName}
-          selected={filters[filterName]}
-          floating
-          compact
-          onPress={() => onChange({ ...filters, [filterName]: !filters[filterName] })}
-        />
+        <View key={filterName} style={styles.kindChip}>
+          <Chip
+            {...chipProps}
+            selected={filters[filterName]}
+            floating
+            compact
+            onPress={() => onChange({ ...filters, [filterName]: !filters[filterName] })}
+          />
+        </View>
       ))}
       <OptionSheet
         visible={isPeriodSheetVisible}
@@ -62,3 +64,5 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ kindChip: { flexGrow: 1, flexShrink: 1 } });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../styles/tokens';
-import { StatusBarFade } from './StatusBarFade';
+import { StatusBarFade } from '../../components/map/StatusBarFade';
 
 /** Below this width the four chips need the smaller margin. */
 const NARROW_SCREEN_WIDTH = 380;

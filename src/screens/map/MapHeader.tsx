@@ -14,7 +14,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/tokens';
-import { formatCount } from '../../utils/formatNumber';
+import { formatCompactNumber, formatCount } from '../../utils/formatNumber';
 
 const MAX_FONT_SCALE = 1.4;
 
@@ -60,6 +60,7 @@ export function MapHeader({ isLive }: { isLive: boolean }): ReactElement {
         <AnimatedNumber
           variant="subheading"
           value={balance}
+          format={formatCompactNumber}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         />
       </AppPressable>

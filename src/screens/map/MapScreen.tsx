@@ -33,6 +33,12 @@ import { usePresences } from './usePresences';
 
 const CLUSTER_ZOOM_STEP = 2;
 
+/** Returns the zoom that a tap on a cluster leads to. */
+function getClusterZoom(currentZoom: number): number {
+  const wholeZoom = Math.round(currentZoom);
+  return wholeZoom >= NEIGHBORHOOD_ZOOM ? STREET_ZOOM : wholeZoom + CLUSTER_ZOOM_STEP;
+}
+
 export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const focus = route.params?.focus;
   const navigation = useAppNavigation();
@@ -82,10 +88,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
       openSheet({ type: 'stack', gridZoom: activity.gridZoom, cells, position });
     } else {
       closeSheet();
-      moveCamera({
-        center: position,
-        zoom: Math.min(Math.round(zoom) + CLUSTER_ZOOM_STEP, STREET_ZOOM),
-      });
+      moveCamera({ center: position, zoom: getClusterZoom(zoom) });
     }
   }
 

@@ -8,7 +8,11 @@ import { PILE_LABELS } from '../../components/reports/reportText';
 import type { Tone } from '../../styles/theme';
 import { formatEventStart } from '../../utils/eventTime';
 import { formatAmounts } from '../../utils/formatAmount';
+import { formatLocatedTitle } from '../../utils/formatLocatedTitle';
 import type { ItemKind } from './mapPins';
+
+/** The server truncates its list of presences, so a higher count is only a lower bound. */
+const MAX_EXACT_PRESENCE_COUNT = 15;
 
 export type ActivityItem = ActivityPage['items'][number];
 
@@ -18,15 +22,14 @@ export const ITEM_APPEARANCES: Record<ItemKind, { icon: IconComponent; tone: Ton
   event: { icon: CalendarDays, tone: 'event' },
 };
 
-/** Returns "3 bags at 5th Ave & 3rd St", "Large pile in Gowanus" or an event's title. */
+/** Returns "3 bags on 5th Ave", "Large pile in Gowanus" or an event's title. */
 export function formatItemTitle(item: ActivityItem): string {
   if (item.kind === 'event') return item.title;
   const subject =
     item.kind === 'report'
       ? PILE_LABELS[item.size]
       : formatAmounts({ ...item, pounds: item.bags > 0 ? null : item.pounds });
-  if (item.locationLabel) return `${subject} at ${item.locationLabel}`;
-  return item.neighborhoodName ? `${subject} in ${item.neighborhoodName}` : subject;
+  return formatLocatedTitle(subject, item);
 }
 
 export function listItemDetails(item: ActivityItem, timeLabel: string): (string | null)[] {
@@ -43,7 +46,10 @@ export function listItemDetails(item: ActivityItem, timeLabel: string): (string 
 
 export function formatPresenceSummary([first, ...others]: PresenceRead[]): string | null {
   if (!first) return null;
-  return others.length === 0
-    ? `${first.user.displayName} is out cleaning in ${first.neighborhoodName}`
-    : `Out cleaning: ${first.user.displayName} +${others.length}`;
+  if (others.length === 0) {
+    return `${first.user.displayName} is out cleaning in ${first.neighborhoodName}`;
+  }
+  const count = others.length + 1;
+  const countText = count > MAX_EXACT_PRESENCE_COUNT ? `${MAX_EXACT_PRESENCE_COUNT}+` : count;
+  return `${countText} people are out cleaning`;
 }

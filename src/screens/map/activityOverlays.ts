@@ -94,13 +94,13 @@ function buildPinLayers(theme: Theme): MapOverlayLayer[] {
       ...outline,
       'circle-color': tones.report.solid,
       'circle-radius': 4.5,
-      'circle-translate': [13, -13],
+      'circle-translate': [14, -15],
     }),
     buildCircleLayer('cluster-event-dot', ['==', ['get', 'hasEvents'], true], {
       ...outline,
       'circle-color': tones.event.solid,
       'circle-radius': 4.5,
-      'circle-translate': [-13, -13],
+      'circle-translate': [-14, -15],
     }),
     {
       id: 'pin',

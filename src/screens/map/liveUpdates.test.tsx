@@ -105,7 +105,7 @@ test('a restart without a connection shows the last pins and feed item', async (
   await renderMapScreen({ api });
 
   expect(await findPin()).toBeOnTheScreen();
-  expect(screen.getByText('3 bags at 5th Ave & 3rd St')).toBeOnTheScreen();
+  expect(screen.getByText('3 bags on 5th Ave')).toBeOnTheScreen();
 });
 
 test('retrying after a failed request shows the pins', async () => {
@@ -135,6 +135,6 @@ test('a new feed item renders no other row', async () => {
   await advanceTime(500);
 
   expect(formatItemTitle.mock.results.map(({ value }) => value)).toEqual([
-    '9 bags at 5th Ave & 3rd St',
+    '9 bags on 5th\u00a0Ave',
   ]);
 });

@@ -12,7 +12,7 @@ import type {
 } from '../../platform/mapTypes';
 import type { StoredValueDefinition } from '../../storage/storedValue';
 
-export const NEIGHBORHOOD_ZOOM = 14.5;
+export const NEIGHBORHOOD_ZOOM = 14;
 /** The zoom of the server's finest grid: beyond it a cluster no longer splits. */
 export const STREET_ZOOM = 17;
 

@@ -23,7 +23,7 @@ import { useRouteDraft } from '../../recording/useRouteDraft';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/tokens';
-import { StatusBarFade } from '../map/StatusBarFade';
+import { StatusBarFade } from '../../components/map/StatusBarFade';
 import { DiscardRouteSheet } from './DiscardRouteSheet';
 import { RecordingCard } from './RecordingCard';
 import { RecordingMap } from './RecordingMap';

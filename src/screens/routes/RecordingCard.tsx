@@ -15,6 +15,7 @@ import { getElapsedMs, type Recording } from '../../recording/recording';
 import { getTrackDistanceM, isTrackFull } from '../../recording/track';
 import { useRecordingControls } from '../../recording/useRecordingControls';
 import { radii, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { formatMiles } from '../../utils/formatDistance';
 import { formatNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { formatTimer } from '../../utils/formatTime';
@@ -32,8 +33,10 @@ export function RecordingCard({
   onFinish,
 }: RecordingCardProps): ReactElement {
   const { setRecordingStatus } = useRecordingControls();
+  const hasIcons = !useIsLargeText();
   const elapsedMs = getElapsedMs(header, useNow(1000));
   const isRecording = header.status === 'recording';
+  const toggleIcon = isRecording ? Pause : Play;
   const distanceM = getTrackDistanceM(track);
   const miles = formatMiles(distanceM);
   const { points } = previewPoints({ bags, pounds: parsePounds(poundsText).pounds, distanceM });
@@ -59,14 +62,20 @@ export function RecordingCard({
       <Row>
         <Button
           label={isRecording ? 'Pause' : 'Resume'}
-          icon={isRecording ? Pause : Play}
+          icon={hasIcons ? toggleIcon : undefined}
           variant="tinted"
           grow
           disabled={isTrackFull(track)}
           style={styles.button}
           onPress={() => setRecordingStatus(isRecording ? 'paused' : 'recording')}
         />
-        <Button label="Finish" icon={Flag} grow style={styles.button} onPress={onFinish} />
+        <Button
+          label="Finish"
+          icon={hasIcons ? Flag : undefined}
+          grow
+          style={styles.button}
+          onPress={onFinish}
+        />
       </Row>
     </Card>
   );

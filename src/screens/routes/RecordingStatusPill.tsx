@@ -38,7 +38,7 @@ export function RecordingStatusPill({
   return (
     <Card variant="floating" style={styles.pill}>
       <StatusDot isLive={isLive} />
-      <AppText variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={1.5}>
+      <AppText variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </Card>

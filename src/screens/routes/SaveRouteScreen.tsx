@@ -82,8 +82,8 @@ export function SaveRouteScreen({ navigation }: RootScreenProps<'SaveRoute'>): R
           route={segments}
           style={styles.map}
         />
-        <Row style={styles.details}>
-          <Stack grow gap="none">
+        <Row wrap justify="space-between" style={styles.details}>
+          <Stack gap="none">
             <AppText variant="label">{formatMiles(distanceM)} miles</AppText>
             <AppText variant="caption" color="muted">
               Walked in {formatTimer(elapsedMs / 1000)}
