@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, update
+from sqlalchemy import delete, func, or_, select, update
 
 from stoopsweep.account_deletion.models import PendingErasure
 from stoopsweep.activity.presence import delete_user_presence
@@ -34,7 +34,7 @@ FINAL_ERASURE_DELAY = timedelta(minutes=10)
 
 async def delete_account(context: Context, *, user_id: UUID) -> None:
     """Does nothing for an account that is already deleted."""
-    user = await lock_user(context, user_id=user_id)
+    user = await lock_user_for_erasure(context, user_id=user_id)
     if user.deletion_requested_at is not None:
         return
     user.deletion_requested_at = context.now
@@ -43,6 +43,12 @@ async def delete_account(context: Context, *, user_id: UUID) -> None:
     # Last, because updating a unique column blocks every insert that references the user until the commit.
     user.identifier = None
     context.session.add(PendingErasure(user_id=user_id, due_at=context.now + FINAL_ERASURE_DELAY))
+
+
+async def lock_user_for_erasure(context: Context, *, user_id: UUID) -> User:
+    """Erasures run one at a time: each locks events and reports in several steps, so two can deadlock."""
+    await context.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("account erasure"))))
+    return await lock_user(context, user_id=user_id)
 
 
 async def erase_personal_records(context: Context, *, user: User) -> None:

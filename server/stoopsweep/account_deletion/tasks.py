@@ -1,9 +1,8 @@
 from sqlalchemy import select
 
 from stoopsweep.account_deletion.models import PendingErasure
-from stoopsweep.account_deletion.service import erase_personal_records
+from stoopsweep.account_deletion.service import erase_personal_records, lock_user_for_erasure
 from stoopsweep.core.context import Context
-from stoopsweep.users.service import lock_user
 
 
 async def finish_account_erasure(context: Context) -> None:
@@ -19,6 +18,7 @@ async def finish_account_erasure(context: Context) -> None:
     )
     if erasure is None:
         return
-    await erase_personal_records(context, user=await lock_user(context, user_id=erasure.user_id))
+    user = await lock_user_for_erasure(context, user_id=erasure.user_id)
+    await erase_personal_records(context, user=user)
     await context.session.delete(erasure)
     context.enqueue_job(finish_account_erasure)
