@@ -165,6 +165,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_streets")),
     )
     op.create_table(
+        "user_score_counts",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("score_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "period_key", "points", name=op.f("pk_user_score_counts")),
+    )
+    op.create_table(
         "areas",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -175,6 +183,15 @@ def upgrade() -> None:
         ),
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(translate(lower(normalize(name, NFKD)), 'øłđ', 'old'), '[̀-ͯ’– -/]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("borough_id", sa.Uuid(), nullable=True),
         sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.Column("is_from_region", sa.Boolean(), nullable=False),
@@ -270,6 +287,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column(
+            "search_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(translate(lower(normalize(coalesce(display_name, 'Volunteer'), NFKD)), 'øłđ', 'old'), '[̀-ͯ’– -/]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("avatar_url", sa.Text(), nullable=True),
         sa.Column("active_campaign_id", sa.Uuid(), nullable=True),
         sa.Column("points", sa.Integer(), nullable=False),
@@ -407,10 +433,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
     op.create_index(
+        "ix_groups_approval_required",
+        "groups",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("requires_approval"),
+    )
+    op.create_index(
         op.f("ix_groups_campaign_id_member_count_id"),
         "groups",
         ["campaign_id", "member_count", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_groups_hidden", "groups", ["id"], unique=False, postgresql_where=sa.text("hidden_at IS NOT NULL")
     )
     op.create_index(op.f("ix_groups_home_area_id"), "groups", ["home_area_id"], unique=False)
     op.create_table(
@@ -715,7 +751,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_reports_unresolved",
         "reports",
-        ["campaign_id", sa.literal_column("greatest(expires_at, claim_expires_at)")],
+        ["campaign_id", sa.literal_column("greatest(expires_at, claim_expires_at)"), "lat", "lng"],
         unique=False,
         postgresql_where=sa.text("hidden_at IS NULL AND cleaned_at IS NULL"),
     )
@@ -808,9 +844,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
         sa.UniqueConstraint("series_id", "series_index", name=op.f("uq_events_series_id_series_index")),
     )
-    op.create_index(op.f("ix_events_campaign_id_ends_at"), "events", ["campaign_id", "ends_at"], unique=False)
     op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
     op.create_index("ix_events_recent", "events", ["campaign_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_events_upcoming", "events", ["campaign_id", "ends_at", "starts_at", "lat", "lng"], unique=False
+    )
     op.create_table(
         "group_scores",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -978,6 +1016,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contributions")),
     )
     op.create_index(
+        "ix_contributions_daily_position",
+        "contributions",
+        ["campaign_id", "logged_date", "lat", "lng", "logged_at"],
+        unique=False,
+        postgresql_include=["id", "user_id", "group_id"],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
         op.f("ix_contributions_event_id_logged_at_id"),
         "contributions",
         ["event_id", "logged_at", "id"],
@@ -1009,9 +1055,8 @@ def upgrade() -> None:
     op.create_index(
         "ix_contributions_recent",
         "contributions",
-        ["campaign_id", "logged_at", "id", "lat", "lng"],
+        ["campaign_id", "logged_at", "id"],
         unique=False,
-        postgresql_include=["user_id"],
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
@@ -1061,7 +1106,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id")),
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
-    op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_rsvps_user_id_checked_in_at"),
+        "rsvps",
+        ["user_id", "checked_in_at"],
+        unique=False,
+        postgresql_include=["event_id", "status"],
+    )
     op.create_table(
         "route_tracks",
         sa.Column("contribution_id", sa.Uuid(), nullable=False),
@@ -1104,6 +1155,7 @@ def downgrade() -> None:
     op.drop_table("partners")
     op.drop_table("milestones")
     op.drop_table("areas")
+    op.drop_table("user_score_counts")
     op.drop_table("streets")
     op.drop_table("sign_in_codes")
     op.drop_table("scope_weeks")

@@ -32,22 +32,20 @@ from stoopsweep.activity.schemas import ActivityKind, ActivityPage, FeedQuery, M
 from stoopsweep.activity.sources import (
     ACTIVITY_SOURCES,
     ALL_TIME_END,
-    NOW,
-    VIEWER_ID,
     AnySelect,
     build_visibility_parameters,
-    fetch_dicts,
 )
 from stoopsweep.campaigns.service import get_campaign
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.core.pagination import decode_cursor, encode_cursor
+from stoopsweep.core.parameters import NOW, VIEWER_ID
 from stoopsweep.events.models import Event
+from stoopsweep.events.summaries import HOST_GROUP_NAME
 from stoopsweep.geo.areas import select_area_name
 from stoopsweep.geo.models import LocatedMixin
 from stoopsweep.groups.access import build_restricted_group_filter
-from stoopsweep.groups.models import Group
 from stoopsweep.reports.models import Report
 from stoopsweep.reports.visibility import build_active_claim_filter
 from stoopsweep.stats.map_grid import CellRange, GridCell
@@ -76,7 +74,7 @@ DETAIL_COLUMNS: dict[ActivityKind, dict[str, ColumnElement[Any] | InstrumentedAt
         "route_outline": Contribution.map_line,
     },
     ActivityKind.REPORT: {"size": Report.size, "is_claimed": build_active_claim_filter(NOW)},
-    ActivityKind.EVENT: {"title": Event.title, "group_name": Group.name, "starts_at": Event.starts_at},
+    ActivityKind.EVENT: {"title": Event.title, "group_name": HOST_GROUP_NAME, "starts_at": Event.starts_at},
 }
 
 
@@ -125,13 +123,23 @@ async def _fetch_page(
         "row_limit": query.limit + 1,
     }
     statement = _get_page_statement(query.kinds, has_cell_filter=bool(cell_parameters))
-    rows = await fetch_dicts(context, statement, parameters)
+    rows = await _fetch_dicts(context, statement, parameters)
     items = rows[: query.limit]
     for item in items:
         if item["starts_at"] is not None:
             item["starts_at"] = item["starts_at"].astimezone(ZoneInfo(campaign.time_zone))
     next_cursor = encode_cursor([items[-1]["occurred_at"], items[-1]["id"]]) if rows[query.limit :] else None
     return ActivityPage.model_validate({"items": items, "next_cursor": next_cursor})
+
+
+async def _fetch_dicts(
+    context: Context, statement: AnySelect, parameters: dict[str, object]
+) -> list[dict[str, Any]]:
+    """Return the rows as plain dictionaries, which pydantic validates fastest."""
+    connection = await context.session.connection()
+    result = await connection.execute(statement, parameters)
+    column_names = list(map(str, result.keys()))
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 @cache

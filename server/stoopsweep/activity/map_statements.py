@@ -23,15 +23,10 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, BIT
 
 from stoopsweep.activity.schemas import ActivityKind
-from stoopsweep.activity.sources import (
-    ACTIVITY_SOURCES,
-    CAMPAIGN_ID,
-    NOW,
-    VIEWER_ID,
-    AnySelect,
-)
+from stoopsweep.activity.sources import ACTIVITY_SOURCES, AnySelect
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.contributions.reads import IS_CONTRIBUTION_ACTIVE
+from stoopsweep.core.parameters import CAMPAIGN_ID, NOW, VIEWER_ID
 from stoopsweep.geo.models import LocatedMixin
 from stoopsweep.geo.spatial import inline_constant
 from stoopsweep.groups.access import build_restricted_group_filter
@@ -72,7 +67,7 @@ def build_cell_key(y: ColumnElement[int], x: ColumnElement[int]) -> ColumnElemen
 
 @cache
 def get_marker_statement(kinds: tuple[ActivityKind, ...], *, is_all_time: bool) -> AnySelect:
-    """Return a statement whose rows have the fields of `MapMarker`.
+    """Return a statement whose rows have the fields of `MapMarker`, in order.
 
     Cleanups logged from `rollup_start` on are read from the rollup, and all other items directly.
     """
@@ -84,7 +79,9 @@ def get_marker_statement(kinds: tuple[ActivityKind, ...], *, is_all_time: bool) 
         branches += [_select_rollup_cells(), _select_blocked_cells()]
         if not is_all_time:
             branches.append(
-                _select_item_cells(kind).where(Contribution.logged_at < bindparam("rollup_start"))
+                _select_item_cells(kind).where(
+                    Contribution.logged_date == any_(bindparam("direct_dates", type_=ARRAY(Date)))
+                )
             )
     cells = union_all(*branches).subquery().c
     item_count = func.sum(cells.cleanup_count + cells.report_count + cells.event_count)
@@ -127,7 +124,7 @@ def _select_item_cells(kind: ActivityKind) -> AnySelect:
     if kind is ActivityKind.REPORT:
         counts["claimed_report_count"] = func.count().filter(build_active_claim_filter(NOW))
     # PostgreSQL has no min(uuid).
-    any_id = cast(func.min(cast(model.id, Text).collate("C")), Uuid)
+    any_id = func.array_agg(model.id)[inline_constant(1)]
     return _group_by_cell(source.visible_rows, model).add_columns(
         *_list_count_columns(**counts),
         func.sum(model.lat).label("lat_sum"),

@@ -24,15 +24,23 @@ class Presence(Base):
 
 # Indexes on other features' tables that only the map and the feed use.
 
-# The feed, and index-only scans for the 24h and 7d periods.
+# The feed.
 Index(
     "ix_contributions_recent",
     Contribution.campaign_id,
     Contribution.logged_at,
     Contribution.id,
+    postgresql_where=text("status = 'active'"),
+)
+# The 24h and 7d periods: an index-only scan of one range of latitudes per date.
+Index(
+    "ix_contributions_daily_position",
+    Contribution.campaign_id,
+    Contribution.logged_date,
     Contribution.lat,
     Contribution.lng,
-    postgresql_include=["user_id"],
+    Contribution.logged_at,
+    postgresql_include=["id", "user_id", "group_id"],
     postgresql_where=text("status = 'active'"),
 )
 # The list of a stacked pin.
@@ -54,6 +62,8 @@ Index(
     "ix_reports_unresolved",
     Report.campaign_id,
     func.greatest(Report.expires_at, Report.claim_expires_at),
+    Report.lat,
+    Report.lng,
     postgresql_where=text("hidden_at IS NULL AND cleaned_at IS NULL"),
 )
 Index(

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Literal, Self
@@ -69,7 +70,9 @@ class StackQuery(FeedQuery):
     period: MapPeriod = MapPeriod.ALL
 
 
-class MapMarker(ApiModel):
+# A dataclass, because validating the 480 markers of a response as models takes as long as its query.
+@dataclass
+class MapMarker:
     """The items of one grid cell, at their mean position."""
 
     cell: str
@@ -79,7 +82,7 @@ class MapMarker(ApiModel):
     report_count: int
     claimed_report_count: int
     event_count: int
-    item_id: UUID | None = Field(description="Set when the cell holds exactly one item.")
+    item_id: Annotated[UUID | None, Field(description="Set when the cell holds exactly one item.")]
 
 
 class MapRoute(ApiModel):

@@ -1,7 +1,7 @@
 """Which items a viewer sees on the map and in the feed.
 
 The map is polled by every open app, and building one of its statements takes longer than running
-it. So each is built once, on the named parameters below.
+it. So each is built once, on named parameters.
 """
 
 from dataclasses import dataclass
@@ -9,23 +9,20 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, DateTime, Select, Uuid, bindparam, select
+from sqlalchemy import BindParameter, DateTime, Select, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from stoopsweep.activity.schemas import ActivityKind, MapPeriod
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.contributions.reads import build_visibility_filter
 from stoopsweep.core.context import Context
+from stoopsweep.core.parameters import CAMPAIGN_ID, NOW, VIEWER_ID
 from stoopsweep.events.models import Event
 from stoopsweep.events.visibility import build_event_visibility_filter, build_upcoming_filter
-from stoopsweep.groups.models import Group
 from stoopsweep.reports.models import Report
 from stoopsweep.reports.visibility import build_unresolved_filter
 from stoopsweep.users.blocks import build_not_blocked_filter
 
-CAMPAIGN_ID: BindParameter[UUID] = bindparam("campaign_id", type_=Uuid())
-VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
-NOW: BindParameter[datetime] = bindparam("now", type_=DateTime(timezone=True))
 PERIOD_START: BindParameter[datetime] = bindparam("period_start", type_=DateTime(timezone=True))
 
 PERIOD_DURATIONS = {MapPeriod.DAY: timedelta(hours=24), MapPeriod.WEEK: timedelta(days=7)}
@@ -72,7 +69,6 @@ ACTIVITY_SOURCES = {
         Event.created_at,
         select()
         .select_from(Event)
-        .join(Group, Group.id == Event.group_id)
         .where(
             Event.campaign_id == CAMPAIGN_ID,
             Event.cancelled_at.is_(None),
@@ -92,13 +88,3 @@ def build_visibility_parameters(
         "now": context.now,
         "period_start": ALL_TIME_START if period is MapPeriod.ALL else context.now - PERIOD_DURATIONS[period],
     }
-
-
-async def fetch_dicts(
-    context: Context, statement: AnySelect, parameters: dict[str, object]
-) -> list[dict[str, Any]]:
-    """Return the rows as plain dictionaries, which pydantic validates fastest."""
-    connection = await context.session.connection()
-    result = await connection.execute(statement, parameters)
-    column_names = list(map(str, result.keys()))
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -17,8 +17,7 @@ from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.events.models import CheckInMethod, Event, Rsvp
 from stoopsweep.events.summaries import EventView
 from stoopsweep.groups.access import require_organizer
-from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
 MAX_EXPORT_PERIOD = timedelta(days=731)
 

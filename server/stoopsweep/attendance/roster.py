@@ -1,45 +1,35 @@
 """An organizer's roster: the users who responded to an event, and the members of its group."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, and_, cast, func, select, union
+from sqlalchemy import Select, bindparam, select, union_all
 
 from stoopsweep.attendance.check_ins import erase_check_in, record_check_in, require_window_opened
 from stoopsweep.attendance.schemas import RosterEntry, RosterPage
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, NotFoundError
+from stoopsweep.core.id_filters import build_id_filter
 from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_live_message
 from stoopsweep.core.pagination import PageRequest, fetch_page
-from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
+from stoopsweep.core.search_keys import build_all_words_filter
 from stoopsweep.events.access import lock_events, require_not_cancelled
 from stoopsweep.events.models import CheckInMethod, Event, Rsvp, RsvpStatus
 from stoopsweep.events.rsvps import build_empty_rsvp
 from stoopsweep.events.summaries import EventView
-from stoopsweep.groups.access import select_member_ids
+from stoopsweep.groups.models import Membership
 from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME, UserSummary
+from stoopsweep.users.schemas import UserSummary
 from stoopsweep.users.service import lock_user
 
 
 async def list_roster(context: Context, *, view: EventView, query: str, page: PageRequest) -> RosterPage:
     """List by name. `query` matches any part of a name, ignoring case and accents."""
-    name_key = build_search_key(func.coalesce(User.display_name, DEFAULT_DISPLAY_NAME))
-    statement = (
-        select(
-            User.id,
-            User.display_name,
-            User.avatar_url,
-            Rsvp.status,
-            Rsvp.guest_count,
-            Rsvp.checked_in_at,
-            Rsvp.check_in_method,
-        )
-        .outerjoin(Rsvp, and_(Rsvp.user_id == User.id, Rsvp.event_id == view.event.id))
-        .where(_build_roster_filter(view.event), build_all_words_filter(name_key, query))
-    )
+    statement = _select_roster(view.event).where(build_all_words_filter(User.search_key, query))
     rows, next_cursor = await fetch_page(
-        context.session, statement, page=page, sort_columns=[cast(name_key, Text), User.id], descending=False
+        context.session, statement, page=page, sort_columns=[User.search_key, User.id], descending=False
     )
     entries = [
         RosterEntry(
@@ -69,18 +59,29 @@ async def undo_check_in(context: Context, *, event: Event, user_id: UUID) -> Non
         _publish_to_attendee(context, rsvp)
 
 
-def _build_roster_filter(event: Event) -> ColumnElement[bool]:
-    respondent_ids = select(Rsvp.user_id).where(
-        Rsvp.event_id == event.id, Rsvp.status != RsvpStatus.CANCELLED
+def _select_roster(event: Event) -> Select[*tuple[Any, ...]]:
+    return _get_roster_statement().params(event_id=event.id, group_id=event.group_id)
+
+
+@cache
+def _get_roster_statement() -> Select[*tuple[Any, ...]]:
+    is_event_rsvp = Rsvp.event_id == bindparam("event_id")
+    user_ids = union_all(
+        select(Rsvp.user_id).where(is_event_rsvp, Rsvp.status != RsvpStatus.CANCELLED),
+        select(Membership.user_id).where(Membership.group_id == bindparam("group_id")),
     )
-    roster_ids = union(respondent_ids, select_member_ids(event.group_id))
-    return and_(User.id.in_(roster_ids), User.deletion_requested_at.is_(None))
+    # Unlike a join, these subqueries run only for the users on the page.
+    rsvp_columns = [
+        select(column).where(is_event_rsvp, Rsvp.user_id == User.id).label(column.key)
+        for column in (Rsvp.status, Rsvp.guest_count, Rsvp.checked_in_at, Rsvp.check_in_method)
+    ]
+    return select(User.id, User.display_name, User.avatar_url, *rsvp_columns).where(
+        build_id_filter(User.id, user_ids), User.deletion_requested_at.is_(None)
+    )
 
 
 async def _lock_roster_entry(context: Context, *, event: Event, user_id: UUID) -> Rsvp:
-    if not await context.session.scalar(
-        select(User.id).where(User.id == user_id, _build_roster_filter(event))
-    ):
+    if not await context.session.scalar(_select_roster(event).where(User.id == user_id)):
         raise NotFoundError(f"User {user_id} is not on the roster of event {event.id}")
     await lock_user(context, user_id=user_id)
     await lock_events(context, Event.id == event.id)

@@ -1,16 +1,51 @@
 """Decides which event and which group a contribution counts for."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import DateTime, bindparam, select
 
 from stoopsweep.contributions.changes import record_changes, take_snapshot
 from stoopsweep.contributions.models import Contribution, ContributionStatus
 from stoopsweep.core.context import Context
+from stoopsweep.core.parameters import CAMPAIGN_ID
 from stoopsweep.events.models import EVENT_WINDOW_LEAD_TIME, Event, Rsvp
+from stoopsweep.events.visibility import IS_EVENT_NOT_HIDDEN
 from stoopsweep.groups.models import Group, Membership
 from stoopsweep.users.service import lock_user
+
+# An event lasts at most 12 hours and keeps its start date after a check-in, so an older check-in belongs
+# to an event that has ended. The bound keeps the lookup independent of the length of the user's history.
+MAX_CHECK_IN_AGE = timedelta(days=2)
+
+INSTANT = bindparam("instant", type_=DateTime(timezone=True))
+
+SELECT_CHECKED_IN_EVENT = (
+    select(Event)
+    .join(Rsvp, Rsvp.event_id == Event.id)
+    .where(
+        Rsvp.user_id == bindparam("user_id"),
+        Rsvp.checked_in_at >= INSTANT - MAX_CHECK_IN_AGE,
+        Event.campaign_id == CAMPAIGN_ID,
+        Event.starts_at <= INSTANT + EVENT_WINDOW_LEAD_TIME,
+        Event.ends_at >= INSTANT,
+        Event.cancelled_at.is_(None),
+        IS_EVENT_NOT_HIDDEN,
+    )
+    .order_by(Rsvp.checked_in_at.desc(), Event.id)
+    .limit(1)
+)
+
+SELECT_VALID_GROUP_ID = (
+    select(Group.id)
+    .join(Membership, Membership.group_id == Group.id)
+    .where(
+        Group.id == bindparam("group_id"),
+        Group.campaign_id == CAMPAIGN_ID,
+        Group.hidden_at.is_(None),
+        Membership.user_id == bindparam("user_id"),
+    )
+)
 
 
 async def find_checked_in_event(
@@ -18,21 +53,7 @@ async def find_checked_in_event(
 ) -> Event | None:
     """Return the event that a contribution logged at `instant` belongs to. The latest check-in wins."""
     return await context.session.scalar(
-        select(Event)
-        .join(Rsvp, Rsvp.event_id == Event.id)
-        .join(Group, Group.id == Event.group_id)
-        .where(
-            Rsvp.user_id == user_id,
-            Rsvp.checked_in_at.is_not(None),
-            Event.campaign_id == campaign_id,
-            Event.starts_at <= instant + EVENT_WINDOW_LEAD_TIME,
-            Event.ends_at >= instant,
-            Event.cancelled_at.is_(None),
-            Event.hidden_at.is_(None),
-            Group.hidden_at.is_(None),
-        )
-        .order_by(Rsvp.checked_in_at.desc(), Event.id)
-        .limit(1)
+        SELECT_CHECKED_IN_EVENT, {"user_id": user_id, "campaign_id": campaign_id, "instant": instant}
     )
 
 
@@ -43,14 +64,7 @@ async def find_valid_group_id(
     if group_id is None:
         return None
     return await context.session.scalar(
-        select(Group.id)
-        .join(Membership, Membership.group_id == Group.id)
-        .where(
-            Group.id == group_id,
-            Group.campaign_id == campaign_id,
-            Group.hidden_at.is_(None),
-            Membership.user_id == user_id,
-        )
+        SELECT_VALID_GROUP_ID, {"user_id": user_id, "campaign_id": campaign_id, "group_id": group_id}
     )
 
 

@@ -13,6 +13,7 @@ from stoopsweep.contributions.schemas import AnonymityReason, ContributionPage, 
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.pagination import PageRequest, fetch_page
+from stoopsweep.core.parameters import VIEWER_ID
 from stoopsweep.events.models import Event
 from stoopsweep.geo.areas import select_area_name
 from stoopsweep.geo.schemas import AreaNames, build_area_ids
@@ -42,7 +43,7 @@ def build_visibility_filter(viewer_id: UUID | BindParameter[UUID]) -> ColumnElem
 
 def select_visible_contributions(viewer_id: UUID) -> ContributionSelect:
     """Return a statement for `build_contribution_read`, to which callers add conditions on `Contribution`."""
-    return _select_contributions(viewer_id).where(build_visibility_filter(viewer_id))
+    return _get_visible_statement().params(viewer_id=viewer_id)
 
 
 async def fetch_contribution_page(
@@ -131,12 +132,16 @@ def _build_author_fields(row: ContributionRow) -> dict[str, Any]:
     }
 
 
-def _select_contributions(viewer_id: UUID) -> ContributionSelect:
-    return _select_shared_columns().add_columns(
-        (Contribution.user_id == viewer_id).label("is_mine"),
-        build_restricted_group_filter(Contribution.group_id, viewer_id=viewer_id).label(
-            "is_group_restricted"
-        ),
+@cache
+def _get_visible_statement() -> ContributionSelect:
+    is_group_restricted = build_restricted_group_filter(Contribution.group_id, viewer_id=VIEWER_ID)
+    return (
+        _select_shared_columns()
+        .add_columns(
+            (Contribution.user_id == VIEWER_ID).label("is_mine"),
+            is_group_restricted.label("is_group_restricted"),
+        )
+        .where(build_visibility_filter(VIEWER_ID))
     )
 
 
@@ -150,7 +155,6 @@ def _select_own_contribution() -> ContributionSelect:
     )
 
 
-@cache
 def _select_shared_columns() -> ContributionSelect:
     """Return the part of the statement that is the same for every viewer."""
     return (
@@ -171,9 +175,9 @@ def _select_shared_columns() -> ContributionSelect:
         )
         .join(User, User.id == Contribution.user_id)
         .outerjoin(Group, and_(Group.id == Contribution.group_id, Group.hidden_at.is_(None)))
-        # Joining through the group also leaves out the events of a hidden group.
+        # The group is the event's host, so this also leaves out the events of a hidden group.
         .outerjoin(
             Event,
-            and_(Event.id == Contribution.event_id, Event.group_id == Group.id, Event.hidden_at.is_(None)),
+            and_(Event.id == Contribution.event_id, Group.id.is_not(None), Event.hidden_at.is_(None)),
         )
     )

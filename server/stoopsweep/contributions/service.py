@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from stoopsweep.campaigns.service import clamp_save_time, get_active_campaign, get_campaign_for_queued_item
 from stoopsweep.contributions.attribution import assign_event_and_group, find_valid_group_id
@@ -37,6 +37,13 @@ from stoopsweep.users.service import lock_author
 
 # A contribution that arrives later than this counts against the cap of its arrival day.
 MAX_CAP_BACKDATING = timedelta(hours=48)
+
+SELECT_OTHER_POINTS_OF_DAY = select(func.sum(Contribution.points)).where(
+    Contribution.user_id == bindparam("user_id"),
+    Contribution.cap_date == bindparam("cap_date"),
+    Contribution.status == ContributionStatus.ACTIVE,
+    Contribution.id != bindparam("id"),
+)
 
 
 async def create_contribution(context: Context, *, user: User, body: ContributionCreate) -> Contribution:
@@ -262,12 +269,8 @@ async def _apply_fields(context: Context, contribution: Contribution, fields: Co
 
 async def _award_points(context: Context, contribution: Contribution) -> None:
     points_earned_today = await context.session.scalar(
-        select(func.sum(Contribution.points)).where(
-            Contribution.user_id == contribution.user_id,
-            Contribution.cap_date == contribution.cap_date,
-            Contribution.status == ContributionStatus.ACTIVE,
-            Contribution.id != contribution.id,
-        )
+        SELECT_OTHER_POINTS_OF_DAY,
+        {"user_id": contribution.user_id, "cap_date": contribution.cap_date, "id": contribution.id},
     )
     award = compute_points(
         bags=contribution.bags,

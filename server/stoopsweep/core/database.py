@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Double, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -54,6 +55,11 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         # Parameters contain coordinates and identifiers, which must not reach a log.
         hide_parameters=True,
-        # PostGIS cost estimates trigger JIT compilation that takes longer than the queries.
-        connect_args={"server_settings": {"jit": "off"}},
+        json_deserializer=from_json,
+        connect_args={
+            # The default of 100 is less than the application's statements, which would evict each other.
+            "prepared_statement_cache_size": 500,
+            # PostGIS cost estimates trigger JIT compilation that takes longer than the queries.
+            "server_settings": {"jit": "off"},
+        },
     )

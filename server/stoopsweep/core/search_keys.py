@@ -1,6 +1,7 @@
 """SQL expressions for matching names regardless of case, accents, spaces and punctuation."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, literal_column, select, true
+from sqlalchemy import ColumnElement, Computed, SQLColumnExpression, and_, func, literal_column, select, true
+from sqlalchemy.orm import MappedColumn, mapped_column
 
 # Combining accents, the typographic apostrophe and dash, and ASCII from the space to the slash.
 IGNORED_CHARACTER_PATTERN = "[\u0300-\u036f’– -/]"
@@ -15,6 +16,11 @@ def build_search_key(text: SQLColumnExpression[str | None] | str) -> ColumnEleme
     return func.regexp_replace(
         func.translate(decomposed_text, STROKED_LETTERS, BASE_LETTERS), IGNORED_CHARACTER_PATTERN, "", "g"
     )
+
+
+def build_search_key_column(text: SQLColumnExpression[str | None]) -> MappedColumn[str]:
+    """Return a generated column, which saves a search from computing the key of every row."""
+    return mapped_column(Computed(build_search_key(text), persisted=True), deferred=True)
 
 
 def build_substring_filter(search_key: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:

@@ -9,16 +9,13 @@ from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError
 from stoopsweep.events.models import Event
-from stoopsweep.events.summaries import EventView, build_event_view, select_event_views
-from stoopsweep.events.visibility import build_not_hidden_filter
+from stoopsweep.events.summaries import EventView, find_event_view
 
 
 async def get_event_view(context: Context, *, event_id: UUID, viewer_id: UUID) -> EventView:
-    statement = select_event_views(viewer_id=viewer_id).where(Event.id == event_id, build_not_hidden_filter())
-    row = (await context.session.execute(statement.execution_options(populate_existing=True))).first()
-    if row is None:
+    view = await find_event_view(context, event_id=event_id, viewer_id=viewer_id)
+    if view is None:
         raise NotFoundError(f"Event {event_id} does not exist")
-    view = build_event_view(row)
     if view.group.requires_approval and view.role is None:
         raise ForbiddenError(
             f"Event {event_id} is for the members of its group", code=ErrorCode.MEMBERSHIP_REQUIRED

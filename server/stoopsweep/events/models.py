@@ -47,7 +47,7 @@ class Event(LocatedMixin, Base):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", name="start_before_end"),
-        Index(None, "campaign_id", "ends_at"),
+        Index("ix_events_upcoming", "campaign_id", "ends_at", "starts_at", "lat", "lng"),
         Index(None, "group_id", "starts_at"),
         UniqueConstraint("series_id", "series_index"),
     )
@@ -114,10 +114,11 @@ class Rsvp(Base):
     __table_args__ = (
         CheckConstraint(f"guest_count BETWEEN 0 AND {MAX_GUEST_COUNT}", name="guest_count_range"),
         CheckConstraint("checked_in_at IS NULL OR status = 'going'", name="checked_in_is_going"),
+        Index(None, "user_id", "checked_in_at", postgresql_include=["event_id", "status"]),
     )
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     status: Mapped[RsvpStatus]
     guest_count: Mapped[int] = mapped_column(default=0)
     responded_at: Mapped[datetime]

@@ -7,12 +7,14 @@ from sqlalchemy import func, or_, select
 
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.context import Context
+from stoopsweep.core.id_filters import build_id_filter
 from stoopsweep.core.pagination import PageRequest, fetch_page
 from stoopsweep.events.access import get_event_view
 from stoopsweep.events.models import Event, Rsvp, RsvpStatus
 from stoopsweep.events.schemas import AttendeePage, AttendeeRead, EventList, EventPage, EventPeriod, EventRead
 from stoopsweep.events.summaries import (
-    EventViewSelect,
+    VIEWER_RSVP_STATUS,
+    EventSelect,
     build_event_summary,
     select_event_summaries,
     summarize_event_view,
@@ -26,8 +28,6 @@ from stoopsweep.users.schemas import UserSummary
 
 GOING_PREVIEW_SIZE = 4
 
-HAS_RESPONDED = Rsvp.status != RsvpStatus.CANCELLED
-
 
 async def list_upcoming_events(context: Context, *, campaign: Campaign, viewer_id: UUID) -> EventList:
     """A cancelled event remains listed only for the users who had responded to it."""
@@ -36,7 +36,7 @@ async def list_upcoming_events(context: Context, *, campaign: Campaign, viewer_i
         .where(
             Event.campaign_id == campaign.id,
             build_upcoming_filter(context.now),
-            or_(Event.cancelled_at.is_(None), HAS_RESPONDED),
+            or_(Event.cancelled_at.is_(None), VIEWER_RSVP_STATUS != RsvpStatus.CANCELLED),
         )
         .order_by(Event.starts_at, Event.id)
     )
@@ -57,7 +57,8 @@ async def list_group_events(
 async def list_user_events(
     context: Context, *, user_id: UUID, period: EventPeriod | None, page: PageRequest
 ) -> EventPage:
-    statement = select_event_summaries(viewer_id=user_id).where(HAS_RESPONDED)
+    event_ids = select(Rsvp.event_id).where(Rsvp.user_id == user_id, Rsvp.status != RsvpStatus.CANCELLED)
+    statement = select_event_summaries(viewer_id=user_id).where(build_id_filter(Event.id, event_ids))
     return await _fetch_event_page(context, statement, period=period, page=page)
 
 
@@ -148,7 +149,7 @@ async def _get_waitlist_position(context: Context, rsvp: Rsvp | None) -> int | N
 
 
 async def _fetch_event_page(
-    context: Context, statement: EventViewSelect, *, period: EventPeriod | None, page: PageRequest
+    context: Context, statement: EventSelect, *, period: EventPeriod | None, page: PageRequest
 ) -> EventPage:
     """Upcoming events are listed soonest first, and any other list latest first."""
     if period is EventPeriod.UPCOMING:

@@ -6,28 +6,22 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, and_, false, or_
 
 from stoopsweep.events.models import Event
-from stoopsweep.groups.access import build_membership_filter
-from stoopsweep.groups.models import Group
+from stoopsweep.groups.access import APPROVAL_GROUP_IDS, HIDDEN_GROUP_IDS, build_membership_filter
 from stoopsweep.users.blocks import build_not_blocked_filter
 
 DISCOVERY_PERIOD = timedelta(days=30)
 
-
-def build_not_hidden_filter() -> ColumnElement[bool]:
-    """The statement must join `Group`."""
-    return and_(Event.hidden_at.is_(None), Group.hidden_at.is_(None))
+IS_EVENT_NOT_HIDDEN = and_(Event.hidden_at.is_(None), Event.group_id.not_in(HIDDEN_GROUP_IDS))
 
 
 def build_event_visibility_filter(*, viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
-    """Match the events of the viewer's groups, and those of open groups unless their creator is blocked.
-
-    The statement must join `Group`.
-    """
+    """Match the events of the viewer's groups, and those of open groups unless their creator is blocked."""
     is_public = and_(
-        ~Group.requires_approval, build_not_blocked_filter(Event.creator_id, viewer_id=viewer_id)
+        Event.group_id.not_in(APPROVAL_GROUP_IDS),
+        build_not_blocked_filter(Event.creator_id, viewer_id=viewer_id),
     )
     is_member = build_membership_filter(Event.group_id, user_id=viewer_id)
-    return and_(build_not_hidden_filter(), or_(is_public, is_member))
+    return and_(IS_EVENT_NOT_HIDDEN, or_(is_public, is_member))
 
 
 def build_upcoming_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:

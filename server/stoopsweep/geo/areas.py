@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.pagination import PageRequest, fetch_page
-from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
+from stoopsweep.core.search_keys import build_all_words_filter
 from stoopsweep.geo.models import Area, AreaKind, AreaPart, Location
 from stoopsweep.geo.region_models import GeodataRevision
 from stoopsweep.geo.schemas import AreaNames, AreaOutline, AreaPage, build_area_read
@@ -50,7 +50,8 @@ async def list_areas(
     statement = select(Area, borough_name).where(Area.campaign_id == campaign_id, ~Area.is_retired)
     if kind is not None:
         statement = statement.where(Area.kind == kind)
-    search_key = build_search_key(func.concat(Area.name, borough_name))
+    borough_key = select(NAMED_AREAS.c.search_key).where(NAMED_AREAS.c.id == Area.borough_id)
+    search_key = func.concat(Area.search_key, borough_key.scalar_subquery())
     statement = statement.where(build_all_words_filter(search_key, query.replace("-", " ")))
     rows, next_cursor = await fetch_page(
         context.session, statement, page=page, sort_columns=[Area.name, Area.id], descending=False

@@ -4,10 +4,11 @@ from typing import TYPE_CHECKING
 from uuid import UUID
 
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
+from stoopsweep.core.search_keys import build_search_key_column
 
 
 class AreaKind(StrEnum):
@@ -31,6 +32,7 @@ class Area(Base):
     # Identifier in the source file. A later import of the same code updates this row.
     code: Mapped[str]
     name: Mapped[str]
+    search_key: Mapped[str] = build_search_key_column(column("name"))
     # The borough that contains a neighborhood or ZIP area.
     borough_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
     # Absent from the latest import. The row remains for the items and totals that refer to it.

@@ -16,6 +16,10 @@ GroupIdColumn = SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
 _group = aliased(Group)
 _membership = aliased(Membership)
 
+# PostgreSQL hashes such a list once for NOT IN, where a join would look up each row's group.
+HIDDEN_GROUP_IDS = select(Group.id).where(Group.hidden_at.is_not(None)).correlate(None)
+APPROVAL_GROUP_IDS = select(Group.id).where(Group.requires_approval).correlate(None)
+
 
 async def get_group(context: Context, *, group_id: UUID) -> Group:
     return _require_visible_group(await context.session.get(Group, group_id), group_id)

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.pagination import PageRequest, SortColumn, fetch_page
-from stoopsweep.core.search_keys import build_all_words_filter, build_search_key
+from stoopsweep.core.search_keys import build_all_words_filter
 from stoopsweep.groups.access import build_membership_filter, require_group_access, require_organizer
 from stoopsweep.groups.models import JoinRequest, Membership, MembershipRole
 from stoopsweep.groups.schemas import JoinRequestPage, JoinRequestRead, MemberPage, MemberRead
@@ -29,7 +29,7 @@ async def list_members(
         .join_from(Membership, User)
         .where(
             Membership.group_id == group_id,
-            build_all_words_filter(build_search_key(User.display_name), query),
+            build_all_words_filter(User.search_key, query),
             # An organizer must be able to find and remove a member whom they blocked.
             build_not_blocked_filter(Membership.user_id, viewer_id=viewer_id)
             | build_membership_filter(Membership.group_id, user_id=viewer_id, role=MembershipRole.ORGANIZER),

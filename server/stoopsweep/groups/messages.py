@@ -10,8 +10,7 @@ from stoopsweep.groups.access import select_member_ids
 from stoopsweep.groups.models import Group, MembershipRole
 from stoopsweep.notifications.models import NotificationKind
 from stoopsweep.notifications.service import notify_users
-from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
 
 async def notify_join_requested(context: Context, *, group: Group, user: User) -> None:

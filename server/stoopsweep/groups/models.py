@@ -2,11 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
-from stoopsweep.core.search_keys import build_search_key
+from stoopsweep.core.search_keys import build_search_key_column
 
 
 class GroupType(StrEnum):
@@ -26,15 +26,15 @@ class Group(Base):
     __table_args__ = (
         CheckConstraint("member_count >= 0", name="member_count_not_negative"),
         Index(None, "campaign_id", "member_count", "id"),
+        Index("ix_groups_hidden", "id", postgresql_where=text("hidden_at IS NOT NULL")),
+        Index("ix_groups_approval_required", "id", postgresql_where=text("requires_approval")),
     )
 
     id: Mapped[UuidPrimaryKey]
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id"))
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     name: Mapped[str]
-    search_key: Mapped[str] = mapped_column(
-        Computed(build_search_key(column("name")), persisted=True), deferred=True
-    )
+    search_key: Mapped[str] = build_search_key_column(column("name"))
     type: Mapped[GroupType]
     description: Mapped[str] = mapped_column(default="")
     home_area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"), index=True)

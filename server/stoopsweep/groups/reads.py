@@ -2,15 +2,17 @@
 
 import math
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Row, Select, case, cast, exists, func, or_, select
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, case, cast, exists, func, or_, select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.pagination import PageRequest, SortColumn, fetch_page
-from stoopsweep.core.search_keys import build_all_words_filter, build_search_key, build_substring_filter
+from stoopsweep.core.parameters import VIEWER_ID
+from stoopsweep.core.search_keys import build_all_words_filter, build_substring_filter
 from stoopsweep.geo.areas import get_area, select_area_name
 from stoopsweep.geo.models import Area
 from stoopsweep.groups.member_reads import list_member_preview
@@ -22,6 +24,8 @@ from stoopsweep.stats.periods import ALL_TIME_KEY
 from stoopsweep.users.blocks import build_not_blocked_filter
 
 METERS_PER_DEGREE = 111_320
+
+IS_DISCOVERABLE = (Group.member_count > 0) & build_not_blocked_filter(Group.creator_id, viewer_id=VIEWER_ID)
 
 SummarySelect = Select[*tuple[Any, ...]]
 
@@ -39,7 +43,7 @@ async def search_groups(
     context: Context, *, viewer_id: UUID, campaign_id: UUID, query: str, page: PageRequest
 ) -> GroupPage:
     matching_area_ids = select(Area.id).where(
-        Area.campaign_id == campaign_id, build_substring_filter(build_search_key(Area.name), query)
+        Area.campaign_id == campaign_id, build_substring_filter(Area.search_key, query)
     )
     statement = _select_discoverable_summaries(viewer_id, campaign_id).where(
         or_(
@@ -59,7 +63,13 @@ async def list_suggested_groups(
     sort_columns: list[SortColumn] = [Group.member_count, Group.id]
     if area_id is not None:
         origin = await get_area(context, campaign_id=campaign_id, area_id=area_id)
-        sort_columns.insert(0, -_build_home_area_distance_m(origin))
+        sort_columns.insert(0, -_get_home_area_distance_m())
+        statement = statement.params(
+            origin_id=origin.id,
+            origin_lat=origin.lat,
+            origin_lng=origin.lng,
+            lng_scale=math.cos(math.radians(origin.lat)),
+        )
     return await _fetch_group_page(context, statement, page, sort_columns)
 
 
@@ -116,8 +126,13 @@ async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -
 
 
 def _select_summaries(viewer_id: UUID) -> SummarySelect:
-    my_role = select(Membership.role).where(Membership.group_id == Group.id, Membership.user_id == viewer_id)
-    has_pending_request = exists().where(JoinRequest.group_id == Group.id, JoinRequest.user_id == viewer_id)
+    return _get_summary_statement().params(viewer_id=viewer_id)
+
+
+@cache
+def _get_summary_statement() -> SummarySelect:
+    my_role = select(Membership.role).where(Membership.group_id == Group.id, Membership.user_id == VIEWER_ID)
+    has_pending_request = exists().where(JoinRequest.group_id == Group.id, JoinRequest.user_id == VIEWER_ID)
     return (
         select(
             Group.id,
@@ -138,19 +153,16 @@ def _select_summaries(viewer_id: UUID) -> SummarySelect:
 
 
 def _select_discoverable_summaries(viewer_id: UUID, campaign_id: UUID) -> SummarySelect:
-    return _select_summaries(viewer_id).where(
-        Group.campaign_id == campaign_id,
-        Group.member_count > 0,
-        build_not_blocked_filter(Group.creator_id, viewer_id=viewer_id),
-    )
+    return _select_summaries(viewer_id).where(Group.campaign_id == campaign_id, IS_DISCOVERABLE)
 
 
-def _build_home_area_distance_m(origin: Area) -> ColumnElement[int]:
-    """Return the distance between the interior points of the areas, or 0 when `origin` is the borough."""
-    north_offset = Area.lat - origin.lat
-    east_offset = (Area.lng - origin.lng) * math.cos(math.radians(origin.lat))
+@cache
+def _get_home_area_distance_m() -> ColumnElement[int]:
+    """Return the distance between the interior points of the areas, or 0 when the origin is the borough."""
+    north_offset = Area.lat - bindparam("origin_lat")
+    east_offset = (Area.lng - bindparam("origin_lng")) * bindparam("lng_scale")
     distance_m = func.sqrt(north_offset * north_offset + east_offset * east_offset) * METERS_PER_DEGREE
-    return cast(case((Area.borough_id == origin.id, 0), else_=distance_m), Integer)
+    return cast(case((Area.borough_id == bindparam("origin_id"), 0), else_=distance_m), Integer)
 
 
 async def _fetch_group_page(

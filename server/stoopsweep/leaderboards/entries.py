@@ -14,8 +14,7 @@ from stoopsweep.leaderboards.ranks import Leaderboard, fetch_page_ranks, fetch_s
 from stoopsweep.leaderboards.schemas import LeaderboardEntry, LeaderboardPage, OwnEntry
 from stoopsweep.stats.models import GroupScore, UserScore
 from stoopsweep.users.blocks import build_not_blocked_filter
-from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
 
 def _select_users(viewer_id: UUID) -> Select[*tuple[Any, ...]]:

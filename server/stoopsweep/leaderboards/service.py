@@ -63,7 +63,7 @@ async def get_leaderboard(
 async def get_user_rank(context: Context, *, user_id: UUID, campaign_id: UUID) -> UserRankRead:
     leaderboard = Leaderboard(model=UserScore, scope_id=campaign_id, period_key=ALL_TIME_KEY)
     standing = await fetch_standing(context, leaderboard=leaderboard, competitor_id=user_id)
-    ranked_count = await count_ranked_competitors(context, leaderboard=leaderboard, standing=standing)
+    ranked_count = await count_ranked_competitors(context, leaderboard=leaderboard)
     return UserRankRead(standing=standing, ranked_count=ranked_count)
 
 

@@ -3,13 +3,35 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, and_, func, or_, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    and_,
+    bindparam,
+    func,
+    or_,
+    select,
+    update,
+)
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import InvalidInputError, NotFoundError
 from stoopsweep.media.models import IS_MEDIA_VISIBLE, Media, MediaPurpose
 from stoopsweep.media.urls import get_photo_url
+
+IS_ATTACHED = and_(Media.item_id == bindparam("item_id"), Media.purpose == bindparam("purpose"))
+IS_ATTACHABLE = and_(
+    Media.url.in_(bindparam("urls")), Media.user_id == bindparam("user_id"), Media.item_id.is_(None)
+)
+LOCK_CANDIDATES = (
+    select(Media)
+    .where(or_(IS_ATTACHED, IS_ATTACHABLE), Media.deleted_at.is_(None))
+    .order_by(Media.id)
+    .with_for_update()
+)
 
 
 async def attach_media(
@@ -21,13 +43,8 @@ async def attach_media(
     `field` names the request field in the error.
     """
     photo_urls = [get_photo_url(url) for url in urls]
-    is_attached = and_(Media.item_id == item_id, Media.purpose == purpose)
-    is_attachable = and_(Media.url.in_(photo_urls), Media.user_id == user_id, Media.item_id.is_(None))
     candidates = await context.session.scalars(
-        select(Media)
-        .where(or_(is_attached, is_attachable), Media.deleted_at.is_(None))
-        .order_by(Media.id)
-        .with_for_update()
+        LOCK_CANDIDATES, {"user_id": user_id, "item_id": item_id, "purpose": purpose, "urls": photo_urls}
     )
     media_by_url = {media.url: media for media in candidates}
     for sort_index, url in enumerate(dict.fromkeys(photo_urls)):

@@ -6,13 +6,13 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
+from sqlalchemy import Executable, Row
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopsweep.core.database import Base
 
-PrimaryKey = tuple[UUID | str | date, ...]
+PrimaryKey = tuple[UUID | str | date | int, ...]
 
 
 class RowIncrements:
@@ -40,8 +40,7 @@ class RowIncrements:
     async def write_and_fetch_rows(self, session: AsyncSession) -> Sequence[Row[*tuple[Any, ...]]]:
         """Like `write_rows`, and return the new values of the written rows."""
         if parameters := self._build_parameters():
-            statement = build_increment_upsert(self._model).returning(self._model.__table__)
-            return (await session.execute(statement, parameters)).all()
+            return (await session.execute(_build_returning_upsert(self._model), parameters)).all()
         return []
 
     def _build_parameters(self) -> list[dict[str, object]]:
@@ -70,3 +69,8 @@ def build_increment_upsert(model: type[Base]) -> Insert:
         index_elements=list_key_names(model),
         set_={name: table.columns[name] + statement.excluded[name] for name in list_counter_names(model)},
     )
+
+
+@cache
+def _build_returning_upsert(model: type[Base]) -> Executable:
+    return build_increment_upsert(model).returning(model.__table__)

@@ -58,6 +58,18 @@ class UserScore(AmountsMixin, Base):
     points: Mapped[int]
 
 
+class UserScoreCount(Base):
+    """The number of `UserScore` rows with each score. A rank sums these rows instead of counting users."""
+
+    __tablename__ = "user_score_counts"
+
+    scope_id: Mapped[ScopeId]
+    period_key: Mapped[PeriodKey]
+    # Positive: a score of zero has no rank.
+    points: Mapped[int] = mapped_column(primary_key=True)
+    score_count: Mapped[int]
+
+
 class GroupScore(AmountsMixin, Base):
     """What a group earned in a campaign or a borough. The campaign's all-time row is the group's total."""
 

@@ -18,7 +18,14 @@ from stoopsweep.geo.models import Location
 from stoopsweep.points.models import LedgerEntry
 from stoopsweep.stats.increments import RowIncrements
 from stoopsweep.stats.map_cells import apply_map_cell_delta
-from stoopsweep.stats.models import GroupScore, ScopeParticipant, ScopeTotal, ScopeWeek, UserScore
+from stoopsweep.stats.models import (
+    GroupScore,
+    ScopeParticipant,
+    ScopeTotal,
+    ScopeWeek,
+    UserScore,
+    UserScoreCount,
+)
 from stoopsweep.stats.periods import Period, get_period_key, get_week_start
 from stoopsweep.users.models import User
 
@@ -56,6 +63,7 @@ class _RollupDelta:
         self._user_id = user_id
         self.participants = RowIncrements(ScopeParticipant)
         self.user_scores = RowIncrements(UserScore)
+        self.user_score_counts = RowIncrements(UserScoreCount)
         self.group_scores = RowIncrements(GroupScore)
         self.weeks = RowIncrements(ScopeWeek)
         self.totals = RowIncrements(ScopeTotal)
@@ -78,6 +86,11 @@ class _RollupDelta:
                 if snapshot.group_id is not None:
                     self.group_scores.add_amounts((*key_prefix, snapshot.group_id), points=points, **amounts)
 
+    def move_user_score(self, scope_id: UUID, period_key: str, *, old_points: int, new_points: int) -> None:
+        for points, sign in ((old_points, -1), (new_points, 1)):
+            if points > 0:
+                self.user_score_counts.add_amounts((scope_id, period_key, points), score_count=sign)
+
 
 async def apply_contribution_delta(
     context: Context, *, user: User, changes: Sequence[ContributionChange]
@@ -96,8 +109,9 @@ async def apply_contribution_delta(
     if user.deletion_requested_at is None:
         user.total_bags += delta.bags
         user.total_pounds += delta.pounds
-        await delta.user_scores.write_rows(session)
+        await _write_user_scores(session, delta)
     await _write_participants(session, delta)
+    await delta.user_score_counts.write_rows(session)
     await delta.group_scores.write_rows(session)
     for change in changes:
         if any_snapshot := change.old or change.new:
@@ -115,11 +129,27 @@ async def apply_contribution_delta(
 
 async def erase_user_totals(context: Context, *, user: User) -> None:
     """Remove the scores, ledger and balance of a deleted account. Area and group totals keep its amounts."""
-    await context.session.execute(delete(UserScore).where(UserScore.user_id == user.id))
     await context.session.execute(delete(LedgerEntry).where(LedgerEntry.user_id == user.id))
+    deleted_scores = await context.session.execute(
+        delete(UserScore)
+        .where(UserScore.user_id == user.id)
+        .returning(UserScore.scope_id, UserScore.period_key, UserScore.points)
+    )
+    delta = _RollupDelta(user.id)
+    for scope_id, period_key, points in deleted_scores:
+        delta.move_user_score(scope_id, period_key, old_points=points, new_points=0)
+    await delta.user_score_counts.write_rows(context.session)
     user.points = 0
     user.total_bags = 0
     user.total_pounds = Decimal(0)
+
+
+async def _write_user_scores(session: AsyncSession, delta: _RollupDelta) -> None:
+    for row in await delta.user_scores.write_and_fetch_rows(session):
+        increment = delta.user_scores.get_amount((row.scope_id, row.period_key, row.user_id), "points")
+        delta.move_user_score(
+            row.scope_id, row.period_key, old_points=row.points - increment, new_points=row.points
+        )
 
 
 async def _write_participants(session: AsyncSession, delta: _RollupDelta) -> None:

@@ -5,7 +5,14 @@ It shares no code with `apply_contribution_delta`, so that a defect in either sh
 
 from stoopsweep.core.database import Base
 from stoopsweep.stats.increments import list_counter_names, list_key_names
-from stoopsweep.stats.models import GroupScore, ScopeParticipant, ScopeTotal, ScopeWeek, UserScore
+from stoopsweep.stats.models import (
+    GroupScore,
+    ScopeParticipant,
+    ScopeTotal,
+    ScopeWeek,
+    UserScore,
+    UserScoreCount,
+)
 
 EXISTING_USER_IDS = "SELECT id FROM users WHERE deletion_requested_at IS NULL"
 
@@ -30,6 +37,8 @@ EXPECTED_ROLLUP_ROWS: dict[type[Base], str] = {
         SELECT scope_id, period_key, user_id, points, bags, pounds, 1 AS contribution_count
         {FROM_SCORED_CONTRIBUTIONS} AND user_id IN ({EXISTING_USER_IDS})
     """,
+    # Repaired after UserScore, from which writers derive it.
+    UserScoreCount: "SELECT scope_id, period_key, points, 1 AS score_count FROM user_scores WHERE points > 0",
     GroupScore: f"""
         SELECT scope_id, period_key, group_id, points, bags, pounds, 1 AS contribution_count
         {FROM_SCORED_CONTRIBUTIONS} AND group_id IS NOT NULL

@@ -3,10 +3,13 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Numeric, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
+from stoopsweep.core.search_keys import build_search_key_column
+
+DEFAULT_DISPLAY_NAME = "Volunteer"
 
 
 class LocationShare(StrEnum):
@@ -22,6 +25,9 @@ class User(Base):
     # Normalized e-mail address or E.164 number. Null once deletion is requested.
     identifier: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str | None]
+    search_key: Mapped[str] = build_search_key_column(
+        func.coalesce(column("display_name"), DEFAULT_DISPLAY_NAME)
+    )
     avatar_url: Mapped[str | None]
     active_campaign_id: Mapped[UUID | None] = mapped_column(ForeignKey("campaigns.id"))
     # Spendable balance: the sum of the user's ledger rows.

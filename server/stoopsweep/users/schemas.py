@@ -5,9 +5,7 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field
 
 from stoopsweep.core.schemas import ApiModel, DecimalNumber, SingleLine
-from stoopsweep.users.models import LocationShare
-
-DEFAULT_DISPLAY_NAME = "Volunteer"
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, LocationShare
 
 DisplayName = Annotated[str, Field(min_length=1, max_length=40), SingleLine]
 PublicDisplayName = Annotated[str, BeforeValidator(lambda name: name or DEFAULT_DISPLAY_NAME)]
