@@ -155,7 +155,7 @@ test('map pin, attendees and editing a series', async ({ createAccount, openDevi
   await captureWithText(page, 'View event', 'map-event-sheet');
 
   await clickButton(page, 'View event');
-  await captureWithText(page, 'Invite friends', 'event-going');
+  await captureWithText(page, 'Invite people', 'event-going');
 
   await clickButton(page, /3 going/);
   await captureWithText(page, '+2 guests', 'event-attendees');

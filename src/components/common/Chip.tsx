@@ -60,7 +60,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          compact && styles.compact,
+          compact && (floating ? styles.compactFloating : styles.compact),
           floating && styles.floating,
           selected && { backgroundColor: selectedFill, borderColor: selectedFill },
         ]}
@@ -96,7 +96,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.background,
   },
-  compact: { gap: 3, paddingHorizontal: 7 },
+  compact: { minHeight: 32, paddingHorizontal: 9 },
+  compactFloating: { gap: 3, paddingHorizontal: 7 },
   floating: {
     borderColor: colors.elevated,
     backgroundColor: colors.elevated,

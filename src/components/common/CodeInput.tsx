@@ -108,7 +108,7 @@ export function CodeInput({
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
+  box: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0, borderRadius: 11 },
   spacedBox: { marginLeft: spacing.sm },
   character: { fontSize: 25, lineHeight: 34 },
   // iOS excludes views with an opacity of 0.01 or less from hit testing.

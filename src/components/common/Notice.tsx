@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

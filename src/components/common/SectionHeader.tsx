@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <AppText role="heading" variant="subheading" style={styles.title}>
         {title}
       </AppText>
@@ -35,7 +35,7 @@ export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderPro
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xs, minHeight: 28 },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

@@ -33,6 +33,8 @@ export function EventActions({
   const shareEvent = useShareEvent();
   const openRecap = (): void => navigation.navigate('EventRecap', { eventId: event.id });
   const rsvpLabel = event.spotsLeft === 0 ? 'Join waitlist' : 'RSVP';
+  const rsvpButton = <Button variant="tinted" label={rsvpLabel} onPress={onRsvp} />;
+  const inviteButton = <Button label="Invite people" onPress={() => shareEvent(event)} />;
   const cancelButton = <Button variant="tinted" label="Can't go" onPress={onCancelRsvp} />;
 
   if (phase === 'cancelled') {
@@ -60,7 +62,6 @@ export function EventActions({
   }
 
   if (isCheckInOpen(phase)) {
-    const rsvpButton = <Button variant="tinted" label={rsvpLabel} onPress={onRsvp} />;
     return (
       <ButtonRow
         secondary={hasResponded(event) ? cancelButton : rsvpButton}
@@ -79,13 +80,12 @@ export function EventActions({
         <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
           Check-in opens {CHECK_IN_LEAD_MINUTES} minutes before the start.
         </AppText>
-        <ButtonRow
-          secondary={cancelButton}
-          primary={<Button label="Invite friends" onPress={() => shareEvent(event)} />}
-        />
+        <ButtonRow secondary={cancelButton} primary={inviteButton} />
       </>
     );
   }
+
+  if (event.isOrganizer) return <ButtonRow secondary={rsvpButton} primary={inviteButton} />;
 
   return (
     <ButtonRow

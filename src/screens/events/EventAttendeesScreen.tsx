@@ -46,7 +46,7 @@ export function EventAttendeesScreen({
           <Button
             variant="tinted"
             icon={UserPlus}
-            label="Invite friends"
+            label="Invite people"
             onPress={() => shareEvent(event)}
           />
         )

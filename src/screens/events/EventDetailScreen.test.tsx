@@ -99,10 +99,10 @@ it('asks before leaving the waitlist', async () => {
   expect(screen.getByText('Leave the waitlist?')).toBeOnTheScreen();
 });
 
-it('lets an attendee invite friends before check-in opens', async () => {
+it('lets an attendee invite people before check-in opens', async () => {
   const { platform } = await renderEvent(buildEvent({ rsvpStatus: 'going' }));
 
-  pressButton('Invite friends');
+  pressButton('Invite people');
 
   expect(platform.sharing.shareText).toHaveBeenCalledWith(
     expect.objectContaining({ url: expect.stringContaining(`/share/events/${EVENT_ID}`) }),

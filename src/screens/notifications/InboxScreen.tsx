@@ -87,7 +87,7 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>): ReactElem
           <EmptyState
             illustration="inbox"
             title="Nothing here yet"
-            message="New events from your groups, changes of plan and news about your reports land here."
+            message="News about your groups, events and reports will show up here."
             actionLabel="Find a group"
             onAction={() => navigation.navigate('Groups')}
           />

@@ -41,10 +41,17 @@ svg {
   background: var(--sky);
 }
 
+h1,
+.wordmark,
+.button {
+  font-family: Comfortaa, ui-rounded, system-ui, sans-serif;
+}
+
 h1 {
   margin: 0 0 8px;
   font-size: 1.75rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 p {
