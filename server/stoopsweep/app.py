@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -15,6 +16,7 @@ from stoopsweep.core.error_handlers import ErrorBody, add_error_handlers
 from stoopsweep.core.live_messages import LiveMessage, get_live_channel
 from stoopsweep.core.runtime import create_runtime
 from stoopsweep.core.settings import Settings
+from stoopsweep.geo.search.preloading import preload_search_index
 from stoopsweep.live.hub import LiveHub
 from stoopsweep.live.schemas import LiveSubscription
 from stoopsweep.routers import ROUTERS
@@ -43,10 +45,16 @@ def build_openapi_document() -> dict[str, Any]:
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    relay_task = asyncio.create_task(app.state.live_hub.relay_messages())
+    # Otherwise every full collection stops the process to traverse all modules, routes and mappers.
+    gc.freeze()
+    tasks = [
+        asyncio.create_task(app.state.live_hub.relay_messages()),
+        asyncio.create_task(preload_search_index(app.state.runtime)),
+    ]
     yield
-    relay_task.cancel()
-    await asyncio.wait([relay_task])
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
     await app.state.runtime.close_connections()
 
 

@@ -7,6 +7,7 @@ from stoopsweep.activity.tasks import delete_stale_presences
 from stoopsweep.area_assignment.tasks import assign_pending_contribution_areas, assign_pending_item_areas
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.worker import Job
+from stoopsweep.events.tasks import announce_new_events
 from stoopsweep.media.tasks import purge_media
 from stoopsweep.notifications.tasks import (
     delete_old_notifications,
@@ -19,6 +20,7 @@ from stoopsweep.users.tasks import send_account_message
 
 # The value is the interval of a periodic job, or None for a job that a service enqueues.
 JOB_INTERVALS: dict[Job, timedelta | None] = {
+    announce_new_events: timedelta(minutes=1),
     assign_pending_item_areas: timedelta(minutes=10),
     delete_expired_credentials: timedelta(hours=1),
     delete_old_notifications: timedelta(hours=1),

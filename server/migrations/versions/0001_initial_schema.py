@@ -825,6 +825,7 @@ def upgrade() -> None:
         sa.Column("waitlist_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("attendee_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("is_announcement_pending", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
@@ -846,6 +847,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
     op.create_index("ix_events_recent", "events", ["campaign_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_events_unannounced",
+        "events",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_announcement_pending"),
+    )
     op.create_index(
         "ix_events_upcoming", "events", ["campaign_id", "ends_at", "starts_at", "lat", "lng"], unique=False
     )

@@ -16,8 +16,7 @@ from stoopsweep.moderation.targets import (
     list_photo_urls,
     list_series_targets,
 )
-from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
 app = typer.Typer()
 

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
@@ -49,6 +49,7 @@ class Event(LocatedMixin, Base):
         CheckConstraint("starts_at < ends_at", name="start_before_end"),
         Index("ix_events_upcoming", "campaign_id", "ends_at", "starts_at", "lat", "lng"),
         Index(None, "group_id", "starts_at"),
+        Index("ix_events_unannounced", "created_at", postgresql_where=text("is_announcement_pending")),
         UniqueConstraint("series_id", "series_index"),
     )
 
@@ -74,6 +75,8 @@ class Event(LocatedMixin, Base):
     attendee_count: Mapped[int] = mapped_column(server_default="0")
     # Number of edits, which calendars read as the iCalendar SEQUENCE.
     revision: Mapped[int] = mapped_column(server_default="0")
+    # True until the worker has notified the members of the group.
+    is_announcement_pending: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[datetime]
     cancelled_at: Mapped[datetime | None]
     hidden_at: Mapped[datetime | None]

@@ -19,6 +19,7 @@ from stoopsweep.events.models import JOIN_CODE_LENGTH, Event
 from stoopsweep.events.rsvps import reconcile_rsvps
 from stoopsweep.events.schemas import MAX_SERIES_LENGTH, EventCreate, EventFields, EventUpdate, SeriesScope
 from stoopsweep.events.summaries import EventView
+from stoopsweep.events.tasks import announce_new_events
 from stoopsweep.events.visibility import build_later_dates_filter
 from stoopsweep.geo.locations import resolve_location
 from stoopsweep.groups.access import require_organizer
@@ -68,6 +69,7 @@ async def create_event(context: Context, *, user_id: UUID, body: EventCreate) ->
             series_index=index,
             repeat_rule=repeat_rule,
             join_code=generate_short_code(JOIN_CODE_LENGTH),
+            is_announcement_pending=index == 0,
             created_at=context.now,
         )
         event.set_location(location)
@@ -76,7 +78,7 @@ async def create_event(context: Context, *, user_id: UUID, body: EventCreate) ->
     await insert_with_client_id(context, row=events[0], row_id=body.id)
     context.session.add_all(events[1:])
 
-    await notifications.notify_event_created(context, event=events[0], group=group, time_zone=time_zone)
+    context.enqueue_job(announce_new_events)
     _publish_change(context, event=events[0], group=group)
     return events[0]
 

@@ -15,8 +15,7 @@ from stoopsweep.moderation.models import TargetKind
 from stoopsweep.moderation.targets import Target
 from stoopsweep.notifications.models import Notification
 from stoopsweep.reports.claims import release_user_claims
-from stoopsweep.users.models import User
-from stoopsweep.users.schemas import DEFAULT_DISPLAY_NAME
+from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
 
 async def suspend_user(context: Context, *, user_id: UUID) -> None:

@@ -1,5 +1,7 @@
 import pytest
 
+from stoopsweep.core.worker import run_job
+from stoopsweep.events.tasks import announce_new_events
 from tests.events.factories import build_event_payload
 from tests.events.steps import (
     delete_rsvp,
@@ -11,6 +13,7 @@ from tests.events.steps import (
 )
 from tests.groups.factories import add_member
 from tests.support.database import update_row
+from tests.support.fakes import raise_connection_error
 from tests.support.sockets import receive_message
 
 
@@ -28,6 +31,33 @@ async def test_new_series_notifies_other_members_once(
     await host_client.post("/events", json=payload)
 
     assert list_deliveries(push_sender) == [(client.user.id, "New event from 3rd Street Block Club")]
+
+
+@pytest.fixture
+async def unannounced_event_id(client, host_client, host_group, runtime, monkeypatch):
+    """An event of the client's group that was created while the broker was unreachable."""
+    await add_member(runtime, host_group, client.user)
+    with monkeypatch.context() as patch:
+        patch.setattr(runtime.adapters.job_queue, "enqueue_job", raise_connection_error)
+        return (await post_event(host_client, host_group)).json()["id"]
+
+
+@pytest.mark.usefixtures("unannounced_event_id")
+async def test_periodic_job_announces_an_event_once_after_a_broker_outage(client, runtime, push_sender):
+    await run_job(runtime, announce_new_events, {})
+    await run_job(runtime, announce_new_events, {})
+
+    assert list_deliveries(push_sender) == [(client.user.id, "New event from 3rd Street Block Club")]
+
+
+async def test_event_cancelled_before_its_announcement_notifies_nobody(
+    host_client, unannounced_event_id, runtime, push_sender
+):
+    await post_cancellation(host_client, unannounced_event_id)
+
+    await run_job(runtime, announce_new_events, {})
+
+    assert list_deliveries(push_sender) == []
 
 
 @pytest.mark.parametrize(

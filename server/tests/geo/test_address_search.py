@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from stoopsweep.geo.search.preloading import preload_search_index
 from tests.campaigns.factories import build_rectangle, create_campaign
 from tests.geo.geojson_files import (
     build_addresses,
@@ -197,3 +198,10 @@ async def test_search_finds_new_street_after_import(runtime, campaign, tmp_path,
     await import_campaign_region(runtime, campaign, write_region(tmp_path, address_points=address_points))
 
     assert await find_first_labels("12 garfield") == {"12 Garfield Pl"}
+
+
+async def test_first_search_uses_the_preloaded_index(runtime, find_first_labels, monkeypatch):
+    await preload_search_index(runtime)
+    monkeypatch.delattr("stoopsweep.geo.search.index.SearchIndex")
+
+    assert await find_first_labels("300 5th ave") == {"300 5th Ave"}

@@ -44,6 +44,16 @@ async def test_own_entry_has_the_gap_to_the_next_rank(
     assert page["ownEntry"]["standing"] == expected_standing
 
 
+async def test_gap_skips_a_score_that_nobody_holds_any_more(client, other_client, campaign):
+    await log_contribution(client, campaign, bags=1)
+    await log_contribution(other_client, campaign, bags=2)
+    await log_contribution(other_client, campaign, bags=3)
+
+    page = await get_leaderboard(client, campaign)
+
+    assert page["ownEntry"]["standing"] == {"points": 10, "rank": 2, "gap": {"rank": 1, "points": 40}}
+
+
 async def test_user_without_points_is_unranked(client, campaign):
     await log_contribution(client, campaign, bags=0, pounds=0.4)
 

@@ -7,7 +7,7 @@ from stoopsweep.notifications.models import NotificationKind
 from stoopsweep.users.models import User, UserBlock
 from tests.notifications.steps import send_notification
 from tests.support.database import insert_row
-from tests.support.fakes import SentMessage
+from tests.support.fakes import SentMessage, raise_connection_error
 from tests.users.factories import create_user
 
 CANCELLATION = {"kind": NotificationKind.EVENT_CANCELLED, "title": "Cancelled", "body": "No sweep today."}
@@ -15,10 +15,6 @@ CANCELLATION_TEXT = (
     "Cancelled\nNo sweep today.\n"
     "https://stoopsweep.example.org/share/events/00000000-0000-4000-8000-000000000001"
 )
-
-
-async def raise_connection_error(*_, **__):
-    raise ConnectionError
 
 
 async def test_notification_is_pushed_to_its_recipient(runtime, push_sender):

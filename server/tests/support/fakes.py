@@ -30,3 +30,7 @@ class FakePushSender:
 
     async def send_push(self, message):
         self.messages.append(message)
+
+
+async def raise_connection_error(*_, **__):
+    raise ConnectionError
