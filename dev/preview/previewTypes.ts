@@ -33,7 +33,7 @@ export interface PreviewConfig {
 }
 
 /** Available as `window.stoopsweepPreview` once the bundle has loaded. */
-export interface PreviewHandle {
+interface PreviewHandle {
   updateControls(patch: PreviewControlsPatch): void;
   /** Resolves at the end of `path`. Defaults: 0.5 mi in Park Slope, at 10 times walking speed. */
   playWalk(path?: LatLng[], playbackRate?: number): Promise<void>;

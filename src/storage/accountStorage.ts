@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const ROOT_PREFIX = 'account/';
 
-export type AccountSection = 'queue' | 'recording' | 'responses' | 'values';
+type AccountSection = 'queue' | 'recording' | 'responses' | 'values';
 
 export function getAccountKey(userId: string, section: AccountSection, name: string): string {
   return `${ROOT_PREFIX}${userId}/${section}/${name}`;

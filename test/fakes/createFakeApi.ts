@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Values of the route's `:name` segments. */
   params: Record<string, string>;
   query: Record<string, unknown>;

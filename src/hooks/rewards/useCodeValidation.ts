@@ -13,7 +13,7 @@ import { generateId } from '../../utils/generateId';
 /** `accepted` means that this device used the code; `used` that it was used before. */
 export type ValidationOutcome = RedemptionStatus | 'accepted';
 
-export interface ValidationResult {
+interface ValidationResult {
   redemption: RedemptionRead;
   outcome: ValidationOutcome;
   /** A retry after a lost response repeats it, and is then not refused as a second use. */

@@ -14,7 +14,7 @@ export const reportValuesSchema = z.object({
   size: reportSizeSchema.optional(),
 });
 
-export type ReportValues = z.infer<typeof reportValuesSchema>;
+type ReportValues = z.infer<typeof reportValuesSchema>;
 
 /** The result of a valid form. */
 export type ReportInput = Pick<ReportItem, 'position' | 'photos' | 'size'>;

@@ -10,7 +10,7 @@ import type { Option } from '../../common/option';
 const MINUTES_PER_DAY = 24 * 60;
 const WEEKDAY_ORDINALS = ['first', 'second', 'third', 'fourth'];
 
-export type RepeatChoice = RepeatRule | 'none';
+type RepeatChoice = RepeatRule | 'none';
 
 function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
