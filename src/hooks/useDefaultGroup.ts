@@ -15,7 +15,7 @@ const LAST_GROUP_IDS: StoredValueDefinition<Record<string, string | null>> = {
 
 interface DefaultGroup {
   defaultGroupId: string | null;
-  rememberGroup: (groupId: string | null) => void;
+  saveDefaultGroup: (groupId: string | null) => void;
 }
 
 function chooseDefaultGroupId(
@@ -33,13 +33,13 @@ export function useDefaultGroup(): DefaultGroup {
   const { groups } = useMyGroups();
   const [lastGroupIds, setLastGroupIds] = useStoredValue(LAST_GROUP_IDS);
 
-  function rememberGroup(groupId: string | null): void {
+  function saveDefaultGroup(groupId: string | null): void {
     const hadChoice = groupId !== null || Boolean(groups?.length);
     if (hadChoice) setLastGroupIds({ ...lastGroupIds, [campaignId]: groupId });
   }
 
   return {
     defaultGroupId: chooseDefaultGroupId(lastGroupIds?.[campaignId], groups),
-    rememberGroup,
+    saveDefaultGroup,
   };
 }

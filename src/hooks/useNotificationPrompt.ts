@@ -28,9 +28,9 @@ export function useNotificationPrompt(): NotificationPrompt {
   );
 
   function promptForNotifications(nextReason: string): void {
-    const wasAskedRecently =
+    const wasPromptedRecently =
       lastTimestamp !== null && Date.now() - lastTimestamp < millisecondsInWeek;
-    if (status !== 'requestable' || wasAskedRecently) return;
+    if (status !== 'requestable' || wasPromptedRecently) return;
     setLastTimestamp(Date.now());
     setReason(nextReason);
     void ensurePermission();

@@ -28,7 +28,7 @@ async function createDevice() {
     await store.dispatch(generatedApi.endpoints.getMe.initiate(undefined, { forceRefetch: true }));
   }
 
-  async function loseDeletionResponse() {
+  async function dropDeletionResponse() {
     api.onNetworkError('DELETE /me');
     await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_error' });
   }
@@ -38,7 +38,7 @@ async function createDevice() {
     await fetchUser();
   }
 
-  return { api, platform, store, fetchUser, loseDeletionResponse, rejectToken };
+  return { api, platform, store, fetchUser, dropDeletionResponse, rejectToken };
 }
 
 test('deletion leaves no key, photo or token on the device', async () => {
@@ -65,7 +65,7 @@ test("deletion keeps another account's queue and photo", async () => {
 });
 
 test('after a lost response and a restart, the next 401 erases the device', async () => {
-  await (await createDevice()).loseDeletionResponse();
+  await (await createDevice()).dropDeletionResponse();
   const { platform, rejectToken } = await createDevice();
 
   await rejectToken();
@@ -75,8 +75,8 @@ test('after a lost response and a restart, the next 401 erases the device', asyn
 });
 
 test('once the account is found to exist, a later 401 keeps the queue', async () => {
-  const { store, fetchUser, loseDeletionResponse, rejectToken } = await createDevice();
-  await loseDeletionResponse();
+  const { store, fetchUser, dropDeletionResponse, rejectToken } = await createDevice();
+  await dropDeletionResponse();
   await fetchUser();
 
   await rejectToken();

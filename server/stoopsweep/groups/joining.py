@@ -13,8 +13,8 @@ from stoopsweep.core.errors import ConflictError, NotFoundError
 from stoopsweep.core.rate_limits import enforce_rate_limit
 from stoopsweep.groups.access import lock_group, lock_organized_group
 from stoopsweep.groups.memberships import add_members, enforce_group_limit, find_membership
-from stoopsweep.groups.messages import notify_join_approved, notify_join_declined, notify_join_requested
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval
+from stoopsweep.groups.notifications import notify_join_approved, notify_join_declined, notify_join_requested
 from stoopsweep.notifications.service import delete_target_notifications
 from stoopsweep.users.models import User
 from stoopsweep.users.service import lock_author

@@ -9,8 +9,8 @@ from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError
 from stoopsweep.groups.access import lock_group, lock_organized_group, select_member_ids
-from stoopsweep.groups.messages import notify_organizer_assigned
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
+from stoopsweep.groups.notifications import notify_organizer_assigned
 
 MAX_GROUPS_PER_USER = 50
 

@@ -13,8 +13,8 @@ from stoopsweep.groups.memberships import (
     is_last_organizer,
     select_user_group_ids,
 )
-from stoopsweep.groups.messages import notify_organizer_assigned
 from stoopsweep.groups.models import Group, JoinRequest, Membership, MembershipRole
+from stoopsweep.groups.notifications import notify_organizer_assigned
 from stoopsweep.users.models import User
 
 

@@ -15,13 +15,13 @@ interface NewCleanup {
 /** What the forms for a pin, a route and a report cleanup share. */
 export function useNewCleanup(values: CleanupValues): NewCleanup {
   const dispatch = useAppDispatch();
-  const { defaultGroupId, rememberGroup } = useDefaultGroup();
+  const { defaultGroupId, saveDefaultGroup } = useDefaultGroup();
 
   return {
     groupId: values.groupId === undefined ? defaultGroupId : values.groupId,
     async enqueueCleanup(item) {
       await dispatch(enqueueItem({ ...item, kind: 'contribution' }));
-      rememberGroup(item.groupId);
+      saveDefaultGroup(item.groupId);
       void notificationAsync(NotificationFeedbackType.Success);
     },
   };

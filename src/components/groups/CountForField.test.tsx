@@ -15,11 +15,11 @@ const BLOCK_CLUB = buildGroup({ id: buildId(1), name: 'Block Club', myRole: 'mem
 const ECO_CLUB = buildGroup({ id: buildId(2), name: 'Eco Club', myRole: 'member' });
 
 function LogForm() {
-  const { defaultGroupId, rememberGroup } = useDefaultGroup();
+  const { defaultGroupId, saveDefaultGroup } = useDefaultGroup();
   return (
     <>
-      <CountForField value={defaultGroupId} onChange={rememberGroup} />
-      <Button label="Save" onPress={() => rememberGroup(defaultGroupId)} />
+      <CountForField value={defaultGroupId} onChange={saveDefaultGroup} />
+      <Button label="Save" onPress={() => saveDefaultGroup(defaultGroupId)} />
     </>
   );
 }

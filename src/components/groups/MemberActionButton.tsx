@@ -10,10 +10,10 @@ import { TrashBagIcon } from '../common/TrashBagIcon';
 /** The group page's main action for an organizer or a member. */
 export function MemberActionButton({ group }: { group: GroupRead }): ReactElement {
   const navigation = useAppNavigation();
-  const { rememberGroup } = useDefaultGroup();
+  const { saveDefaultGroup } = useDefaultGroup();
 
   function logCleanup(): void {
-    rememberGroup(group.id);
+    saveDefaultGroup(group.id);
     navigation.navigate('LogCleanup');
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePlaceLabel } from '../../hooks/usePlaceLabel';
+import { useLocationLabel } from '../../hooks/useLocationLabel';
 import type { LatLng } from '../../platform/mapTypes';
 import { spacing } from '../../styles/tokens';
 import { useIsLargeText } from '../../styles/useIsLargeText';
@@ -13,7 +13,7 @@ import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { MapPreview } from '../map/MapPreview';
 import type { PinKind } from '../map/pinImages';
-import { PlaceLabelText } from './PlaceLabelText';
+import { LocationLabelText } from './LocationLabelText';
 
 export const LOCATION_CARD_HEIGHT = 188;
 const MAP_HEIGHT = 122;
@@ -35,10 +35,10 @@ export function LocationCard({
   accuracyM,
   onPress,
 }: LocationCardProps): ReactElement {
-  const place = usePlaceLabel(position);
+  const locationLabel = useLocationLabel(position);
   const isLargeText = useIsLargeText();
   const isGps = accuracyM !== undefined;
-  const title = label ?? place.title ?? (isGps ? 'Your location' : 'Dropped pin');
+  const title = label ?? locationLabel.title ?? (isGps ? 'Your location' : 'Dropped pin');
   const accessory = isGps ? (
     <Badge label={`Within ${formatFeet(accuracyM)}`} />
   ) : (
@@ -57,7 +57,7 @@ export function LocationCard({
       />
       <Stack gap="xs" style={styles.details}>
         <Row gap="sm">
-          <PlaceLabelText {...place} title={title} />
+          <LocationLabelText {...locationLabel} title={title} />
           {!isLargeText && accessory}
         </Row>
         {isLargeText && <Row>{accessory}</Row>}

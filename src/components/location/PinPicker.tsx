@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
-import { usePlaceLabel } from '../../hooks/usePlaceLabel';
+import { useLocationLabel } from '../../hooks/useLocationLabel';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import type { LatLng, MapCameraHandle, MapViewport } from '../../platform/mapTypes';
 import type { StoredValueDefinition } from '../../storage/storedValue';
@@ -21,7 +21,7 @@ import { isInsideBounds } from '../map/mapGeometry';
 import { MapPin } from '../map/MapPin';
 import type { PinKind } from '../map/pinImages';
 import { locationValueSchema } from './locationValue';
-import { PlaceLabelText } from './PlaceLabelText';
+import { LocationLabelText } from './LocationLabelText';
 
 const STREET_ZOOM = 16.5;
 const TAP_ZOOM_STEP = 2.5;
@@ -64,7 +64,7 @@ export function PinPicker({
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [isMoving, setIsMoving] = useState(false);
   const center = viewport?.center ?? startPosition;
-  const place = usePlaceLabel(center);
+  const locationLabel = useLocationLabel(center);
 
   useEffect(() => {
     if (!isAwaitingFixRef.current || !fix || !isInsideBounds(fix, region)) return;
@@ -96,8 +96,8 @@ export function PinPicker({
 
   const footer = (
     <>
-      <Row style={[styles.place, isMoving && styles.outdated]}>
-        <PlaceLabelText {...place} title={place.title ?? 'Dropped pin'} />
+      <Row style={[styles.locationLabel, isMoving && styles.outdated]}>
+        <LocationLabelText {...locationLabel} title={locationLabel.title ?? 'Dropped pin'} />
       </Row>
       <Button
         label="Use this spot"
@@ -164,6 +164,6 @@ const styles = StyleSheet.create({
   liftedPin: { paddingBottom: spacing.sm },
   hint: { position: 'absolute', top: spacing.md, maxWidth: '90%', paddingVertical: spacing.sm },
   locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
-  place: { paddingVertical: spacing.xs },
+  locationLabel: { paddingVertical: spacing.xs },
   outdated: { opacity: 0.5 },
 });

@@ -34,7 +34,7 @@ export function ZoomableView({
   const offsetY = useSharedValue(0);
 
   /** Animates to `targetScale`, with the offset limited so that the content stays on screen. */
-  const settleTransform = (targetScale: number): void => {
+  const animateToScale = (targetScale: number): void => {
     'worklet';
     const overflow = (targetScale - 1) / 2;
     scale.set(withTiming(targetScale));
@@ -44,12 +44,12 @@ export function ZoomableView({
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settleTransform(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(MIN_SWIPE_DISTANCE / 2)
-    .onStart(() => settleTransform(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onStart(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
 
   const pan = Gesture.Pan()
     .maxPointers(1)
@@ -58,7 +58,7 @@ export function ZoomableView({
       offsetY.set(offsetY.get() + changeY);
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
-      settleTransform(scale.get());
+      animateToScale(scale.get());
       const distance = Math.max(Math.abs(translationX), translationY);
       if (!isCompleted || scale.get() > 1 || distance < MIN_SWIPE_DISTANCE) return;
       const horizontalDirection = translationX < 0 ? 'left' : 'right';

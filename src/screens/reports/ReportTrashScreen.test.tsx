@@ -64,7 +64,7 @@ test('correcting a refused report replaces it in the queue', async () => {
   expect(selectQueueItems(store.getState())).toMatchObject([{ size: 'large', refusalCode: null }]);
 });
 
-test('a report 29 m away is pointed out, and no longer at 35 m', async () => {
+test('a nearby report is no longer pointed out at 35 m', async () => {
   const { platform } = await renderNearReport();
 
   await act(async () => platform.location.emitFix({ lat: 40.672645, lng: -73.9833 }));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCampaign } from '../../../test/factories/campaigns';
 import { buildContributionItem } from '../../../test/factories/contributions';

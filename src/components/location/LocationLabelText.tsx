@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { PlaceLabel } from '../../hooks/usePlaceLabel';
+import type { LocationLabel } from '../../hooks/useLocationLabel';
 import { AppText } from '../common/AppText';
 import { Stack } from '../common/Stack';
 
-export function PlaceLabelText({ title, subtitle, isOutsideRegion }: PlaceLabel): ReactElement {
+export function LocationLabelText({
+  title,
+  subtitle,
+  isOutsideRegion,
+}: LocationLabel): ReactElement {
   return (
     <Stack grow gap="none" aria-live="polite">
       <AppText variant="label" numberOfLines={2}>

@@ -3,7 +3,7 @@ import type { LatLng } from '../platform/mapTypes';
 import { joinDetails } from '../utils/formatAmount';
 import { useReverseGeocode } from './useReverseGeocode';
 
-export interface PlaceLabel {
+export interface LocationLabel {
   /** The street or, without one, the neighborhood. Null while unknown. */
   title: string | null;
   subtitle: string;
@@ -12,20 +12,20 @@ export interface PlaceLabel {
 }
 
 /** Names a position that is not saved yet. Sends nothing while location sharing is off. */
-export function usePlaceLabel(position: LatLng | null): PlaceLabel {
-  const { result: place, isFetching, isOutsideRegion } = useReverseGeocode(position);
+export function useLocationLabel(position: LatLng | null): LocationLabel {
+  const { result, isFetching, isOutsideRegion } = useReverseGeocode(position);
 
   if (isOutsideRegion) {
     return { title: null, subtitle: getMessageForCode('outside_region'), isOutsideRegion: true };
   }
-  if (!place) {
+  if (!result) {
     const subtitle = isFetching ? 'Finding the street…' : 'Street added after saving';
     return { title: null, subtitle, isOutsideRegion: false };
   }
-  const { neighborhood, zip, borough } = place.areaNames;
+  const { neighborhood, zip, borough } = result.areaNames;
   return {
-    title: place.label ?? neighborhood,
-    subtitle: joinDetails([place.label ? neighborhood : borough, zip]) || 'Area pending',
+    title: result.label ?? neighborhood,
+    subtitle: joinDetails([result.label ? neighborhood : borough, zip]) || 'Area pending',
     isOutsideRegion: false,
   };
 }
