@@ -4,7 +4,6 @@ from dataclasses import dataclass
 
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.runtime import Runtime
-from tests.activity.steps import block_user
 from tests.contributions.factories import get_contribution_path, hide_contribution, log_contribution
 from tests.events.factories import create_event
 from tests.events.steps import post_code_check_in, post_event, post_rsvp
@@ -19,6 +18,7 @@ from tests.rewards.factories import create_offer, create_partner, create_staff_r
 from tests.rewards.steps import post_use, redeem_offer
 from tests.routes.factories import build_segment, log_route
 from tests.support.clients import ApiClient
+from tests.users.factories import create_block
 
 IDENTIFIER = "zelda.quimby@example.org"
 DISPLAY_NAME = "Zelda Quimby"
@@ -110,8 +110,8 @@ class Scenario:
         await claim_celebrations(self.client, self.campaign)
 
     async def add_blocks(self):
-        await block_user(self.runtime, blocker=self.client.user, blocked=self.other_client.user)
-        await block_user(self.runtime, blocker=self.other_client.user, blocked=self.client.user)
+        await create_block(self.runtime, blocker=self.client.user, blocked=self.other_client.user)
+        await create_block(self.runtime, blocker=self.other_client.user, blocked=self.client.user)
 
     async def add_flags(self):
         await flag_target(self.client, "user", self.other_client.user.id, note=NOTE)

@@ -1,10 +1,8 @@
-import re
-
 import pytest
 from sqlalchemy import select
 
 from stoopsweep.users.models import User
-from tests.auth.steps import EMAIL
+from tests.auth.steps import EMAIL, get_latest_code
 from tests.support.database import fetch_scalars
 from tests.users.factories import create_user
 
@@ -21,10 +19,6 @@ def submit_form(anonymous_client):
 @pytest.fixture
 async def owner_client(create_client):
     return await create_client(identifier=EMAIL)
-
-
-def get_latest_code(sender):
-    return re.search(r"\d{6}", sender.messages[-1].body).group()
 
 
 async def test_page_needs_no_sign_in(anonymous_client):

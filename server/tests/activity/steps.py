@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from stoopsweep.reports.models import Report, ReportSize
-from stoopsweep.users.models import UserBlock
 from tests.geo.factories import PARK_SLOPE_POINT
 from tests.support.database import insert_row
+from tests.support.responses import list_all_items
 
 PARK_SLOPE_BOUNDS = {"west": -74.0, "south": 40.66, "east": -73.975, "north": 40.68}
 CITY_VIEW = {"west": -74.4, "south": 40.4, "east": -73.6, "north": 41.0, "zoom": 10}
@@ -27,14 +27,8 @@ async def fetch_feed_values(client, field, **params):
     return [item[field] for item in page["items"]]
 
 
-async def fetch_all_items(client, path, **params):
-    items = []
-    while True:
-        page = (await get_activity(client, path, **params)).raise_for_status().json()
-        items += page["items"]
-        if page["nextCursor"] is None:
-            return items
-        params["cursor"] = page["nextCursor"]
+async def list_campaign_items(client, path, **params):
+    return await list_all_items(client, path, campaignId=str(client.user.active_campaign_id), **params)
 
 
 async def insert_report(runtime, reporter, **values):
@@ -48,8 +42,3 @@ async def insert_report(runtime, reporter, **values):
         "expires_at": now + timedelta(days=30),
     }
     return await insert_row(runtime, Report(**defaults | values))
-
-
-async def block_user(runtime, *, blocker, blocked):
-    now = runtime.adapters.clock.get_current_time()
-    await insert_row(runtime, UserBlock(blocker_id=blocker.id, blocked_id=blocked.id, created_at=now))

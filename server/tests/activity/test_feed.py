@@ -2,18 +2,18 @@ import pytest
 
 from stoopsweep.core.pagination import encode_cursor
 from tests.activity.steps import (
-    block_user,
-    fetch_all_items,
     fetch_feed_values,
     fetch_marker_values,
     get_activity,
     insert_report,
+    list_campaign_items,
 )
 from tests.contributions.factories import hide_contribution, log_contribution
 from tests.events.factories import create_event
 from tests.geo.factories import create_park_slope_streets
 from tests.groups.factories import create_group
 from tests.support.database import update_row
+from tests.users.factories import create_block
 
 
 async def test_feed_pages_through_all_kinds_newest_first(client, runtime, campaign, clock):
@@ -26,7 +26,7 @@ async def test_feed_pages_through_all_kinds_newest_first(client, runtime, campai
     clock.advance_time(minutes=1)
     await log_contribution(client, campaign)
 
-    items = await fetch_all_items(client, "/feed", limit=1)
+    items = await list_campaign_items(client, "/feed", limit=1)
 
     assert [item["kind"] for item in items] == ["cleanup", "report", "event", "cleanup"]
 
@@ -35,7 +35,7 @@ async def test_cleanup_item_names_author_and_location(client, other_client, runt
     await create_park_slope_streets(runtime)
     await log_contribution(other_client, campaign)
 
-    (item,) = await fetch_all_items(client, "/feed")
+    (item,) = await list_campaign_items(client, "/feed")
 
     assert (item["authorName"], item["locationLabel"], item["neighborhoodName"]) == (
         "Ben",
@@ -74,7 +74,7 @@ async def test_deleted_account_is_anonymous(client, other_client, runtime, campa
 async def test_blocked_users_cleanup_is_omitted(client, other_client, runtime, campaign):
     await log_contribution(other_client, campaign)
 
-    await block_user(runtime, blocker=client.user, blocked=other_client.user)
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await fetch_feed_values(client, "id") == []
 
@@ -107,7 +107,7 @@ async def test_stack_lists_only_the_named_cells(client, campaign):
         await log_contribution(client, campaign, bags=bags, lat=lat)
     first_cell, _, last_cell = await fetch_marker_values(client, "cell")
 
-    items = await fetch_all_items(client, "/map/items", gridZoom=17, cells=f"{first_cell},{last_cell}")
+    items = await list_campaign_items(client, "/map/items", gridZoom=17, cells=f"{first_cell},{last_cell}")
 
     assert {item["bags"] for item in items} == {1, 3}
 
@@ -118,7 +118,7 @@ async def test_stack_applies_period(client, campaign, clock):
     await log_contribution(client, campaign, bags=2)
     (cell,) = await fetch_marker_values(client, "cell")
 
-    items = await fetch_all_items(client, "/map/items", gridZoom=17, cells=cell, period="24h")
+    items = await list_campaign_items(client, "/map/items", gridZoom=17, cells=cell, period="24h")
 
     assert [item["bags"] for item in items] == [2]
 

@@ -12,16 +12,16 @@ from stoopsweep.stats.map_cells import count_map_cell_mismatches, rebuild_map_ce
 from tests.activity.steps import (
     CITY_VIEW,
     PARK_SLOPE_BOUNDS,
-    block_user,
-    fetch_all_items,
     fetch_map,
     fetch_marker_values,
     get_activity,
+    list_campaign_items,
 )
 from tests.campaigns.factories import create_campaign
 from tests.contributions.factories import get_contribution_path, hide_contribution, log_contribution
 from tests.geo.factories import GOWANUS_POINT, WEST_VILLAGE_POINT
 from tests.support.database import update_row
+from tests.users.factories import create_block
 
 # At the default zoom, "all" reads the rollup and "7d" reads the contributions.
 for_each_source = pytest.mark.parametrize("period", ["all", "7d"])
@@ -155,7 +155,7 @@ async def test_blocked_users_cleanups_leave_the_cluster(
     await log_contribution(other_client, campaign)
     await log_contribution(other_client, campaign, **GOWANUS_POINT)
 
-    await block_user(runtime, blocker=client.user, blocked=other_client.user)
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await fetch_marker_values(client, "itemId", period=period, zoom=zoom) == [own_contribution["id"]]
 
@@ -165,7 +165,7 @@ async def test_each_of_40_cleanups_at_one_point_can_be_listed(client, campaign):
         await log_contribution(client, campaign)
     (cell,) = await fetch_marker_values(client, "cell")
 
-    items = await fetch_all_items(client, "/map/items", gridZoom=17, cells=cell)
+    items = await list_campaign_items(client, "/map/items", gridZoom=17, cells=cell)
 
     assert len({item["id"] for item in items}) == 40
 

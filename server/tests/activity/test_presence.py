@@ -4,10 +4,11 @@ from sqlalchemy import select
 from stoopsweep.activity.models import Presence
 from stoopsweep.activity.tasks import delete_stale_presences
 from stoopsweep.core.worker import run_job
-from tests.activity.steps import PARK_SLOPE_BOUNDS, block_user, get_activity
+from tests.activity.steps import PARK_SLOPE_BOUNDS, get_activity
 from tests.geo.factories import GOWANUS_POINT, OUTSIDE_POINT, PARK_SLOPE_POINT, WEST_VILLAGE_POINT
 from tests.support.database import fetch_scalars
 from tests.support.sockets import receive_message
+from tests.users.factories import create_block
 
 
 @pytest.fixture
@@ -60,7 +61,7 @@ async def test_lowering_sharing_level_hides_presence_at_once(client, sharing_cli
 async def test_blocked_user_is_omitted(client, sharing_client, runtime):
     await report_presence(sharing_client)
 
-    await block_user(runtime, blocker=client.user, blocked=sharing_client.user)
+    await create_block(runtime, blocker=client.user, blocked=sharing_client.user)
 
     assert await fetch_presences(client) == []
 
@@ -68,7 +69,7 @@ async def test_blocked_user_is_omitted(client, sharing_client, runtime):
 async def test_blocked_viewer_does_not_see_the_blocker(client, sharing_client, runtime):
     await report_presence(sharing_client)
 
-    await block_user(runtime, blocker=sharing_client.user, blocked=client.user)
+    await create_block(runtime, blocker=sharing_client.user, blocked=client.user)
 
     assert await fetch_presences(client) == []
 

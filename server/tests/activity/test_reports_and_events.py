@@ -2,10 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from tests.activity.steps import block_user, fetch_feed_values, fetch_map, fetch_marker_values, insert_report
+from tests.activity.steps import fetch_feed_values, fetch_map, fetch_marker_values, insert_report
 from tests.contributions.factories import log_contribution
 from tests.events.factories import create_event
 from tests.groups.factories import create_group
+from tests.users.factories import create_block
 
 
 @pytest.fixture
@@ -45,7 +46,7 @@ async def test_resolved_report_is_omitted(client, runtime, clock, column):
 async def test_blocked_users_report_is_omitted(client, other_client, runtime):
     await insert_report(runtime, other_client.user)
 
-    await block_user(runtime, blocker=client.user, blocked=other_client.user)
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await count_markers_and_feed_items(client) == (0, 0)
 

@@ -6,8 +6,9 @@ import pytest
 from tests.attendance.steps import post_gps_check_in
 from tests.contributions.factories import get_contribution_path, log_contribution
 from tests.events.factories import create_event
-from tests.events.steps import delete_rsvp, get_refusal, post_cancellation, post_code_check_in, post_rsvp
+from tests.events.steps import delete_rsvp, post_cancellation, post_code_check_in, post_rsvp
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 for_both_methods = pytest.mark.parametrize("post_check_in", [post_gps_check_in, post_code_check_in])
 
@@ -16,7 +17,7 @@ async def fetch_current_event(client, campaign):
     return (await client.get("/me/checkin", params={"campaignId": str(campaign.id)})).json()["event"]
 
 
-async def post_wrong_codes(client, event, attempt_count):
+async def post_incorrect_codes(client, event, attempt_count):
     return await asyncio.gather(
         *(post_code_check_in(client, event.id, "AAAAAA") for _ in range(attempt_count))
     )
@@ -32,7 +33,7 @@ async def test_gps_check_in_needs_no_rsvp(client, live_event):
 async def test_gps_check_in_refuses_position_outside_radius(client, live_event, distance_m):
     response = await post_gps_check_in(client, live_event.id, distance_m=distance_m)
 
-    assert get_refusal(response) == (422, "check_in_too_far")
+    assert get_status_and_code(response) == (422, "check_in_too_far")
 
 
 async def test_gps_check_in_uses_radius_of_event(client, runtime, live_event):
@@ -44,7 +45,7 @@ async def test_gps_check_in_uses_radius_of_event(client, runtime, live_event):
 async def test_gps_check_in_refuses_accuracy_above_100_m(client, live_event):
     response = await post_gps_check_in(client, live_event.id, accuracy_m=101)
 
-    assert get_refusal(response) == (422, "check_in_poor_accuracy")
+    assert get_status_and_code(response) == (422, "check_in_poor_accuracy")
 
 
 @pytest.mark.parametrize("code", ["K7M4QX", "k7m4qx", " K7M 4QX ", "k7m-4qx"])
@@ -53,39 +54,42 @@ async def test_code_ignores_case_spaces_and_hyphens(client, live_event, code):
 
 
 async def test_fifth_code_attempt_is_accepted(client, live_event):
-    await post_wrong_codes(client, live_event, 4)
+    await post_incorrect_codes(client, live_event, 4)
 
     assert (await post_code_check_in(client, live_event.id)).status_code == 200
 
 
 async def test_sixth_code_attempt_is_refused_although_correct(client, live_event):
-    await post_wrong_codes(client, live_event, 5)
+    await post_incorrect_codes(client, live_event, 5)
 
-    assert get_refusal(await post_code_check_in(client, live_event.id)) == (429, "check_in_code_locked")
+    assert get_status_and_code(await post_code_check_in(client, live_event.id)) == (
+        429,
+        "check_in_code_locked",
+    )
 
 
 async def test_concurrent_code_attempts_are_all_counted(client, live_event):
-    responses = await post_wrong_codes(client, live_event, 8)
+    responses = await post_incorrect_codes(client, live_event, 8)
 
     codes = Counter(response.json()["code"] for response in responses)
     assert codes == {"check_in_code_incorrect": 5, "check_in_code_locked": 3}
 
 
 async def test_incomplete_code_uses_no_attempt(client, live_event):
-    await post_wrong_codes(client, live_event, 4)
+    await post_incorrect_codes(client, live_event, 4)
     await post_code_check_in(client, live_event.id, "K7M")
 
     assert (await post_code_check_in(client, live_event.id)).status_code == 200
 
 
 async def test_code_lock_leaves_gps_available(client, live_event):
-    await post_wrong_codes(client, live_event, 5)
+    await post_incorrect_codes(client, live_event, 5)
 
     assert (await post_gps_check_in(client, live_event.id)).status_code == 200
 
 
 async def test_code_lock_does_not_affect_other_user(client, other_client, live_event):
-    await post_wrong_codes(client, live_event, 5)
+    await post_incorrect_codes(client, live_event, 5)
 
     assert (await post_code_check_in(other_client, live_event.id)).status_code == 200
 
@@ -117,12 +121,15 @@ async def test_user_checks_in_once(client, live_event, post_check_in):
 async def test_check_in_refuses_cancelled_event(client, host_client, live_event, post_check_in):
     await post_cancellation(host_client, live_event.id)
 
-    assert get_refusal(await post_check_in(client, live_event.id)) == (409, "event_cancelled")
+    assert get_status_and_code(await post_check_in(client, live_event.id)) == (409, "event_cancelled")
 
 
 @for_both_methods
 async def test_non_member_cannot_check_in_to_members_only_event(client, members_only_event, post_check_in):
-    assert get_refusal(await post_check_in(client, members_only_event.id)) == (403, "membership_required")
+    assert get_status_and_code(await post_check_in(client, members_only_event.id)) == (
+        403,
+        "membership_required",
+    )
 
 
 async def test_waitlisted_user_on_site_checks_in_beyond_capacity(client, other_client, runtime, live_event):
@@ -138,7 +145,7 @@ async def test_waitlisted_user_on_site_checks_in_beyond_capacity(client, other_c
 async def test_rsvp_cannot_be_cancelled_after_check_in(client, live_event):
     await post_code_check_in(client, live_event.id)
 
-    assert get_refusal(await delete_rsvp(client, live_event.id)) == (409, "already_checked_in")
+    assert get_status_and_code(await delete_rsvp(client, live_event.id)) == (409, "already_checked_in")
 
 
 async def test_late_check_in_attaches_earlier_contribution(client, campaign, live_event, clock):

@@ -6,9 +6,10 @@ import pytest
 
 from tests.contributions.factories import log_contribution
 from tests.events.factories import create_check_in, create_event
-from tests.events.steps import get_refusal, post_cancellation, post_code_check_in, post_rsvp
+from tests.events.steps import post_cancellation, post_code_check_in, post_rsvp
 from tests.groups.factories import add_member
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 JANUARY = {"startDate": "2027-01-01", "endDate": "2027-01-31"}
 
@@ -140,10 +141,10 @@ async def test_group_export_names_invalid_end_date(host_client, host_group, end_
 async def test_member_cannot_export_event(client, runtime, host_group, live_event):
     await add_member(runtime, host_group, client.user)
 
-    assert get_refusal(await export_event(client, live_event)) == (403, "organizer_required")
+    assert get_status_and_code(await export_event(client, live_event)) == (403, "organizer_required")
 
 
 async def test_member_cannot_export_group(client, runtime, host_group):
     await add_member(runtime, host_group, client.user)
 
-    assert get_refusal(await export_group(client, host_group)) == (403, "organizer_required")
+    assert get_status_and_code(await export_group(client, host_group)) == (403, "organizer_required")

@@ -1,10 +1,10 @@
 import pytest
 
-from stoopsweep.users.models import UserBlock
 from tests.contributions.factories import hide_contribution, log_contribution
-from tests.events.steps import get_refusal, list_field, post_code_check_in
+from tests.events.steps import list_field, post_code_check_in
 from tests.media.factories import upload_photo
-from tests.support.database import insert_row
+from tests.support.responses import get_status_and_code
+from tests.users.factories import create_block
 
 
 @pytest.fixture
@@ -65,11 +65,9 @@ async def test_photos_continue_within_one_contribution(client, campaign, attende
     assert await list_field(client, path, "url", cursor=cursor) == photo_urls[1:]
 
 
-async def test_photos_omit_blocked_user(client, other_client, runtime, campaign, attended_event, clock):
+async def test_photos_omit_blocked_user(client, other_client, runtime, campaign, attended_event):
     await log_contribution(other_client, campaign, photoUrls=[await upload_photo(other_client)])
-    await insert_row(
-        runtime, UserBlock(blocker_id=client.user.id, blocked_id=other_client.user.id, created_at=clock.now)
-    )
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await list_field(client, f"/events/{attended_event.id}/photos", "url") == []
 
@@ -78,4 +76,4 @@ async def test_photos_omit_blocked_user(client, other_client, runtime, campaign,
 async def test_non_member_cannot_read_recap_of_members_only_event(client, members_only_event, subpath):
     response = await client.get(f"/events/{members_only_event.id}/{subpath}")
 
-    assert get_refusal(response) == (403, "membership_required")
+    assert get_status_and_code(response) == (403, "membership_required")

@@ -5,7 +5,6 @@ from tests.contributions.factories import get_contribution_path, log_contributio
 from tests.events.steps import (
     delete_rsvp,
     fetch_event,
-    get_refusal,
     list_display_names,
     list_field,
     post_cancellation,
@@ -14,6 +13,7 @@ from tests.events.steps import (
 )
 from tests.groups.factories import add_member
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -66,14 +66,17 @@ async def test_roster_states_check_in_time_in_campaign_time_zone(client, host_cl
 
 
 async def test_member_cannot_read_roster(member_client, live_event):
-    assert get_refusal(await member_client.get(get_roster_path(live_event))) == (403, "organizer_required")
+    assert get_status_and_code(await member_client.get(get_roster_path(live_event))) == (
+        403,
+        "organizer_required",
+    )
 
 
 @pytest.mark.parametrize("send_request", [put_roster_check_in, delete_roster_check_in])
 async def test_member_cannot_change_roster(member_client, live_event, send_request):
     response = await send_request(member_client, live_event.id, member_client.user)
 
-    assert get_refusal(response) == (403, "organizer_required")
+    assert get_status_and_code(response) == (403, "organizer_required")
 
 
 async def test_organizer_checks_in_member_until_24_hours_after_end(
@@ -92,13 +95,13 @@ async def test_roster_closes_24_hours_after_end(member_client, host_client, live
 
     response = await send_request(host_client, live_event.id, member_client.user)
 
-    assert get_refusal(response) == (409, "roster_closed")
+    assert get_status_and_code(response) == (409, "roster_closed")
 
 
 async def test_manual_check_in_refuses_time_before_window(member_client, host_client, scheduled_event):
     response = await put_roster_check_in(host_client, scheduled_event.id, member_client.user)
 
-    assert get_refusal(response) == (409, "check_in_too_early")
+    assert get_status_and_code(response) == (409, "check_in_too_early")
 
 
 async def test_manual_check_in_refuses_cancelled_event(member_client, host_client, live_event):
@@ -106,11 +109,11 @@ async def test_manual_check_in_refuses_cancelled_event(member_client, host_clien
 
     response = await put_roster_check_in(host_client, live_event.id, member_client.user)
 
-    assert get_refusal(response) == (409, "event_cancelled")
+    assert get_status_and_code(response) == (409, "event_cancelled")
 
 
 async def test_manual_check_in_refuses_user_outside_roster(client, host_client, live_event):
-    assert get_refusal(await put_roster_check_in(host_client, live_event.id, client.user)) == (
+    assert get_status_and_code(await put_roster_check_in(host_client, live_event.id, client.user)) == (
         404,
         "not_found",
     )

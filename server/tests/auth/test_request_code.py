@@ -6,6 +6,7 @@ from stoopsweep.auth import sign_in_codes
 from stoopsweep.auth.models import SignInCode
 from tests.auth.steps import EMAIL, request_code
 from tests.support.database import fetch_scalars
+from tests.support.responses import get_status_and_code
 
 
 async def test_email_is_trimmed_and_lower_cased(anonymous_client, email_sender):
@@ -33,7 +34,7 @@ async def test_phone_number_is_normalized_to_e164(anonymous_client, sms_sender, 
 async def test_malformed_identifier_is_refused(anonymous_client, identifier, expected_code):
     response = await anonymous_client.post("/auth/request", json={"identifier": identifier})
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_status_and_code(response) == (422, expected_code)
 
 
 async def test_response_is_identical_for_known_and_unknown_identifiers(anonymous_client, client):

@@ -9,12 +9,13 @@ from stoopsweep.core.worker import run_job
 from tests.auth.steps import request_code, sign_in
 from tests.support.clients import ApiClient
 from tests.support.database import fetch_scalars
+from tests.support.responses import get_status_and_code
 
 
 async def test_request_without_token_is_unauthorized(anonymous_client):
     response = await anonymous_client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_status_and_code(response) == (401, "unauthorized")
 
 
 async def test_token_signed_with_another_key_is_unauthorized(app, client):

@@ -2,6 +2,7 @@ import asyncio
 from collections import Counter
 
 from tests.auth.steps import EMAIL, request_code, sign_in, verify_code
+from tests.support.responses import get_status_and_code
 from tests.users.factories import create_user
 
 
@@ -36,7 +37,7 @@ async def test_incorrect_code_is_refused(anonymous_client, email_sender):
 
     response = await verify_code(anonymous_client, build_incorrect_code(code))
 
-    assert (response.status_code, response.json()["code"]) == (422, "sign_in_code_incorrect")
+    assert get_status_and_code(response) == (422, "sign_in_code_incorrect")
 
 
 async def test_code_expires_after_ten_minutes(anonymous_client, email_sender, clock):
@@ -74,7 +75,7 @@ async def test_correct_code_is_locked_after_five_failed_attempts(anonymous_clien
 
     response = await verify_code(anonymous_client, code)
 
-    assert (response.status_code, response.json()["code"]) == (429, "sign_in_code_locked")
+    assert get_status_and_code(response) == (429, "sign_in_code_locked")
 
 
 async def test_concurrent_failed_attempts_are_all_counted(anonymous_client, email_sender):

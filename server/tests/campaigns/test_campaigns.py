@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from tests.campaigns.factories import create_campaign
+from tests.support.responses import get_status_and_code
 
 
 async def list_campaign_names(client):
@@ -59,4 +60,4 @@ async def test_join_campaign_refuses_ended_campaign(client, runtime, clock):
 
     response = await client.post(f"/campaigns/{ended_campaign.id}/join")
 
-    assert (response.status_code, response.json()["code"]) == (409, "campaign_ended")
+    assert get_status_and_code(response) == (409, "campaign_ended")

@@ -6,6 +6,7 @@ import pytest
 from tests.contributions.factories import log_contribution, post_contribution
 from tests.geo.factories import OUTSIDE_POINT, create_park_slope_streets
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 from tests.support.sockets import receive_message
 
 
@@ -39,7 +40,7 @@ async def test_pin_outside_the_region_is_refused(client, campaign, point):
 async def test_pin_requires_bags_or_pounds(client, campaign, amount):
     response = await post_contribution(client, campaign, bags=amount, pounds=amount)
 
-    assert (response.status_code, response.json()["code"]) == (422, "amount_required")
+    assert get_status_and_code(response) == (422, "amount_required")
 
 
 @pytest.mark.parametrize(

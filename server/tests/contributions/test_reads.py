@@ -1,6 +1,5 @@
 import pytest
 
-from stoopsweep.users.models import UserBlock
 from tests.campaigns.factories import create_campaign
 from tests.contributions.factories import (
     check_in_user,
@@ -11,7 +10,8 @@ from tests.contributions.factories import (
 from tests.events.factories import create_event
 from tests.groups.factories import add_member, create_group
 from tests.media.factories import upload_photo
-from tests.support.database import insert_row, update_row
+from tests.support.database import update_row
+from tests.users.factories import create_block
 
 ANONYMOUS_FIELDS = {
     "userId": None,
@@ -108,10 +108,8 @@ async def test_hidden_event_is_omitted(runtime, other_client, clock, event, path
     assert (contribution["eventId"], contribution["eventTitle"]) == (None, None)
 
 
-async def test_contribution_of_a_blocked_user_is_not_found(runtime, client, other_client, clock, path):
-    await insert_row(
-        runtime, UserBlock(blocker_id=other_client.user.id, blocked_id=client.user.id, created_at=clock.now)
-    )
+async def test_contribution_of_a_blocked_user_is_not_found(runtime, client, other_client, path):
+    await create_block(runtime, blocker=other_client.user, blocked=client.user)
 
     assert (await other_client.get(path)).status_code == 404
 

@@ -14,6 +14,7 @@ from tests.contributions.factories import (
 from tests.media.factories import post_media
 from tests.stats.queries import fetch_balance, fetch_ledger
 from tests.support.database import fetch_scalars, update_row
+from tests.support.responses import get_status_and_code
 
 
 async def test_retry_after_a_lost_response_saves_one_row_and_one_photo(runtime, client, campaign):
@@ -74,7 +75,7 @@ async def test_id_of_another_user_is_a_conflict(client, other_client, campaign):
 
     response = await post_contribution(other_client, campaign, id=contribution["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_status_and_code(response) == (409, "id_conflict")
 
 
 async def test_one_of_several_concurrent_users_gets_the_id(create_client, campaign):

@@ -11,7 +11,8 @@ from stoopsweep.campaigns import service as campaign_service
 from stoopsweep.core import runtime as runtime_module
 from tests.activity.steps import fetch_feed_values
 from tests.contributions.factories import log_contribution
-from tests.events.steps import get_refusal, post_code_check_in
+from tests.events.steps import post_code_check_in
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -37,7 +38,7 @@ async def test_cleanup_reaches_the_feed_without_redis(client, other_client, camp
 async def test_rate_limited_request_is_unavailable_without_redis(client, live_event):
     response = await post_code_check_in(client, live_event.id)
 
-    assert get_refusal(response) == (503, "service_unavailable")
+    assert get_status_and_code(response) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize("condition", ["deadlock_detected", "too_many_connections", "cannot_connect_now"])
@@ -47,7 +48,7 @@ async def test_transient_database_error_is_unavailable(client, monkeypatch, cond
 
     monkeypatch.setattr(campaign_service, "list_active_campaigns", raise_condition)
 
-    assert get_refusal(await client.get("/campaigns")) == (503, "service_unavailable")
+    assert get_status_and_code(await client.get("/campaigns")) == (503, "service_unavailable")
 
 
 async def test_exhausted_connection_pool_is_unavailable(app, runtime, client):
@@ -58,4 +59,4 @@ async def test_exhausted_connection_pool_is_unavailable(app, runtime, client):
         response = await client.get("/me")
     await engine.dispose()
 
-    assert get_refusal(response) == (503, "service_unavailable")
+    assert get_status_and_code(response) == (503, "service_unavailable")

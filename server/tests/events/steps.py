@@ -1,10 +1,6 @@
 from tests.events.factories import JOIN_CODE, build_event_fields, build_event_payload
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 async def post_event(client, group, **values):
     return await client.post("/events", json=build_event_payload(group, **values))
 

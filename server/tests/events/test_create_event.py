@@ -4,10 +4,11 @@ import re
 import pytest
 
 from tests.events.factories import build_event_payload
-from tests.events.steps import get_refusal, list_group_field, post_event
+from tests.events.steps import list_group_field, post_event
 from tests.geo.factories import OUTSIDE_POINT
 from tests.groups.factories import add_member
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 
 async def test_create_event_reads_wall_clock_time_in_campaign_time_zone(host_client, host_group):
@@ -91,7 +92,7 @@ async def test_create_event_refuses_end_in_past(host_client, host_group):
         host_client, host_group, startDate="2027-01-13", startTime="08:00", endTime="10:00"
     )
 
-    assert get_refusal(response) == (422, "event_in_past")
+    assert get_status_and_code(response) == (422, "event_in_past")
 
 
 async def test_create_event_refuses_position_outside_region(host_client, host_group):
@@ -103,13 +104,13 @@ async def test_create_event_refuses_position_outside_region(host_client, host_gr
 async def test_create_event_refuses_member_who_is_not_organizer(client, runtime, host_group):
     await add_member(runtime, host_group, client.user)
 
-    assert get_refusal(await post_event(client, host_group)) == (403, "organizer_required")
+    assert get_status_and_code(await post_event(client, host_group)) == (403, "organizer_required")
 
 
 async def test_create_event_refuses_ended_campaign(host_client, host_group, runtime, campaign, clock):
     await update_row(runtime, campaign, ends_at=clock.now)
 
-    assert get_refusal(await post_event(host_client, host_group)) == (409, "campaign_ended")
+    assert get_status_and_code(await post_event(host_client, host_group)) == (409, "campaign_ended")
 
 
 async def test_concurrent_retries_create_one_series(host_client, host_group):
@@ -125,4 +126,4 @@ async def test_create_event_refuses_id_of_another_user(host_client, client, host
     payload = build_event_payload(host_group)
     await host_client.post("/events", json=payload)
 
-    assert get_refusal(await client.post("/events", json=payload)) == (409, "id_conflict")
+    assert get_status_and_code(await client.post("/events", json=payload)) == (409, "id_conflict")

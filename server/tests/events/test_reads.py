@@ -2,13 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from stoopsweep.users.models import UserBlock
 from tests.campaigns.factories import create_campaign
 from tests.events.factories import create_check_in, create_event
 from tests.events.steps import (
     delete_rsvp,
     fetch_event,
-    get_refusal,
     list_display_names,
     list_field,
     list_group_field,
@@ -17,7 +15,9 @@ from tests.events.steps import (
     post_rsvp,
 )
 from tests.groups.factories import add_member, create_group
-from tests.support.database import insert_row, update_row
+from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
+from tests.users.factories import create_block
 
 
 async def list_event_titles(client, campaign):
@@ -74,13 +74,9 @@ async def test_cancelled_event_is_listed_only_for_respondents(
     assert await list_event_titles(other_client, campaign) == []
 
 
-async def test_list_events_omits_event_of_blocked_creator(
-    client, host_client, host_group, runtime, campaign, clock
-):
+async def test_list_events_omits_event_of_blocked_creator(client, host_client, host_group, runtime, campaign):
     await post_event(host_client, host_group)
-    await insert_row(
-        runtime, UserBlock(blocker_id=client.user.id, blocked_id=host_client.user.id, created_at=clock.now)
-    )
+    await create_block(runtime, blocker=client.user, blocked=host_client.user)
 
     assert await list_event_titles(client, campaign) == []
 
@@ -98,17 +94,17 @@ async def test_members_only_event_is_listed_only_for_members(
 async def test_non_member_cannot_read_members_only_event(client, members_only_event, subpath):
     response = await client.get(f"/events/{members_only_event.id}{subpath}")
 
-    assert get_refusal(response) == (403, "membership_required")
+    assert get_status_and_code(response) == (403, "membership_required")
 
 
 async def test_non_member_cannot_respond_to_members_only_event(client, members_only_event):
-    assert get_refusal(await post_rsvp(client, members_only_event.id)) == (403, "membership_required")
+    assert get_status_and_code(await post_rsvp(client, members_only_event.id)) == (403, "membership_required")
 
 
 async def test_non_member_cannot_list_events_of_members_only_group(client, members_only_group):
     response = await client.get(f"/groups/{members_only_group.id}/events", params={"period": "past"})
 
-    assert get_refusal(response) == (403, "membership_required")
+    assert get_status_and_code(response) == (403, "membership_required")
 
 
 async def test_hidden_event_is_unreadable(host_client, runtime, campaign, live_event, clock):
@@ -182,11 +178,9 @@ async def test_attendees_omit_waitlist(client, other_client, runtime, scheduled_
     assert await list_display_names(client, f"/events/{scheduled_event.id}/attendees") == ["Ada"]
 
 
-async def test_attendees_omit_blocked_user(client, other_client, runtime, scheduled_event, clock):
+async def test_attendees_omit_blocked_user(client, other_client, runtime, scheduled_event):
     await post_rsvp(other_client, scheduled_event.id)
-    await insert_row(
-        runtime, UserBlock(blocker_id=client.user.id, blocked_id=other_client.user.id, created_at=clock.now)
-    )
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await list_display_names(client, f"/events/{scheduled_event.id}/attendees") == []
 

@@ -9,12 +9,12 @@ from tests.events.steps import (
     delete_rsvp,
     fetch_event,
     fetch_rsvp_status,
-    get_refusal,
     post_cancellation,
     post_rsvp,
     put_event,
 )
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -52,19 +52,19 @@ async def test_cancelled_rsvp_frees_spots_of_whole_party(host_client, full_event
 async def test_rsvp_refuses_ended_event(client, live_event, clock):
     clock.advance_time(hours=3)
 
-    assert get_refusal(await post_rsvp(client, live_event.id)) == (409, "event_ended")
+    assert get_status_and_code(await post_rsvp(client, live_event.id)) == (409, "event_ended")
 
 
 async def test_rsvp_refuses_cancelled_event(client, host_client, scheduled_event):
     await post_cancellation(host_client, scheduled_event.id)
 
-    assert get_refusal(await post_rsvp(client, scheduled_event.id)) == (409, "event_cancelled")
+    assert get_status_and_code(await post_rsvp(client, scheduled_event.id)) == (409, "event_cancelled")
 
 
 async def test_rsvp_refuses_ended_campaign(client, runtime, campaign, scheduled_event, clock):
     await update_row(runtime, campaign, ends_at=clock.now)
 
-    assert get_refusal(await post_rsvp(client, scheduled_event.id)) == (409, "campaign_ended")
+    assert get_status_and_code(await post_rsvp(client, scheduled_event.id)) == (409, "campaign_ended")
 
 
 async def test_20_concurrent_rsvps_fill_one_free_spot(create_client, host_client, full_event):
@@ -85,13 +85,13 @@ async def test_party_larger_than_free_spots_is_waitlisted_whole(client, host_cli
 
 
 async def test_rsvp_refuses_party_larger_than_capacity(client, full_event):
-    assert get_refusal(await post_rsvp(client, full_event.id, guest_count=3)) == (409, "event_full")
+    assert get_status_and_code(await post_rsvp(client, full_event.id, guest_count=3)) == (409, "event_full")
 
 
 async def test_extra_guest_beyond_capacity_is_refused_and_keeps_spot(host_client, full_event):
     response = await post_rsvp(host_client, full_event.id, guest_count=3)
 
-    assert get_refusal(response) == (409, "event_full")
+    assert get_status_and_code(response) == (409, "event_full")
     assert await fetch_rsvp_status(host_client, full_event.id) == "going"
 
 

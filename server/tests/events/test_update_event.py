@@ -1,8 +1,9 @@
 from stoopsweep.groups.models import MembershipRole
 from tests.events.factories import create_event
-from tests.events.steps import get_refusal, post_cancellation, put_event
+from tests.events.steps import post_cancellation, put_event
 from tests.geo.factories import GOWANUS_POINT, OUTSIDE_POINT
 from tests.groups.factories import add_member
+from tests.support.responses import get_status_and_code
 
 
 async def test_any_organizer_of_group_edits_event(client, runtime, host_group, scheduled_event):
@@ -36,7 +37,7 @@ async def test_update_event_extends_live_event(host_client, live_event, clock):
 async def test_update_event_refuses_position_outside_region(host_client, scheduled_event):
     response = await put_event(host_client, scheduled_event.id, **OUTSIDE_POINT)
 
-    assert get_refusal(response) == (422, "outside_region")
+    assert get_status_and_code(response) == (422, "outside_region")
 
 
 async def test_update_event_refuses_new_date_after_check_in(host_client, runtime, host_group):
@@ -44,37 +45,40 @@ async def test_update_event_refuses_new_date_after_check_in(host_client, runtime
 
     response = await put_event(host_client, event.id, startDate="2027-01-14")
 
-    assert get_refusal(response) == (422, "event_date_locked")
+    assert get_status_and_code(response) == (422, "event_date_locked")
 
 
 async def test_update_event_refuses_ended_event(host_client, live_event, clock):
     clock.advance_time(hours=3)
 
-    assert get_refusal(await put_event(host_client, live_event.id)) == (409, "event_ended")
+    assert get_status_and_code(await put_event(host_client, live_event.id)) == (409, "event_ended")
 
 
 async def test_update_event_refuses_cancelled_event(host_client, scheduled_event):
     await post_cancellation(host_client, scheduled_event.id)
 
-    assert get_refusal(await put_event(host_client, scheduled_event.id)) == (409, "event_cancelled")
+    assert get_status_and_code(await put_event(host_client, scheduled_event.id)) == (409, "event_cancelled")
 
 
 async def test_update_event_refuses_member(client, runtime, host_group, scheduled_event):
     await add_member(runtime, host_group, client.user)
 
-    assert get_refusal(await put_event(client, scheduled_event.id)) == (403, "organizer_required")
+    assert get_status_and_code(await put_event(client, scheduled_event.id)) == (403, "organizer_required")
 
 
 async def test_cancel_event_refuses_member(client, runtime, host_group, scheduled_event):
     await add_member(runtime, host_group, client.user)
 
-    assert get_refusal(await post_cancellation(client, scheduled_event.id)) == (403, "organizer_required")
+    assert get_status_and_code(await post_cancellation(client, scheduled_event.id)) == (
+        403,
+        "organizer_required",
+    )
 
 
 async def test_cancel_event_refuses_ended_event(host_client, live_event, clock):
     clock.advance_time(hours=3)
 
-    assert get_refusal(await post_cancellation(host_client, live_event.id)) == (409, "event_ended")
+    assert get_status_and_code(await post_cancellation(host_client, live_event.id)) == (409, "event_ended")
 
 
 async def test_61st_write_in_an_hour_is_rate_limited(host_client, scheduled_event):

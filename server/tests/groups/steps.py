@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from stoopsweep.core.context import open_context
 from stoopsweep.group_administration.service import remove_user_from_groups
+from tests.support.responses import list_all_items
 
 
 def build_group_payload(campaign, home_area, **values):
@@ -68,18 +69,6 @@ async def list_requester_names(client, group):
     return [item["user"]["displayName"] for item in response.json()["items"]]
 
 
-async def list_all_items(client, path, **params):
-    """Follow `nextCursor` through pages of two items."""
-    page = (await client.get(path, params={"limit": 2, **params})).json()
-    if page["nextCursor"] is None:
-        return page["items"]
-    return page["items"] + await list_all_items(client, path, **params | {"cursor": page["nextCursor"]})
-
-
 async def list_group_names(client, path, **params):
     items = await list_all_items(client, path, campaignId=str(client.user.active_campaign_id), **params)
     return [item["name"] for item in items]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

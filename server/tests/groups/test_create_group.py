@@ -4,7 +4,8 @@ import pytest
 
 from tests.campaigns.factories import create_campaign
 from tests.groups.factories import create_home_area
-from tests.groups.steps import build_group_payload, get_error, list_group_names
+from tests.groups.steps import build_group_payload, list_group_names
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -64,7 +65,7 @@ async def test_concurrent_replays_create_one_group(client, payload):
 async def test_id_of_another_users_group_is_a_conflict(client, other_client, payload):
     await client.post("/groups", json=payload)
 
-    assert get_error(await other_client.post("/groups", json=payload)) == (409, "id_conflict")
+    assert get_status_and_code(await other_client.post("/groups", json=payload)) == (409, "id_conflict")
 
 
 async def test_duplicate_name_in_one_area_is_refused(client, campaign, areas, payload):
@@ -72,7 +73,7 @@ async def test_duplicate_name_in_one_area_is_refused(client, campaign, areas, pa
 
     duplicate = build_group_payload(campaign, areas.park_slope, name="canal-keepers")
 
-    assert get_error(await client.post("/groups", json=duplicate)) == (422, "group_name_taken")
+    assert get_status_and_code(await client.post("/groups", json=duplicate)) == (422, "group_name_taken")
 
 
 async def test_same_name_in_another_area_is_accepted(client, campaign, areas, payload):
@@ -97,4 +98,4 @@ async def test_ended_campaign_accepts_no_group(client, runtime, clock):
 
     response = await client.post("/groups", json=build_group_payload(ended_campaign, area))
 
-    assert get_error(response) == (409, "campaign_ended")
+    assert get_status_and_code(response) == (409, "campaign_ended")

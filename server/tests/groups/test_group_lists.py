@@ -3,11 +3,11 @@ from decimal import Decimal
 import pytest
 
 from stoopsweep.stats.models import GroupScore
-from stoopsweep.users.models import UserBlock
 from tests.campaigns.factories import create_campaign
 from tests.groups.factories import create_group
 from tests.groups.steps import get_group, join_group, list_group_names
 from tests.support.database import insert_row, update_row
+from tests.users.factories import create_block
 
 SUGGESTIONS_PATH = "/me/suggested-groups"
 
@@ -85,10 +85,8 @@ async def test_lists_omit_group_of_another_campaign(client, runtime, path):
     assert await list_group_names(client, path) == []
 
 
-async def test_search_omits_group_of_blocked_creator(client, other_client, runtime, clock, open_group):
-    await insert_row(
-        runtime, UserBlock(blocker_id=other_client.user.id, blocked_id=client.user.id, created_at=clock.now)
-    )
+async def test_search_omits_group_of_blocked_creator(client, other_client, runtime, open_group):
+    await create_block(runtime, blocker=other_client.user, blocked=client.user)
 
     assert await list_group_names(other_client, "/groups") == []
 

@@ -4,9 +4,10 @@ import pytest
 
 from stoopsweep.groups import memberships
 from tests.groups.factories import add_member
-from tests.groups.steps import answer_request, get_error, get_group, join_group, list_requester_names
+from tests.groups.steps import answer_request, get_group, join_group, list_requester_names
 from tests.notifications.steps import list_notification_titles
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -103,7 +104,7 @@ async def test_repeated_answer_notifies_the_requester_once(
 async def test_user_without_a_request_cannot_be_approved(client, other_client, school_group):
     response = await answer_request(client, school_group, other_client.user, "approve")
 
-    assert get_error(response) == (404, "join_request_not_found")
+    assert get_status_and_code(response) == (404, "join_request_not_found")
 
 
 async def test_approved_request_cannot_be_declined(client, requester, school_group):
@@ -111,7 +112,7 @@ async def test_approved_request_cannot_be_declined(client, requester, school_gro
 
     response = await answer_request(client, school_group, requester.user, "decline")
 
-    assert get_error(response) == (404, "join_request_not_found")
+    assert get_status_and_code(response) == (404, "join_request_not_found")
 
 
 @pytest.mark.parametrize("answer", ["approve", "decline"])
@@ -121,7 +122,7 @@ async def test_member_cannot_answer_a_request(requester, create_client, runtime,
 
     response = await answer_request(member, school_group, requester.user, answer)
 
-    assert get_error(response) == (403, "organizer_required")
+    assert get_status_and_code(response) == (403, "organizer_required")
 
 
 async def test_member_cannot_list_requests(other_client, runtime, school_group):
@@ -129,13 +130,13 @@ async def test_member_cannot_list_requests(other_client, runtime, school_group):
 
     response = await other_client.get(f"/groups/{school_group.id}/join-requests")
 
-    assert get_error(response) == (403, "organizer_required")
+    assert get_status_and_code(response) == (403, "organizer_required")
 
 
 async def test_pending_request_counts_against_the_group_limit(requester, open_group, monkeypatch):
     monkeypatch.setattr(memberships, "MAX_GROUPS_PER_USER", 1)
 
-    assert get_error(await join_group(requester, open_group)) == (409, "group_limit_reached")
+    assert get_status_and_code(await join_group(requester, open_group)) == (409, "group_limit_reached")
 
 
 async def test_21st_request_in_an_hour_is_rate_limited(other_client, school_group):
@@ -143,7 +144,7 @@ async def test_21st_request_in_an_hour_is_rate_limited(other_client, school_grou
         await join_group(other_client, school_group)
         await other_client.delete(f"/groups/{school_group.id}/join-request")
 
-    assert get_error(await join_group(other_client, school_group)) == (429, "rate_limited")
+    assert get_status_and_code(await join_group(other_client, school_group)) == (429, "rate_limited")
 
 
 async def test_group_of_an_ended_campaign_cannot_be_joined(
@@ -151,4 +152,4 @@ async def test_group_of_an_ended_campaign_cannot_be_joined(
 ):
     await update_row(runtime, campaign, ends_at=clock.now)
 
-    assert get_error(await join_group(other_client, open_group)) == (409, "campaign_ended")
+    assert get_status_and_code(await join_group(other_client, open_group)) == (409, "campaign_ended")

@@ -1,9 +1,9 @@
 import pytest
 
-from tests.activity.steps import block_user
 from tests.groups.factories import add_member
-from tests.groups.steps import get_error, get_group, join_group, list_all_items, list_member_names
-from tests.users.factories import create_user
+from tests.groups.steps import get_group, join_group, list_member_names
+from tests.support.responses import get_status_and_code, list_all_items
+from tests.users.factories import create_block, create_user
 
 
 @pytest.fixture
@@ -42,7 +42,7 @@ async def test_requester_cannot_list_the_members_of_an_approval_group(other_clie
 
     response = await other_client.get(f"/groups/{school_group.id}/members")
 
-    assert get_error(response) == (403, "membership_required")
+    assert get_status_and_code(response) == (403, "membership_required")
 
 
 async def test_approval_group_has_no_member_preview_for_a_non_member(other_client, school_group):
@@ -52,7 +52,7 @@ async def test_approval_group_has_no_member_preview_for_a_non_member(other_clien
 
 
 async def test_blocked_member_is_omitted_from_list_and_preview(other_client, runtime, open_group, member):
-    await block_user(runtime, blocker=other_client.user, blocked=member)
+    await create_block(runtime, blocker=other_client.user, blocked=member)
 
     preview = (await get_group(other_client, open_group))["memberPreview"]
 
@@ -61,6 +61,6 @@ async def test_blocked_member_is_omitted_from_list_and_preview(other_client, run
 
 
 async def test_organizer_still_sees_a_member_whom_they_blocked(client, runtime, open_group, member):
-    await block_user(runtime, blocker=client.user, blocked=member)
+    await create_block(runtime, blocker=client.user, blocked=member)
 
     assert await list_member_names(client, open_group) == ["Ada", "Zoë Núñez"]

@@ -2,16 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.groups.steps import (
-    answer_request,
-    get_error,
-    get_group,
-    join_group,
-    leave_group,
-    remove_member,
-    set_role,
-)
+from tests.groups.steps import answer_request, get_group, join_group, leave_group, remove_member, set_role
 from tests.notifications.steps import list_notification_titles
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -58,15 +51,21 @@ async def test_approval_clears_an_earlier_removal(client, member, open_group):
 
 
 async def test_last_organizer_cannot_leave(client, member, open_group):
-    assert get_error(await leave_group(client, open_group)) == (409, "last_organizer")
+    assert get_status_and_code(await leave_group(client, open_group)) == (409, "last_organizer")
 
 
 async def test_last_organizer_cannot_step_down(client, member, open_group):
-    assert get_error(await set_role(client, open_group, client.user, "member")) == (409, "last_organizer")
+    assert get_status_and_code(await set_role(client, open_group, client.user, "member")) == (
+        409,
+        "last_organizer",
+    )
 
 
 async def test_last_organizer_cannot_remove_themselves(client, member, open_group):
-    assert get_error(await remove_member(client, open_group, client.user)) == (409, "last_organizer")
+    assert get_status_and_code(await remove_member(client, open_group, client.user)) == (
+        409,
+        "last_organizer",
+    )
 
 
 async def test_organizer_leaves_after_promoting_a_member(client, second_organizer, open_group):
@@ -102,29 +101,32 @@ async def test_creator_can_undo_a_promotion(client, second_organizer, open_group
 async def test_other_organizer_cannot_demote_the_creator(client, second_organizer, open_group):
     response = await set_role(second_organizer, open_group, client.user, "member")
 
-    assert get_error(response) == (403, "group_creator_protected")
+    assert get_status_and_code(response) == (403, "group_creator_protected")
 
 
 async def test_other_organizer_cannot_remove_the_creator(client, second_organizer, open_group):
     response = await remove_member(second_organizer, open_group, client.user)
 
-    assert get_error(response) == (403, "group_creator_protected")
+    assert get_status_and_code(response) == (403, "group_creator_protected")
 
 
 async def test_member_cannot_promote(member, open_group):
     response = await set_role(member, open_group, member.user, "organizer")
 
-    assert get_error(response) == (403, "organizer_required")
+    assert get_status_and_code(response) == (403, "organizer_required")
 
 
 async def test_member_cannot_remove(client, member, open_group):
-    assert get_error(await remove_member(member, open_group, client.user)) == (403, "organizer_required")
+    assert get_status_and_code(await remove_member(member, open_group, client.user)) == (
+        403,
+        "organizer_required",
+    )
 
 
 async def test_non_member_cannot_be_promoted(client, other_client, open_group):
     response = await set_role(client, open_group, other_client.user, "organizer")
 
-    assert get_error(response) == (404, "member_not_found")
+    assert get_status_and_code(response) == (404, "member_not_found")
 
 
 async def test_only_the_sole_organizer_is_reported_as_last(client, member, open_group):

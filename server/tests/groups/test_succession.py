@@ -3,13 +3,13 @@ from tests.groups.factories import add_member
 from tests.groups.steps import (
     close_group,
     delete_group_records,
-    get_error,
     get_group,
     join_group,
     list_group_names,
     list_requester_names,
 )
 from tests.notifications.steps import list_notification_titles
+from tests.support.responses import get_status_and_code
 from tests.users.factories import create_user
 
 
@@ -72,7 +72,7 @@ async def test_closed_group_cannot_be_found(client, open_group):
 async def test_closed_group_cannot_be_joined(client, other_client, open_group):
     await close_group(client, open_group)
 
-    assert get_error(await join_group(other_client, open_group)) == (409, "group_closed")
+    assert get_status_and_code(await join_group(other_client, open_group)) == (409, "group_closed")
 
 
 async def test_closing_declines_pending_requests(client, other_client, school_group):
@@ -86,8 +86,8 @@ async def test_closing_declines_pending_requests(client, other_client, school_gr
 async def test_group_with_other_members_cannot_be_closed(client, other_client, open_group):
     await join_group(other_client, open_group)
 
-    assert get_error(await close_group(client, open_group)) == (409, "group_has_members")
+    assert get_status_and_code(await close_group(client, open_group)) == (409, "group_has_members")
 
 
 async def test_non_organizer_cannot_close_a_group(other_client, open_group):
-    assert get_error(await close_group(other_client, open_group)) == (403, "organizer_required")
+    assert get_status_and_code(await close_group(other_client, open_group)) == (403, "organizer_required")

@@ -1,12 +1,12 @@
 from tests.groups.factories import add_member
 from tests.groups.steps import (
-    get_error,
     join_group,
     list_member_names,
     list_requester_names,
     remove_member,
     update_group,
 )
+from tests.support.responses import get_status_and_code
 
 
 async def test_organizer_edits_the_group(client, open_group, areas):
@@ -22,11 +22,17 @@ async def test_organizer_edits_the_group(client, open_group, areas):
 async def test_member_cannot_edit_the_group(other_client, open_group):
     await join_group(other_client, open_group)
 
-    assert get_error(await update_group(other_client, open_group, name="Mine")) == (403, "organizer_required")
+    assert get_status_and_code(await update_group(other_client, open_group, name="Mine")) == (
+        403,
+        "organizer_required",
+    )
 
 
 async def test_group_cannot_take_the_name_of_another_in_its_area(client, open_group, school_group):
-    assert get_error(await update_group(client, open_group, name="ECO club")) == (422, "group_name_taken")
+    assert get_status_and_code(await update_group(client, open_group, name="ECO club")) == (
+        422,
+        "group_name_taken",
+    )
 
 
 async def test_opening_a_group_approves_its_pending_requests(client, other_client, school_group):

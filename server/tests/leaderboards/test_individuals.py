@@ -1,10 +1,10 @@
 import pytest
 
 from stoopsweep.core.pagination import encode_cursor
-from stoopsweep.users.models import UserBlock
 from tests.contributions.factories import log_contribution
 from tests.leaderboards.steps import create_competitors, get_leaderboard, list_entries, request_leaderboard
-from tests.support.database import insert_row, update_row
+from tests.support.database import update_row
+from tests.users.factories import create_block
 
 
 async def test_users_are_ordered_by_points(client, other_client, campaign):
@@ -81,13 +81,11 @@ async def test_score_is_independent_of_the_balance(client, campaign, runtime):
     assert await list_entries(client, campaign) == [(1, "Ada", 30)]
 
 
-async def test_blocked_user_is_omitted_without_changing_ranks(client, other_client, campaign, runtime, clock):
+async def test_blocked_user_is_omitted_without_changing_ranks(client, other_client, campaign, runtime):
     await log_contribution(client, campaign, bags=2)
     await log_contribution(other_client, campaign, bags=3)
 
-    await insert_row(
-        runtime, UserBlock(blocker_id=client.user.id, blocked_id=other_client.user.id, created_at=clock.now)
-    )
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert await list_entries(client, campaign) == [(2, "Ada", 20)]
 

@@ -25,3 +25,7 @@ async def upload_photo(client):
 
 async def put_avatar(client, photo_url):
     return await client.put("/me/avatar", json={"photoUrl": photo_url})
+
+
+def count_photo_files(media_directory):
+    return len(list(media_directory.rglob("*.jpg")))

@@ -11,6 +11,7 @@ from tests.contributions.factories import (
 )
 from tests.media.factories import upload_photo
 from tests.stats.queries import fetch_balance
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -48,7 +49,7 @@ async def test_repeated_url_is_attached_once(client, campaign, url):
 async def test_upload_of_another_user_is_refused_and_nothing_is_saved(other_client, campaign, url):
     response = await post_contribution(other_client, campaign, photoUrls=[url])
 
-    assert (response.status_code, response.json()["code"]) == (422, "photo_not_found")
+    assert get_status_and_code(response) == (422, "photo_not_found")
     assert await fetch_balance(other_client) == 0
 
 

@@ -1,4 +1,5 @@
 from tests.media.factories import put_avatar, upload_photo
+from tests.support.responses import get_status_and_code
 
 
 async def test_avatar_is_the_thumbnail_of_the_upload(client):
@@ -38,4 +39,4 @@ async def test_removed_avatar_is_no_longer_served(client):
 async def test_another_users_upload_is_refused(client, other_client):
     response = await put_avatar(client, await upload_photo(other_client))
 
-    assert (response.status_code, response.json()["code"]) == (422, "photo_not_found")
+    assert get_status_and_code(response) == (422, "photo_not_found")

@@ -3,11 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.account_deletion.steps import delete_account
-from tests.media.factories import post_media
-
-
-def count_files(directory):
-    return len(list(directory.rglob("*.jpg")))
+from tests.media.factories import count_photo_files, post_media
 
 
 @pytest.fixture
@@ -30,11 +26,14 @@ async def interrupted_media_id(runtime, client, monkeypatch):
 async def test_retry_completes_an_interrupted_upload(client, interrupted_media_id, media_directory):
     media = (await post_media(client, media_id=interrupted_media_id)).json()
 
-    assert ((await client.get(media["thumbnailUrl"])).status_code, count_files(media_directory)) == (200, 2)
+    assert ((await client.get(media["thumbnailUrl"])).status_code, count_photo_files(media_directory)) == (
+        200,
+        2,
+    )
 
 
 @pytest.mark.usefixtures("interrupted_media_id")
 async def test_account_deletion_erases_the_file_of_an_interrupted_upload(client, media_directory):
     await delete_account(client)
 
-    assert count_files(media_directory) == 0
+    assert count_photo_files(media_directory) == 0

@@ -7,11 +7,8 @@ import pytest
 from stoopsweep.core.worker import run_job
 from stoopsweep.media.tasks import purge_media
 from tests.contributions.factories import get_contribution_path, log_contribution
-from tests.media.factories import post_media, upload_photo
-
-
-def count_files(media_directory):
-    return len(list(media_directory.rglob("*.jpg")))
+from tests.media.factories import count_photo_files, post_media, upload_photo
+from tests.support.responses import get_status_and_code
 
 
 @pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
@@ -43,7 +40,7 @@ async def test_concurrent_replays_store_one_photo(client, media_directory):
     responses = await asyncio.gather(*(post_media(client, media_id=media_id) for _ in range(5)))
 
     assert len({response.json()["url"] for response in responses}) == 1
-    assert count_files(media_directory) == 2
+    assert count_photo_files(media_directory) == 2
 
 
 async def test_id_of_another_user_is_a_conflict(client, other_client):
@@ -52,7 +49,7 @@ async def test_id_of_another_user_is_a_conflict(client, other_client):
 
     response = await post_media(other_client, media_id=media_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_status_and_code(response) == (409, "id_conflict")
 
 
 async def test_refusal_of_a_non_image_names_the_field(client):
@@ -83,7 +80,7 @@ async def test_unattached_upload_is_kept_for_7_days(
 
     await run_job(runtime, purge_media, {})
 
-    assert count_files(media_directory) == expected_file_count
+    assert count_photo_files(media_directory) == expected_file_count
 
 
 async def test_replay_restarts_the_retention_period(runtime, client, clock):
@@ -122,4 +119,4 @@ async def test_files_of_a_deleted_contribution_are_purged(runtime, client, campa
 
     await run_job(runtime, purge_media, {})
 
-    assert count_files(media_directory) == 0
+    assert count_photo_files(media_directory) == 0

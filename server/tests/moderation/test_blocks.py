@@ -1,9 +1,10 @@
 from tests.account_deletion.steps import delete_account
 from tests.contributions.factories import get_contribution_path
 from tests.events.steps import list_display_names, list_field
-from tests.groups.steps import join_group, list_all_items
+from tests.groups.steps import join_group
 from tests.moderation.steps import delete_block, put_block
 from tests.reports.factories import claim_report, fetch_report, submit_report
+from tests.support.responses import list_all_items
 
 
 async def test_blocked_users_cleanup_is_not_found(client, other_client, cleanup):

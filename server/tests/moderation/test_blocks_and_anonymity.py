@@ -2,15 +2,16 @@
 
 import pytest
 
-from tests.activity.steps import block_user, fetch_feed_values, fetch_marker_values
+from tests.activity.steps import fetch_feed_values, fetch_marker_values
 from tests.contributions.factories import get_contribution_path, log_contribution
 from tests.groups.factories import add_member
+from tests.users.factories import create_block
 
 
 @pytest.fixture
 async def cleanup(runtime, campaign, client, host_client, members_only_group):
     """A private group's cleanup, by a user whom `client` has blocked."""
-    await block_user(runtime, blocker=client.user, blocked=host_client.user)
+    await create_block(runtime, blocker=client.user, blocked=host_client.user)
     return await log_contribution(host_client, campaign, groupId=members_only_group.id)
 
 

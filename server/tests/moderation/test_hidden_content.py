@@ -9,8 +9,8 @@ from tests.events.steps import post_code_check_in, post_event, post_rsvp
 from tests.groups.steps import join_group
 from tests.media.factories import put_avatar, upload_photo
 from tests.milestones.steps import create_default_milestones
+from tests.moderation.route_scanner import RouteScanner, get_parameter_names_by_route
 from tests.moderation.steps import put_block
-from tests.moderation.sweep import Sweep, get_parameter_names_by_route
 from tests.reports.factories import claim_report, submit_report
 from tests.routes.factories import log_route
 from tests.totals.queries import find_mismatched_tables
@@ -28,7 +28,7 @@ class Item:
 @dataclass(frozen=True)
 class Scenario:
     items: dict[str, Item]
-    sweep: Sweep
+    scanner: RouteScanner
 
 
 async def upload_photo_urls(client):
@@ -77,25 +77,25 @@ async def scenario(runtime, campaign, areas, client, host_client, host_group, li
     }
     share_urls = [f"/share/groups/{host_group.id}", *(f"/share/events/{event_id}" for event_id in event_ids)]
     photo_urls = [*pin_urls, *route_urls, *report_urls, *avatar_urls]
-    return Scenario(items, Sweep(id_parameter_values, [*share_urls, *photo_urls]))
+    return Scenario(items, RouteScanner(id_parameter_values, [*share_urls, *photo_urls]))
 
 
 async def fetch_comparable_bodies(scenario, client):
     """Omit the points history, which gains a row for each correction."""
-    bodies = await scenario.sweep.fetch_bodies(client)
+    bodies = await scenario.scanner.fetch_bodies(client)
     return {url: body for (route, url), body in bodies.items() if route != "/me/points"}
 
 
-async def test_sweep_reaches_every_route_that_can_show_content(scenario, host_client):
-    reached_routes = {route for route, _ in await scenario.sweep.fetch_bodies(host_client)}
+async def test_scanner_reaches_every_route_that_can_show_content(scenario, host_client):
+    reached_routes = {route for route, _ in await scenario.scanner.fetch_bodies(host_client)}
 
     assert get_parameter_names_by_route().keys() - reached_routes == {"/redemptions/{redemption_id}"}
 
 
-async def test_sweep_finds_a_visible_cleanup(scenario, host_client):
+async def test_scanner_finds_a_visible_cleanup(scenario, host_client):
     pin_id = scenario.items["pin"].values[0]
 
-    assert await scenario.sweep.find_exposures([host_client], [pin_id]) == {
+    assert await scenario.scanner.find_leaks([host_client], [pin_id]) == {
         pin_id: {
             "/contributions/{contribution_id}",
             "/events/{event_id}/contributions",
@@ -111,14 +111,14 @@ async def test_sweep_finds_a_visible_cleanup(scenario, host_client):
 @pytest.mark.parametrize("item_name", ITEM_NAMES)
 async def test_hidden_item_leaves_every_route(scenario, client, host_client, run_command, item_name):
     item = scenario.items[item_name]
-    assert (await scenario.sweep.find_exposures([client], item.values)).keys() == set(item.values)
+    assert (await scenario.scanner.find_leaks([client], item.values)).keys() == set(item.values)
 
     await run_command("hide", item.kind, item.values[0])
 
-    assert await scenario.sweep.find_exposures([client], item.values) == {}
+    assert await scenario.scanner.find_leaks([client], item.values) == {}
     # The author's points history keeps the entry that explains the deduction.
     expected = {item.values[0]: {"/me/points"}} if item.kind == "cleanup" else {}
-    assert await scenario.sweep.find_exposures([host_client], item.values) == expected
+    assert await scenario.scanner.find_leaks([host_client], item.values) == expected
 
 
 async def test_hidden_cleanup_leaves_every_total(runtime, scenario, campaign, host_client, run_command):
@@ -147,4 +147,4 @@ async def test_blocked_user_appears_only_in_the_list_of_blocks(scenario, client,
 
     await put_block(client, host_client.user)
 
-    assert await scenario.sweep.find_exposures([client], ["Maya", *item_ids]) == {"Maya": {"/me/blocks"}}
+    assert await scenario.scanner.find_leaks([client], ["Maya", *item_ids]) == {"Maya": {"/me/blocks"}}

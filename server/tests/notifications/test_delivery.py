@@ -4,11 +4,10 @@ from sqlalchemy import select
 from stoopsweep.core.worker import run_job
 from stoopsweep.notifications import tasks
 from stoopsweep.notifications.models import NotificationKind
-from stoopsweep.users.models import User, UserBlock
+from stoopsweep.users.models import User
 from tests.notifications.steps import send_notification
-from tests.support.database import insert_row
 from tests.support.fakes import SentMessage, raise_connection_error
-from tests.users.factories import create_user
+from tests.users.factories import create_block, create_user
 
 CANCELLATION = {"kind": NotificationKind.EVENT_CANCELLED, "title": "Cancelled", "body": "No sweep today."}
 CANCELLATION_TEXT = (
@@ -45,9 +44,7 @@ async def test_deleted_account_is_not_notified(runtime, clock, push_sender):
 
 async def test_recipient_who_blocked_the_mentioned_user_is_not_notified(runtime, push_sender):
     user, blocked_user = await create_user(runtime), await create_user(runtime)
-    await insert_row(
-        runtime, UserBlock(blocker_id=user.id, blocked_id=blocked_user.id, created_at=user.created_at)
-    )
+    await create_block(runtime, blocker=user, blocked=blocked_user)
 
     await send_notification(runtime, user, mentioned_user_id=blocked_user.id)
 

@@ -7,7 +7,6 @@ from stoopsweep.core.context import open_context
 from stoopsweep.core.worker import run_job
 from stoopsweep.reports.claims import release_user_claims
 from stoopsweep.reports.tasks import send_claim_reminders
-from tests.activity.steps import block_user
 from tests.reports.factories import (
     claim_report,
     clean_report,
@@ -18,6 +17,7 @@ from tests.reports.factories import (
     submit_report,
 )
 from tests.support.database import update_row
+from tests.users.factories import create_block
 
 
 async def test_claim_shows_the_claimer_to_others(client, other_client, report):
@@ -34,7 +34,7 @@ async def test_claim_shows_the_claimer_to_others(client, other_client, report):
 
 async def test_blocked_claimer_is_not_named(runtime, client, other_client, report):
     await claim_report(other_client, report)
-    await block_user(runtime, blocker=client.user, blocked=other_client.user)
+    await create_block(runtime, blocker=client.user, blocked=other_client.user)
 
     assert (await fetch_report(client, report))["claimer"] is None
 

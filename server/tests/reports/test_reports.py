@@ -4,7 +4,7 @@ import pytest
 
 from stoopsweep.core.context import open_context
 from stoopsweep.reports.service import delete_user_reports
-from tests.activity.steps import PARK_SLOPE_BOUNDS, block_user, fetch_all_items, get_activity
+from tests.activity.steps import PARK_SLOPE_BOUNDS, get_activity, list_campaign_items
 from tests.contributions.factories import get_contribution_path, log_contribution
 from tests.geo.factories import OUTSIDE_POINT, WEST_VILLAGE_POINT
 from tests.media.factories import upload_photo
@@ -20,6 +20,7 @@ from tests.reports.factories import (
 )
 from tests.support.database import update_row
 from tests.support.sockets import receive_message
+from tests.users.factories import create_block
 
 
 async def test_new_report_is_open_and_has_its_reporter_and_area(client, other_client, campaign, areas):
@@ -89,7 +90,7 @@ async def test_unclaimed_report_expires_after_30_days(client, clock, report, ela
 
 
 async def test_report_of_a_blocked_user_is_not_found(runtime, client, other_client, report):
-    await block_user(runtime, blocker=other_client.user, blocked=client.user)
+    await create_block(runtime, blocker=other_client.user, blocked=client.user)
 
     assert (await other_client.get(get_report_path(report))).status_code == 404
 
@@ -174,7 +175,7 @@ async def test_my_reports_are_paged_newest_first(client, other_client, campaign,
         clock.advance_time(minutes=1)
         await submit_report(client, campaign, size=size)
 
-    items = await fetch_all_items(client, "/me/reports", limit=2)
+    items = await list_campaign_items(client, "/me/reports", limit=2)
 
     assert [item["size"] for item in items] == ["large", "medium", "small"]
 
@@ -184,7 +185,7 @@ async def test_bounds_list_has_only_unresolved_reports_inside_them(client, campa
     await submit_report(client, campaign, size="medium", **WEST_VILLAGE_POINT)
     await clean_report(client, await submit_report(client, campaign, size="large"))
 
-    items = await fetch_all_items(client, "/reports", **PARK_SLOPE_BOUNDS)
+    items = await list_campaign_items(client, "/reports", **PARK_SLOPE_BOUNDS)
 
     assert [item["size"] for item in items] == ["small"]
 

@@ -15,6 +15,7 @@ from tests.rewards.steps import (
 )
 from tests.stats.queries import fetch_balance
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 
 
 async def test_offers_are_listed_by_cost_including_sold_out_ones(runtime, client, campaign, partner, offer):
@@ -119,7 +120,7 @@ async def test_replay_returns_the_first_code_after_the_offer_sold_out(runtime, f
 async def test_id_of_another_user_is_a_conflict(other_client, offer, redemption):
     response = await post_redemption(other_client, offer, id=redemption["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_status_and_code(response) == (409, "id_conflict")
 
 
 async def test_id_of_another_offer_is_a_conflict(client, offer, redemption):

@@ -5,6 +5,7 @@ import pytest
 from tests.rewards.factories import create_partner, create_staff_role
 from tests.rewards.steps import fetch_account, fetch_status, post_lookup, post_use
 from tests.support.database import update_row
+from tests.support.responses import get_status_and_code
 from tests.support.sockets import receive_message
 
 
@@ -46,7 +47,7 @@ async def test_lookup_does_not_use_the_code(client, staff_client, redemption):
 async def test_unknown_code_is_not_found(staff_client):
     response = await post_lookup(staff_client, "AAAA2222")
 
-    assert (response.status_code, response.json()["code"]) == (404, "redemption_code_unknown")
+    assert get_status_and_code(response) == (404, "redemption_code_unknown")
 
 
 @pytest.mark.parametrize("code", ["", "AAAA222", "AAAA22223", "AAAA222\x00"])
@@ -107,4 +108,4 @@ async def test_lookup_past_the_rate_limit_is_refused_even_for_a_valid_code(staff
 
     response = await post_lookup(staff_client, redemption["code"])
 
-    assert (response.status_code, response.json()["code"]) == (429, "redemption_lookup_locked")
+    assert get_status_and_code(response) == (429, "redemption_lookup_locked")

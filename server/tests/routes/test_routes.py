@@ -4,11 +4,12 @@ from sqlalchemy import select
 from stoopsweep.contributions.models import RouteTrack
 from stoopsweep.contributions.routes.service import erase_user_routes
 from stoopsweep.core.context import open_context
-from tests.activity.steps import block_user, fetch_feed_values, fetch_map
+from tests.activity.steps import fetch_feed_values, fetch_map
 from tests.contributions.factories import get_contribution_path, hide_contribution, post_contribution
 from tests.geo.factories import GOWANUS_POINT, OUTSIDE_POINT
 from tests.routes.factories import build_segment, get_offset_m, get_route_path, log_route, post_route
 from tests.support.database import fetch_scalars
+from tests.users.factories import create_block
 
 TRIMMED_OUTLINE = [[[-73.9833, 40.6736], [-73.9833, 40.6772]]]
 
@@ -122,7 +123,7 @@ async def test_feed_has_the_trimmed_outline(client, other_client, campaign):
 
 async def test_route_of_a_blocked_user_is_not_found(runtime, client, other_client, campaign):
     contribution = await log_route(client, campaign)
-    await block_user(runtime, blocker=other_client.user, blocked=client.user)
+    await create_block(runtime, blocker=other_client.user, blocked=client.user)
 
     assert (await other_client.get(get_route_path(contribution))).status_code == 404
 

@@ -39,7 +39,7 @@ def get_parameter_names_by_route():
 
 
 @dataclass(frozen=True)
-class Sweep:
+class RouteScanner:
     id_parameter_values: dict[str, list[object]]
     # Photos and share pages, which the OpenAPI document omits.
     undocumented_urls: list[str]
@@ -60,12 +60,12 @@ class Sweep:
         responses = {(route, url): await client.get(url) for route, url in self.generate_requests()}
         return {request: response.text for request, response in responses.items() if response.is_success}
 
-    async def find_exposures(self, clients, values):
+    async def find_leaks(self, clients, values):
         """Map each of `values` that a successful request's URL or body contains to those routes."""
-        exposures = {}
+        leaks = {}
         for client in clients:
             for (route, url), body in (await self.fetch_bodies(client)).items():
                 for value in values:
                     if value in url or value in body:
-                        exposures.setdefault(value, set()).add(route)
-        return exposures
+                        leaks.setdefault(value, set()).add(route)
+        return leaks
