@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { generateEmail } from './support/api';
-import { tapButton } from './support/cleanups';
 import { test } from './support/fixtures';
 import { signInByEmail } from './support/signIn';
+import { tapButton } from './support/userActions';
 
 test('a new account picks a campaign and sees the first-pin prompt', async ({
   campaign,

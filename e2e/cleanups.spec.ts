@@ -1,16 +1,10 @@
 import { expect } from '@playwright/test';
 
-import {
-  dropPin,
-  HOBOKEN,
-  listCleanups,
-  openLogFromMap,
-  saveBags,
-  takePhoto,
-  tapButton,
-} from './support/cleanups';
+import { dropPin, listCleanups, openLogFromMap, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { listPins, waitForMapIdle } from './support/map';
+import { HOBOKEN } from './support/positions';
+import { takePhoto, tapButton } from './support/userActions';
 
 const PROSPECT_HEIGHTS = { lat: 40.6775, lng: -73.969 };
 

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { listCleanups, saveBags, tapButton } from './support/cleanups';
+import { listCleanups, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { waitForMapIdle } from './support/map';
+import { tapButton } from './support/userActions';
 
 test('GPS starts once the system prompt is accepted', async ({ createAccount, openDevice }) => {
   const page = await openDevice({

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { openLogFromMap, saveBags, tapButton } from './support/cleanups';
+import { openLogFromMap, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { waitForMapIdle } from './support/map';
+import { tapButton } from './support/userActions';
 
 /** Both coordinates are more than `NEAR_DEGREES` from the lines of the map's request grid. */
 const POSITION = { lat: 40.6751, lng: -73.9726 };

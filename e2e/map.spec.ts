@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { logCleanup, PARK_SLOPE } from './support/activity';
+import { logCleanup } from './support/cleanups';
 import { test, updateControls } from './support/fixtures';
 import {
   countRenderedFeatures,
@@ -11,6 +11,7 @@ import {
   tapPin,
   waitForMapIdle,
 } from './support/map';
+import { PARK_SLOPE } from './support/positions';
 
 test('the bundled tiles draw land and neighborhood names', async ({
   createAccount,

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { logCleanup } from './support/activity';
 import { API_URL } from './support/addresses';
 import { fetchSignInCode, uploadPhoto } from './support/api';
-import { clickButton } from './support/events';
+import { logCleanup } from './support/cleanups';
 import { test } from './support/fixtures';
 import { listPins } from './support/map';
+import { tapButton } from './support/userActions';
 
 test("blocking takes a user's pins off the map, and unblocking brings them back", async ({
   createAccount,
@@ -15,19 +15,19 @@ test("blocking takes a user's pins off the map, and unblocking brings them back"
   const otherCleanup = await logCleanup(await createAccount('Cleo'), { lat: 40.6745 });
   const page = await openDevice({ account: await createAccount('Ada'), path: `/cleanups/${id}` });
 
-  await clickButton(page, 'Flag or block');
-  await clickButton(page, 'Block Ben');
-  await clickButton(page, 'Block');
+  await tapButton(page, 'Flag or block');
+  await tapButton(page, 'Block Ben');
+  await tapButton(page, 'Block');
   await expect.poll(() => listPins(page, { id: otherCleanup.id })).toHaveLength(1);
   await expect.poll(() => listPins(page, { id })).toHaveLength(0);
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await clickButton(page, 'Settings');
-  await clickButton(page, 'Blocked users');
-  await clickButton(page, 'Unblock Ben');
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Blocked users');
+  await tapButton(page, 'Unblock Ben');
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect.poll(() => listPins(page, { id })).toHaveLength(1);
 });
@@ -38,9 +38,9 @@ test('a photo is flagged from the viewer', async ({ createAccount, openDevice })
   const page = await openDevice({ account: await createAccount('Ada'), path: `/cleanups/${id}` });
 
   await page.getByLabel('View photo 1 of 1').click();
-  await clickButton(page, 'Flag this photo');
+  await tapButton(page, 'Flag this photo');
   await page.getByRole('radio', { name: "Invades someone's privacy" }).click();
-  await clickButton(page, 'Send flag');
+  await tapButton(page, 'Send flag');
 
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
 });
@@ -53,10 +53,10 @@ test('an account is deleted on the public page, without the app', async ({
   await page.goto(`${API_URL}/delete-account`);
 
   await page.getByLabel('you sign in with').fill(account.user.identifier.toUpperCase());
-  await clickButton(page, 'Send my code');
+  await tapButton(page, 'Send my code');
   await expect(page.getByRole('heading', { name: "Confirm it's you" })).toBeVisible();
   await page.getByLabel('6-digit code').fill(await fetchSignInCode(account.user.identifier));
-  await clickButton(page, 'Delete my account');
+  await tapButton(page, 'Delete my account');
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
   await expect(account.callApi('GET /me')).rejects.toThrow('returned 401');

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { listCleanups, openLogFromMap, saveBags, takePhoto, tapButton } from './support/cleanups';
+import { listCleanups, openLogFromMap, saveBags } from './support/cleanups';
 import { test, updateControls } from './support/fixtures';
+import { takePhoto, tapButton } from './support/userActions';
 
 const ONE_CLEANUP_WITH_PHOTO = [{ points: 30, photoUrls: [expect.any(String)] }];
 

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { takePhoto, tapButton } from './support/cleanups';
 import { test } from './support/fixtures';
+import { takePhoto, tapButton } from './support/userActions';
 
 async function chooseFromLibrary(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser', { timeout: 0 });

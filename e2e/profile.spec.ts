@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import type { StatsRead } from '../src/api/generated/endpoints';
-import { logCleanup } from './support/activity';
-import { saveBags, tapButton } from './support/cleanups';
+import { logCleanup, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { signInByEmail } from './support/signIn';
+import { tapButton } from './support/userActions';
 
 test('Delete my data signs out, and the next sign-in starts an empty profile', async ({
   campaign,

@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import type { ReportPage, UserRead } from '../src/api/generated/endpoints';
 import { test, updateControls } from './support/fixtures';
 import { tapPin } from './support/map';
-import { backdateReport, reportTrash, takePhoto } from './support/reports';
+import { backdateReport, reportTrash } from './support/reports';
+import { takePhoto, tapButton } from './support/userActions';
 
 test('a claim disables Claim for others and lapses after 48 hours', async ({
   createAccount,
@@ -12,7 +13,7 @@ test('a claim disables Claim for others and lapses after 48 hours', async ({
   const { id } = await reportTrash(await createAccount('Ada'));
   const claimerPage = await openDevice({ account: await createAccount('Ben') });
   await tapPin(claimerPage, { id });
-  await claimerPage.getByRole('button', { name: 'Claim', exact: true }).click();
+  await tapButton(claimerPage, 'Claim');
   await expect(claimerPage.getByText('Claimed by you')).toBeVisible();
   await claimerPage.close();
 

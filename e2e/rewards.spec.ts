@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { tapButton } from './support/cleanups';
 import { test, updateControls } from './support/fixtures';
 import {
   createOffer,
@@ -12,6 +11,7 @@ import {
   openStaffMode,
   redeemOffer,
 } from './support/rewards';
+import { tapButton } from './support/userActions';
 
 const FRESH_COUNTDOWN = /1[0-5]:\d\d/;
 
@@ -25,23 +25,30 @@ async function redeemCoffee(page: Page): Promise<void> {
   await expect(getLargeCode(page)).toHaveText(/^[2-9A-Z]{8}$/);
 }
 
-test('Redeem is disabled at 100 points; at 200 it issues a code, leaves 50 and lowers the stock', async ({
+test('Redeem is disabled at 100 points', async ({ createAccount, openDevice }) => {
+  await createOffer(await createAccount('Theo'), 5);
+  const account = await createAccount('Ada');
+  await earnPoints(account, 100);
+  const page = await openDevice({ account });
+
+  await tapButton(page, '100 points, open rewards');
+
+  await expect(page.getByRole('button', { name: 'Redeem Any small coffee' })).toBeDisabled();
+});
+
+test('at 200 points, Redeem issues a code, leaves 50 and lowers the stock', async ({
   createAccount,
   openDevice,
 }) => {
   await createOffer(await createAccount('Theo'), 5);
   const account = await createAccount('Ada');
-  await earnPoints(account, 100);
-  const page = await openDevice({ account });
-  await tapButton(page, '100 points, open rewards');
-  await expect(page.getByRole('button', { name: 'Redeem Any small coffee' })).toBeDisabled();
-
-  await earnPoints(account, 100);
-  await page.goto('/rewards');
+  await earnPoints(account, 200);
+  const page = await openDevice({ account, path: '/rewards' });
   await expect(page.getByText(/· 5 left$/)).toBeVisible();
-  await redeemCoffee(page);
 
+  await redeemCoffee(page);
   await tapButton(page, 'Back');
+
   await expectBalance(page, 50);
   await expect(page.getByText(/· 4 left$/)).toBeVisible();
 });

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import type { ContributionPage } from '../src/api/generated/endpoints';
-import { PARK_SLOPE } from './support/activity';
 import { test, updateControls } from './support/fixtures';
 import { countRenderedFeatures } from './support/map';
-import { takePhoto } from './support/reports';
+import { PARK_SLOPE } from './support/positions';
 import { playWalk, startRoute, waitForGpsFix } from './support/routes';
+import { takePhoto, tapButton } from './support/userActions';
 
 function getNorthPosition(offsetM: number) {
   return { ...PARK_SLOPE, lat: PARK_SLOPE.lat + offsetM / 111_195.08 };
@@ -20,7 +20,7 @@ test('a paused walk of 150 m and 160 m earns 3 points and is a line for others',
   await startRoute(page);
 
   await playWalk(page, [0, 150].map(getNorthPosition));
-  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+  await tapButton(page, 'Pause');
   await updateControls(page, { position: getNorthPosition(1150) });
   await page.getByRole('button', { name: 'Resume' }).click();
   await waitForGpsFix(page);

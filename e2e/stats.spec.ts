@@ -1,23 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
-import type { Account } from './support/api';
+import { logCleanup } from './support/cleanups';
 import { test } from './support/fixtures';
 
-async function logBags(account: Account, bags: number): Promise<void> {
-  await account.callApi('POST /contributions', {
-    id: randomUUID(),
-    campaignId: account.user.activeCampaignId,
-    kind: 'pin',
-    lat: 40.6727,
-    lng: -73.9833,
-    bags,
-  });
-}
-
 test('logging 2 bags raises the ZIP total by 2', async ({ createAccount, openDevice }) => {
-  await logBags(await createAccount('Ben'), 5);
+  await logCleanup(await createAccount('Ben'), { bags: 5 });
   const page = await openDevice({ account: await createAccount('Ada') });
   await page.getByRole('tab', { name: 'Stats' }).click();
   await page.getByRole('tab', { name: 'ZIP' }).click();
@@ -51,8 +38,8 @@ test('an area is found by search without location', async ({ createAccount, open
 
 test('the leaderboard pins the own row with its gap', async ({ createAccount, openDevice }) => {
   const account = await createAccount('Ada');
-  await logBags(account, 2);
-  await logBags(await createAccount('Ben'), 5);
+  await logCleanup(account, { bags: 2 });
+  await logCleanup(await createAccount('Ben'), { bags: 5 });
 
   const page = await openDevice({ account, path: '/leaderboard' });
   await page.getByRole('radio', { name: 'All time' }).click();

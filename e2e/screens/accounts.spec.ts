@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { fetchSignInCode, generateEmail, signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { tapButton } from '../support/cleanups';
 import { test, updateControls } from '../support/fixtures';
+import { tapButton } from '../support/userActions';
 
 test('sign in', async ({ openDevice }) => {
   const email = generateEmail();
@@ -27,8 +27,8 @@ test('sign in', async ({ openDevice }) => {
   await page.getByLabel('6-digit code').fill('481');
   await captureScreen(page, 'sign-in-code');
 
-  const wrongCode = (await fetchSignInCode(email)) === '000000' ? '000001' : '000000';
-  await page.getByLabel('6-digit code').fill(wrongCode);
+  const incorrectCode = (await fetchSignInCode(email)) === '000000' ? '000001' : '000000';
+  await page.getByLabel('6-digit code').fill(incorrectCode);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-code-wrong');
 });

@@ -4,15 +4,10 @@ import { expect } from '@playwright/test';
 
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import {
-  dropPin,
-  HOBOKEN,
-  openLogFromMap,
-  saveBags,
-  takePhoto,
-  tapButton,
-} from '../support/cleanups';
+import { dropPin, openLogFromMap, saveBags } from '../support/cleanups';
 import { test, updateControls } from '../support/fixtures';
+import { HOBOKEN } from '../support/positions';
+import { takePhoto, tapButton } from '../support/userActions';
 
 test('log, view, edit and delete a cleanup', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });

@@ -2,10 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { clickButton, createEvent } from '../support/events';
+import { createEvent } from '../support/events';
 import { test, updateControls } from '../support/fixtures';
 import { createGroup } from '../support/groups';
 import { tapPin } from '../support/map';
+import { tapButton } from '../support/userActions';
 
 const VOLUNTEER = 'volunteer@example.org';
 const ORGANIZER = 'organizer@example.org';
@@ -33,11 +34,11 @@ test('discovery and check-in', async ({ openDevice }) => {
   );
   await captureWithText(page, 'Happening now', 'events-list');
 
-  await clickButton(page, /Washington Park sweep/);
+  await tapButton(page, /Washington Park sweep/);
   await captureWithText(page, 'What to know', 'event-live');
 
-  await clickButton(page, 'Check in');
-  await clickButton(page, 'Use my location');
+  await tapButton(page, 'Check in');
+  await tapButton(page, 'Use my location');
   await page.getByLabel('Join code').fill('K7M4');
   await captureWithText(page, 'from the meeting point', 'event-check-in-too-far');
 });
@@ -49,64 +50,64 @@ test('without location', async ({ openDevice }) => {
   );
   await captureWithText(page, 'sorted by date', 'events-list-by-date');
 
-  await clickButton(page, 'Check in');
+  await tapButton(page, 'Check in');
   await captureWithText(page, 'Location access is off', 'event-check-in-code-only');
 });
 
 test('search and guests', async ({ openDevice }) => {
   const page = await openEventsTab(openDevice({ account: await signInAccount(VOLUNTEER) }));
-  await clickButton(page, /^Search/);
+  await tapButton(page, /^Search/);
   await page.getByLabel('Search events').fill('park');
   await captureWithText(page, 'Lakeside path cleanup', 'events-search');
 
-  await clickButton(page, /Lakeside path cleanup/);
+  await tapButton(page, /Lakeside path cleanup/);
   await captureWithText(page, 'What to know', 'event-nearly-full');
 
-  await clickButton(page, 'Guests');
+  await tapButton(page, 'Guests');
   await page.getByLabel('Number of guests').fill('3');
   await captureWithText(page, 'Join the waitlist', 'event-guests');
 });
 
 test('running an event', async ({ openDevice }) => {
   const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
-  await clickButton(page, /Washington Park sweep/);
+  await tapButton(page, /Washington Park sweep/);
   await captureWithText(page, 'Roster', 'event-organizer');
 
-  await clickButton(page, 'Join code');
+  await tapButton(page, 'Join code');
   await captureWithText(page, 'Open the roster', 'event-join-code');
 
-  await clickButton(page, 'Open the roster');
+  await tapButton(page, 'Open the roster');
   await captureWithText(page, /by (location|code)/, 'event-roster');
 });
 
 test('recap and export', async ({ openDevice }) => {
   const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
-  await clickButton(page, /Washington Park sweep/);
-  await clickButton(page, /^3rd Street Block Club/);
-  await clickButton(page, /^Export attendance/);
+  await tapButton(page, /Washington Park sweep/);
+  await tapButton(page, /^3rd Street Block Club/);
+  await tapButton(page, /^Export attendance/);
   await captureWithText(page, 'Export CSV', 'group-attendance-export');
-  await clickButton(page, 'Close');
+  await tapButton(page, 'Close');
 
-  await clickButton(page, 'See all: Upcoming events');
+  await tapButton(page, 'See all: Upcoming events');
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureWithText(page, 'Attended', 'group-events-past');
 
   await page.getByRole('button', { name: 'monthly sweep' }).last().click();
   await captureWithText(page, 'You attended', 'event-ended');
 
-  await clickButton(page, 'See the recap');
+  await tapButton(page, 'See the recap');
   await expect(page.getByRole('button', { name: /^View photo 1/ })).toBeVisible();
   await captureScreen(page, 'event-recap');
 });
 
 test('event form', async ({ openDevice }) => {
   const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
-  await clickButton(page, 'Host an event');
-  await clickButton(page, 'Create event');
+  await tapButton(page, 'Host an event');
+  await tapButton(page, 'Create event');
   await captureWithText(page, 'Give your event a name', 'event-form-invalid');
 
   await page.getByLabel('Event name').fill('Tree pit tidy-up');
-  await clickButton(page, /^Repeat/);
+  await tapButton(page, /^Repeat/);
   await page
     .getByRole('radio', { name: /^Monthly/ })
     .first()
@@ -132,15 +133,15 @@ test('waitlist, cancellation and long names', async ({ createAccount, openDevice
   const path = `/events/${event.id}`;
   await organizer.callApi(`POST /events/${event.id}/rsvp`, {});
   const page = await openDevice({ account: await createAccount('Ben'), path });
-  await clickButton(page, 'Join waitlist');
+  await tapButton(page, 'Join waitlist');
   await captureWithText(page, 'number 1 in line', 'event-waitlist');
 
   const organizerPage = await openDevice({ account: organizer, path });
-  await clickButton(organizerPage, 'Cancel event');
+  await tapButton(organizerPage, 'Cancel event');
   await organizerPage.getByRole('radio', { name: 'This and all later dates' }).click();
   await captureScreen(organizerPage, 'event-cancel-series');
 
-  await clickButton(organizerPage, 'Cancel 4 events');
+  await tapButton(organizerPage, 'Cancel 4 events');
   await captureWithText(page, 'The organizer cancelled', 'event-cancelled');
 });
 
@@ -154,19 +155,19 @@ test('map pin, attendees and editing a series', async ({ createAccount, openDevi
   await tapPin(page, { id: event.id });
   await captureWithText(page, 'View event', 'map-event-sheet');
 
-  await clickButton(page, 'View event');
+  await tapButton(page, 'View event');
   await captureWithText(page, 'Invite people', 'event-going');
 
-  await clickButton(page, /3 going/);
+  await tapButton(page, /3 going/);
   await captureWithText(page, '+2 guests', 'event-attendees');
 
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Edit');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Edit');
   await page.getByLabel('Event name').fill('Playground sweep');
-  await clickButton(page, 'Save changes');
+  await tapButton(page, 'Save changes');
   await captureWithText(page, 'Change which dates?', 'event-edit-series');
 
-  await clickButton(page, 'Save');
+  await tapButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Playground sweep' })).toBeVisible();
 });
 
@@ -181,13 +182,13 @@ test('empty, offline and refused states', async ({ createAccount, openDevice }) 
   await captureWithText(page, 'for group members', 'event-members-only');
 
   await updateControls(page, { isOnline: false });
-  await clickButton(page, 'Back');
+  await tapButton(page, 'Back');
   await page.getByRole('tab', { name: 'Events' }).click();
   await captureWithText(page, "Couldn't load events", 'events-offline');
 
   await updateControls(page, { isOnline: true });
   await captureWithText(page, 'No events in the next 30 days', 'events-empty');
 
-  await clickButton(page, 'Host an event');
+  await tapButton(page, 'Host an event');
   await captureWithText(page, 'Start a group first', 'event-form-no-group');
 });

@@ -6,6 +6,7 @@ import { signInAccount, type Account } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test, updateControls } from '../support/fixtures';
 import { createGroup } from '../support/groups';
+import { tapButton } from '../support/userActions';
 
 async function findGroupPath(account: Account, name: string): Promise<string> {
   const { items } = await account.callApi<GroupPage>(
@@ -29,7 +30,7 @@ test('group discovery', async ({ openDevice }) => {
   await expect(page.getByText('For members only')).toBeVisible();
   await captureScreen(page, 'group-members-only');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tapButton(page, 'Back');
   await updateControls(page, { isOnline: false });
   await page.getByLabel('Search groups').fill('canal');
   await expect(page.getByText("Couldn't search groups")).toBeVisible();
@@ -107,7 +108,7 @@ test('inbox, join requests and notification settings', async ({ openDevice }) =>
   await expect(page.getByRole('button', { name: /^Approve / })).toHaveCount(3);
   await captureScreen(page, 'group-join-requests');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tapButton(page, 'Back');
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await expect(page.getByRole('switch', { name: 'New events' })).toBeVisible();
   await captureScreen(page, 'notification-settings');

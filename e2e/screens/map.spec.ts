@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { logCleanup, PARK_SLOPE } from '../support/activity';
 import { callApi, signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { logCleanup } from '../support/cleanups';
 import { test, updateControls } from '../support/fixtures';
 import { getMapZoom, listPins, moveMap, tapPin } from '../support/map';
+import { PARK_SLOPE } from '../support/positions';
 
 test('map with demo data', async ({ openDevice }) => {
   const page = await openDevice({ account: await signInAccount('volunteer@example.org') });

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { logCleanup } from '../support/activity';
 import { API_URL } from '../support/addresses';
 import { generateEmail, uploadPhoto } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { clickButton } from '../support/events';
+import { logCleanup } from '../support/cleanups';
 import { test } from '../support/fixtures';
+import { tapButton } from '../support/userActions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
@@ -16,26 +16,26 @@ test('flag and block sheets', async ({ createAccount, openDevice }) => {
 
   await page.getByLabel('View photo 1 of 1').click();
   await captureScreen(page, 'moderation-photo');
-  await clickButton(page, 'Close');
+  await tapButton(page, 'Close');
 
-  await clickButton(page, 'Flag or block');
+  await tapButton(page, 'Flag or block');
   await captureScreen(page, 'moderation-menu');
 
-  await clickButton(page, 'Flag this cleanup');
+  await tapButton(page, 'Flag this cleanup');
   await captureScreen(page, 'moderation-flag-reasons');
 
   await page.getByRole('radio', { name: "Invades someone's privacy" }).click();
   await page.getByLabel('Details (optional)').fill('The photo shows my front door.');
   await page.route(`${API_URL}/flags`, (route) => route.abort(), { times: 1 });
-  await clickButton(page, 'Send flag');
+  await tapButton(page, 'Send flag');
   await expect(page.getByText(/^Can't reach Stoopsweep/)).toBeVisible();
   await captureScreen(page, 'moderation-flag-error');
 
-  await clickButton(page, 'Send flag');
+  await tapButton(page, 'Send flag');
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
   await captureScreen(page, 'moderation-flag-sent');
 
-  await clickButton(page, `Block ${LONG_NAME}`);
+  await tapButton(page, `Block ${LONG_NAME}`);
   await captureScreen(page, 'moderation-block');
 });
 
@@ -50,7 +50,7 @@ test('blocked users', async ({ createAccount, openDevice }) => {
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await captureScreen(page, 'moderation-blocked-users');
 
-  for (const name of blockedNames) await clickButton(page, `Unblock ${name}`);
+  for (const name of blockedNames) await tapButton(page, `Unblock ${name}`);
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   await expect(page.getByText(/^You unblocked/)).toBeHidden();
   await captureScreen(page, 'moderation-blocked-users-empty');
@@ -61,9 +61,9 @@ test('public deletion page', async ({ page }) => {
   await captureScreen(page, 'deletion-page');
 
   await page.getByLabel('you sign in with').fill(generateEmail());
-  await clickButton(page, 'Send my code');
+  await tapButton(page, 'Send my code');
   await page.getByLabel('6-digit code').fill('12345');
-  await clickButton(page, 'Delete my account');
+  await tapButton(page, 'Delete my account');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'deletion-page-code');
 });

@@ -3,8 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { saveBags, tapButton } from '../support/cleanups';
+import { saveBags } from '../support/cleanups';
 import { test, updateControls } from '../support/fixtures';
+import { tapButton } from '../support/userActions';
 
 async function scrollToHeading(page: Page, name: string) {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());

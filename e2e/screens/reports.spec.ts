@@ -7,7 +7,8 @@ import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test, updateControls } from '../support/fixtures';
 import { moveMap, tapPin } from '../support/map';
-import { reportTrash, takePhoto } from '../support/reports';
+import { reportTrash } from '../support/reports';
+import { takePhoto } from '../support/userActions';
 
 test('report form, pending and refused', async ({ createAccount, openDevice }) => {
   await reportTrash(await createAccount('Ben'));

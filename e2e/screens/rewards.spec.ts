@@ -6,7 +6,7 @@ import type { CampaignPage } from '../../src/api/generated/endpoints';
 import { API_URL } from '../support/addresses';
 import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { openLogFromMap, saveBags, tapButton } from '../support/cleanups';
+import { openLogFromMap, saveBags } from '../support/cleanups';
 import { test, updateControls } from '../support/fixtures';
 import {
   createOffer,
@@ -18,6 +18,7 @@ import {
   openStaffMode,
   redeemOffer,
 } from '../support/rewards';
+import { tapButton } from '../support/userActions';
 
 async function captureWithHeading(page: Page, heading: string, screenName: string): Promise<void> {
   await expect(page.getByRole('heading', { name: heading })).toBeVisible();

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { test, updateControls } from '../support/fixtures';
-import { takePhoto } from '../support/reports';
 import { playWalk, startRoute } from '../support/routes';
+import { takePhoto } from '../support/userActions';
 
 test('recording and saving a route', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });

@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
-import type { ContributionPage, ContributionRead } from '../../src/api/generated/endpoints';
+import type {
+  ContributionCreate,
+  ContributionPage,
+  ContributionRead,
+} from '../../src/api/generated/endpoints';
 import type { LatLng } from '../../src/platform/mapTypes';
 import type { Account } from './api';
 import { moveMap } from './map';
-
-export const HOBOKEN: LatLng = { lat: 40.744, lng: -74.0324 };
-
-export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { PARK_SLOPE } from './positions';
+import { tapButton } from './userActions';
 
 export async function openLogFromMap(page: Page): Promise<void> {
   await tapButton(page, 'Add to the map');
@@ -23,15 +25,26 @@ export async function dropPin(page: Page, position: LatLng): Promise<void> {
   await tapButton(page, 'Use this spot');
 }
 
-export async function takePhoto(page: Page): Promise<void> {
-  await tapButton(page, 'Add photo');
-  await tapButton(page, 'Take a photo');
-  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
-}
-
 export async function saveBags(page: Page, bagCount: number): Promise<void> {
   await page.getByLabel('Number of bags').fill(String(bagCount));
   await tapButton(page, /^Save · /);
+}
+
+/** Logs 3 bags at the simulated device's default position. No celebration will follow. */
+export async function logCleanup(
+  account: Account,
+  overrides: Partial<ContributionCreate> = {},
+): Promise<ContributionRead> {
+  const contribution = await account.callApi<ContributionRead>('POST /contributions', {
+    id: randomUUID(),
+    campaignId: account.user.activeCampaignId,
+    kind: 'pin',
+    ...PARK_SLOPE,
+    bags: 3,
+    ...overrides,
+  });
+  await account.callApi(`POST /milestones/celebrations?campaignId=${contribution.campaignId}`);
+  return contribution;
 }
 
 export async function listCleanups(account: Account): Promise<ContributionRead[]> {

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import type { EventCreate, EventRead } from '../../src/api/generated/endpoints';
 import type { Account } from './api';
-
-export const MEETING_POINT = { lat: 40.6727, lng: -73.9833 };
+import { PARK_SLOPE } from './positions';
 
 const HOUR_MS = 3_600_000;
 
@@ -28,7 +25,7 @@ export function createEvent(
   return organizer.callApi<EventRead>('POST /events', {
     id: randomUUID(),
     title: 'Washington Park sweep',
-    ...MEETING_POINT,
+    ...PARK_SLOPE,
     startDate: start.date,
     startTime: start.time,
     endTime: getWallClock(startsInHours + 3).time,
@@ -36,6 +33,9 @@ export function createEvent(
   });
 }
 
-export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+export function checkInByCode(account: Account, event: EventRead): Promise<void> {
+  return account.callApi(`POST /events/${event.id}/checkin`, {
+    method: 'code',
+    code: event.joinCode,
+  });
 }

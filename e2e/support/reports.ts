@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
-
 import type { ReportCreate, ReportRead } from '../../src/api/generated/endpoints';
-import { PARK_SLOPE } from './activity';
 import { callApi, uploadPhoto, type Account } from './api';
+import { PARK_SLOPE } from './positions';
 
 /** Reports a medium pile at the simulated device's default position. */
 export async function reportTrash(
@@ -23,10 +21,4 @@ export async function reportTrash(
 
 export function backdateReport(reportId: string, hours: number): Promise<void> {
   return callApi(`POST /dev/reports/${reportId}/backdate?hours=${hours}`);
-}
-
-export async function takePhoto(page: Page, buttonName = 'Add photo'): Promise<void> {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByRole('button', { name: 'Take a photo' }).click();
-  await expect(page.getByRole('button', { name: /^Remove photo/ })).toBeVisible();
 }

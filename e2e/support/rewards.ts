@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 
 import type { RedemptionRead } from '../../src/api/generated/endpoints';
-import { logCleanup } from './activity';
 import { callApi, type Account } from './api';
+import { logCleanup } from './cleanups';
 
 /** Creates "Any small coffee" for 150 points at a new partner of `staff`, and returns its id. */
 export function createOffer(staff: Account, stock: number): Promise<string> {

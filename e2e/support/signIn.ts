@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { fetchSignInCode } from './api';
-import { tapButton } from './cleanups';
+import { tapButton } from './userActions';
 
 export async function signInByEmail(page: Page, email: string): Promise<void> {
   await page.getByLabel('Email address').fill(email);
