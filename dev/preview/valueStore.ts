@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { createEmitter } from '../../src/platform/createEmitter';
 import type { Unsubscribe } from '../../src/platform/types';
 
-export interface ValueStore<Value> {
+interface ValueStore<Value> {
   getValue(): Value;
   setValue(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
