@@ -11,14 +11,26 @@ const DRAFT_OPTIONS = {
   hasInput: ({ bags }) => bags > 0,
 };
 
-test('a form is emptied when a second form saves the same draft', async () => {
+async function renderStackedForms() {
   const { store } = await createTestStore();
   const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
   const lowerForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });
   act(() => lowerForm.result.current.updateValues({ bags: 3 }));
   const upperForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });
+  return { lowerForm, upperForm };
+}
+
+test('a restored draft keeps its item id', async () => {
+  const { lowerForm, upperForm } = await renderStackedForms();
+
+  expect(upperForm.result.current.itemId).toBe(lowerForm.result.current.itemId);
+});
+
+test('a form is emptied and gets a new item id when a second form saves its draft', async () => {
+  const { lowerForm, upperForm } = await renderStackedForms();
 
   act(() => upperForm.result.current.closeDraft());
 
   expect(lowerForm.result.current.values).toEqual({ bags: 0 });
+  expect(lowerForm.result.current.itemId).not.toBe(upperForm.result.current.itemId);
 });

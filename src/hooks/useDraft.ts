@@ -1,7 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { parseDraftItemId } from '../offline/queuedDrafts';
 import { createEmitter } from '../platform/createEmitter';
 import type { StoredValueDefinition } from '../storage/storedValue';
+import { useAppSelector } from '../store/hooks';
+import { selectStoredText } from '../store/storedValuesSlice';
+import { generateId } from '../utils/generateId';
 import { useStoredValue } from './useStoredValue';
 import { useSubscription } from './useSubscription';
 
@@ -18,6 +22,8 @@ interface DraftOptions<Values> {
 }
 
 export interface Draft<Values> {
+  /** The id to save the item under. It is stored with the values, so they create one item at most. */
+  itemId: string;
   values: Values;
   /** The values come from a form that was neither saved nor discarded. */
   isRestored: boolean;
@@ -35,6 +41,8 @@ export function useDraft<Values extends object>({
   hasInput,
 }: DraftOptions<Values>): Draft<Values> {
   const [storedDraft, setStoredDraft] = useStoredValue(definition);
+  const storedText = useAppSelector((state) => selectStoredText(state, definition.key));
+  const [itemId, setItemId] = useState(() => parseDraftItemId(storedText) ?? generateId());
   const [isRestored, setIsRestored] = useState(storedDraft !== null);
   const [values, setValues] = useState(() =>
     storedDraft ? restoreValues(storedDraft) : createValues(),
@@ -42,8 +50,9 @@ export function useDraft<Values extends object>({
   const isClosedRef = useRef(false);
 
   useEffect(() => {
-    if (!isClosedRef.current) setStoredDraft(hasInput(values) ? values : null);
-  }, [values, hasInput, setStoredDraft]);
+    if (isClosedRef.current) return;
+    setStoredDraft(hasInput(values) ? { ...values, draftItemId: itemId } : null);
+  }, [itemId, values, hasInput, setStoredDraft]);
 
   const updateValues = useCallback(
     (changes: Partial<Values>) => setValues((current) => ({ ...current, ...changes })),
@@ -51,6 +60,7 @@ export function useDraft<Values extends object>({
   );
 
   function resetValues(): void {
+    setItemId(generateId());
     setValues(createValues());
     setIsRestored(false);
   }
@@ -66,5 +76,5 @@ export function useDraft<Values extends object>({
     if (key === definition.key && !isClosedRef.current) resetValues();
   });
 
-  return { values, isRestored, updateValues, resetValues, closeDraft };
+  return { itemId, values, isRestored, updateValues, resetValues, closeDraft };
 }

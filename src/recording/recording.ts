@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 import type { Track } from './track';
 
+/** The key of the stored value that holds the recording's amounts, photos and note. */
+export const ROUTE_DRAFT_KEY = 'routeDraft';
+
 export const recordingHeaderSchema = z.object({
   /** Becomes the id of the contribution. */
   id: z.string(),

@@ -3,14 +3,13 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { CleanupValues } from '../components/contributions/cleanupValues';
 import { useActiveCampaign } from '../hooks/useActiveCampaign';
 import { useAppDispatch } from '../store/hooks';
-import { generateId } from '../utils/generateId';
 import type { RecordingStatus } from './recording';
 import { recordingCleared, recordingStarted, recordingStatusChanged } from './recordingSlice';
 import { useRouteDraft } from './useRouteDraft';
 
 interface RecordingControls {
-  /** `values` are what the user entered before the walk. */
-  startRecording: (values: CleanupValues) => void;
+  /** `id` and `values` come from the draft that the user filled in before the walk. */
+  startRecording: (id: string, values: CleanupValues) => void;
   setRecordingStatus: (status: RecordingStatus) => void;
   clearRecording: () => void;
 }
@@ -21,9 +20,9 @@ export function useRecordingControls(): RecordingControls {
   const { updateValues, clearValues } = useRouteDraft();
 
   return {
-    startRecording(values) {
+    startRecording(id, values) {
       updateValues(values);
-      dispatch(recordingStarted({ id: generateId(), campaignId, now: Date.now() }));
+      dispatch(recordingStarted({ id, campaignId, now: Date.now() }));
       void impactAsync(ImpactFeedbackStyle.Medium);
     },
     setRecordingStatus(status) {

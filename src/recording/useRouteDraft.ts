@@ -5,9 +5,10 @@ import {
 } from '../components/contributions/cleanupValues';
 import { useStoredValue } from '../hooks/useStoredValue';
 import type { StoredValueDefinition } from '../storage/storedValue';
+import { ROUTE_DRAFT_KEY } from './recording';
 
 const ROUTE_DRAFT: StoredValueDefinition<CleanupValues> = {
-  key: 'routeDraft',
+  key: ROUTE_DRAFT_KEY,
   version: 1,
   schema: cleanupValuesSchema,
 };

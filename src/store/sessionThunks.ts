@@ -1,4 +1,5 @@
 import { generatedApi, type SignInResult } from '../api/generated/endpoints';
+import { removeQueuedDrafts } from '../offline/queuedDrafts';
 import { readQueueItems } from '../offline/queueStorage';
 import { readRecording } from '../recording/recordingStorage';
 import { clearAccountStorage, readAccountSection } from '../storage/accountStorage';
@@ -21,6 +22,7 @@ export function startSession({ token, user }: SignInResult): AppThunk<Promise<vo
       dispatch(restoreResponses(user.id)),
     ]);
     dispatch(sessionStarted({ token, user, queueItems, recording, storedValues }));
+    dispatch(removeQueuedDrafts());
   };
 }
 

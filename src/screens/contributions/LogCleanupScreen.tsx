@@ -21,7 +21,6 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectRecordingStatus } from '../../recording/recordingSlice';
 import { useRecordingControls } from '../../recording/useRecordingControls';
 import { useAppSelector } from '../../store/hooks';
-import { generateId } from '../../utils/generateId';
 import { useCleanupDraft } from './useCleanupDraft';
 
 export function LogCleanupScreen({
@@ -30,9 +29,7 @@ export function LogCleanupScreen({
 }: RootScreenProps<'LogCleanup'>): ReactElement {
   const campaign = useActiveCampaign();
   usePresenceReporting(campaign.status === 'active');
-  // One id for the life of the form, so that a repeated press cannot create a second cleanup.
-  const [id] = useState(generateId);
-  const { values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(
+  const { itemId, values, isRestored, updateValues, resetValues, closeDraft } = useCleanupDraft(
     route.params?.position,
   );
   const { groupId, enqueueCleanup } = useNewCleanup(values);
@@ -46,9 +43,9 @@ export function LogCleanupScreen({
   });
 
   async function saveCleanup(input: CleanupInput): Promise<void> {
-    await enqueueCleanup({ ...input, id, campaignId: campaign.id });
+    await enqueueCleanup({ ...input, id: itemId, campaignId: campaign.id });
     closeDraft();
-    leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: id }));
+    leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: itemId }));
   }
 
   function changeLocation(location: LocationValue): void {
@@ -61,7 +58,7 @@ export function LogCleanupScreen({
   }
 
   function startRoute(): void {
-    startRecording(values);
+    startRecording(itemId, values);
     closeDraft();
     openRecording();
   }

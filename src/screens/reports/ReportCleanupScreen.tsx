@@ -24,7 +24,6 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useDraft } from '../../hooks/useDraft';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { generateId } from '../../utils/generateId';
 import { REPORT_BONUS_POINTS } from '../../utils/points';
 import { BeforePhotoField } from './BeforePhotoField';
 
@@ -45,13 +44,12 @@ interface ReportCleanupFormProps {
 
 function ReportCleanupForm({ report, hasBonus }: ReportCleanupFormProps): ReactElement {
   const navigation = useAppNavigation();
-  const [id] = useState(generateId);
   const [definition] = useState({
     key: `reportCleanupDraft/${report.id}`,
     version: 1,
     schema: valuesSchema,
   });
-  const { values, updateValues, closeDraft } = useDraft<ReportCleanupValues>({
+  const { itemId, values, updateValues, closeDraft } = useDraft<ReportCleanupValues>({
     definition,
     createValues: createCleanupValues,
     hasInput,
@@ -67,14 +65,14 @@ function ReportCleanupForm({ report, hasBonus }: ReportCleanupFormProps): ReactE
   async function saveCleanup(input: CleanupInput): Promise<void> {
     await enqueueCleanup({
       ...input,
-      id,
+      id: itemId,
       campaignId: report.campaignId,
       reportId: report.id,
       beforePhoto,
       photos: beforePhoto ? [beforePhoto, ...input.photos] : input.photos,
     });
     closeDraft();
-    leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: id }));
+    leaveScreen(() => navigation.replace('CleanupDetail', { contributionId: itemId }));
   }
 
   return (

@@ -21,7 +21,6 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectQueueItem } from '../../offline/queueSlice';
 import { enqueueItem } from '../../offline/queueThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { generateId } from '../../utils/generateId';
 import { NearbyReportCard } from './NearbyReportCard';
 import {
   createReportValues,
@@ -47,15 +46,15 @@ export function ReportTrashScreen({
   const { position, reportId } = route.params ?? {};
   const dispatch = useAppDispatch();
   const campaign = useActiveCampaign();
-  // One id for the life of the form, so that a repeated press cannot create a second report.
-  const [id] = useState(() => reportId ?? generateId());
-  const queuedItem = useAppSelector((state) => selectQueueItem(state, id));
+  const queuedItem = useAppSelector((state) =>
+    reportId ? selectQueueItem(state, reportId) : undefined,
+  );
   const [definition] = useState({
     key: `reportDraft/${reportId ?? 'new'}`,
     version: 1,
     schema: reportValuesSchema,
   });
-  const { values, isRestored, updateValues, resetValues, closeDraft } = useDraft({
+  const { itemId, values, isRestored, updateValues, resetValues, closeDraft } = useDraft({
     definition,
     createValues: () => createReportValues(queuedItem ?? { position }),
     restoreValues: (draft) => ({
@@ -72,6 +71,7 @@ export function ReportTrashScreen({
   const { input, error } = validateReport(values);
 
   async function saveReport(reportInput: ReportInput): Promise<void> {
+    const id = reportId ?? itemId;
     await dispatch(enqueueItem({ ...reportInput, id, kind: 'report', campaignId: campaign.id }));
     closeDraft();
     void notificationAsync(NotificationFeedbackType.Success);
