@@ -48,12 +48,15 @@ test('a token without a stored user starts a session from the API', async () => 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
 });
 
-test('a 401 signs the user out and says so', async () => {
+test.each([
+  ['unauthorized', /^You were signed out/],
+  ['account_deleted', /^Your account was deleted/],
+])('a 401 with the code %s signs the user out and says why', async (code, expectedText) => {
   const api = createFakeApi();
-  api.onError('GET /me', 401, 'unauthorized');
+  api.onError('GET /me', 401, code);
 
   const { platform } = await renderApp({ api });
 
-  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(await platform.tokenStorage.loadToken()).toBeNull();
 });

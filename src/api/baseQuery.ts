@@ -84,9 +84,9 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (requ
     return parseSuccessResponse(response, api.endpoint);
   }
   // A 401 from a proxy, or for a token that has since been replaced, must not end the session.
-  const isFromApi = errorBodySchema.safeParse(response.data).success;
-  if (response.status === 401 && isFromApi && token !== null && token === getToken()) {
-    api.dispatch(tokenRejected());
+  const errorBody = errorBodySchema.safeParse(response.data).data;
+  if (response.status === 401 && errorBody && token !== null && token === getToken()) {
+    api.dispatch(tokenRejected({ code: errorBody.code }));
   }
   return parseErrorResponse(response);
 };

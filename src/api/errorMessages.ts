@@ -27,6 +27,7 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   sign_in_code_expired: 'That code has expired. Send a new one.',
   sign_in_code_locked: 'Too many wrong tries. Send a new code.',
   account_suspended: 'This account is suspended for breaking the community rules.',
+  account_deleted: 'This account was deleted.',
   display_name_is_identifier: "Everyone sees this name, so don't use an email or phone number.",
 
   // Campaigns and locations

@@ -24,21 +24,12 @@ async function createDevice() {
   platform.photos.fileNames.add('own.jpg');
   await store.dispatch(generatedApi.endpoints.listCampaigns.initiate());
 
-  async function fetchUser() {
-    await store.dispatch(generatedApi.endpoints.getMe.initiate(undefined, { forceRefetch: true }));
+  async function rejectToken(code: 'account_deleted' | 'unauthorized') {
+    api.onError('GET /me', 401, code);
+    await store.dispatch(generatedApi.endpoints.getMe.initiate());
   }
 
-  async function dropDeletionResponse() {
-    api.onNetworkError('DELETE /me');
-    await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_error' });
-  }
-
-  async function rejectToken() {
-    api.onError('GET /me', 401, 'unauthorized');
-    await fetchUser();
-  }
-
-  return { api, platform, store, fetchUser, dropDeletionResponse, rejectToken };
+  return { api, platform, store, rejectToken };
 }
 
 test('deletion leaves no key, photo or token on the device', async () => {
@@ -64,22 +55,30 @@ test("deletion keeps another account's queue and photo", async () => {
   expect([...platform.photos.fileNames]).toEqual(['other.jpg']);
 });
 
-test('after a lost response and a restart, the next 401 erases the device', async () => {
-  await (await createDevice()).dropDeletionResponse();
+test('a deletion on another device leaves no key, photo or token on this one', async () => {
   const { platform, rejectToken } = await createDevice();
 
-  await rejectToken();
+  await rejectToken('account_deleted');
 
   await waitFor(() => expect([...platform.photos.fileNames]).toEqual([]));
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await platform.tokenStorage.loadToken()).toBeNull();
 });
 
-test('once the account is found to exist, a later 401 keeps the queue', async () => {
-  const { store, fetchUser, dropDeletionResponse, rejectToken } = await createDevice();
-  await dropDeletionResponse();
-  await fetchUser();
+test('repeating a deletion whose response was lost confirms it', async () => {
+  const { api, store } = await createDevice();
+  api.onError('DELETE /me', 401, 'account_deleted');
 
-  await rejectToken();
+  expect(await store.dispatch(deleteAccount())).toBe('deleted');
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});
+
+test('an expired session keeps the queue, also after a failed deletion request', async () => {
+  const { api, store, rejectToken } = await createDevice();
+  api.onNetworkError('DELETE /me');
+  await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_error' });
+
+  await rejectToken('unauthorized');
 
   expect(selectSessionStatus(store.getState())).toBe('expired');
   expect(await readQueueItems(USER_ID)).toHaveLength(1);

@@ -7,7 +7,7 @@ import type { Platform } from '../platform/types';
 import { persistRecording } from '../recording/persistRecording';
 import { persistOpenRedemptions } from '../storage/openRedemptions';
 import { persistResponses } from '../storage/responseCache';
-import { watchUnconfirmedDeletion } from './accountDeletion';
+import { watchAccountDeletion } from './accountDeletion';
 import { persistState } from './persistState';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppStore, RootState, ThunkExtra } from './types';
@@ -21,7 +21,7 @@ export function createStore(platform: Platform): AppStore {
   persistRecording(listeners.startListening);
   persistOpenRedemptions(listeners.startListening);
   startQueueSender(listeners.startListening);
-  watchUnconfirmedDeletion(listeners.startListening);
+  watchAccountDeletion(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -14,7 +14,7 @@ export const sessionStarted = createAction<{
 
 export const signedOut = createAction('session/signedOut');
 
-/** The API answered 401 to the session's token. */
-export const tokenRejected = createAction('session/tokenRejected');
+/** The API answered 401 to the session's token, with the error code `code`. */
+export const tokenRejected = createAction<{ code: string }>('session/tokenRejected');
 
 export const isSessionEnd = isAnyOf(signedOut, tokenRejected);

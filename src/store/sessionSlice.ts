@@ -6,9 +6,11 @@ import { sessionStarted, signedOut, tokenRejected } from './sessionActions';
 /**
  * - `restoring`: device storage is being read.
  * - `loadingUser`: a token is stored, but its user must come from the API.
- * - `expired`: signed out by a 401.
+ * - `accountDeleted`: signed out by a 401 with the code `account_deleted`.
+ * - `expired`: signed out by any other 401.
  */
-type SessionStatus = 'restoring' | 'loadingUser' | 'signedIn' | 'signedOut' | 'expired';
+type SessionStatus =
+  'restoring' | 'loadingUser' | 'signedIn' | 'signedOut' | 'accountDeleted' | 'expired';
 
 interface SessionState {
   status: SessionStatus;
@@ -44,7 +46,10 @@ export const sessionSlice = createSlice({
         user,
       }))
       .addCase(signedOut, () => ({ ...initialState, status: 'signedOut' }))
-      .addCase(tokenRejected, () => ({ ...initialState, status: 'expired' }))
+      .addCase(tokenRejected, (_state, { payload: { code } }) => ({
+        ...initialState,
+        status: code === 'account_deleted' ? 'accountDeleted' : 'expired',
+      }))
       .addMatcher(isUserResponse, (state, { payload: user }) => {
         // Assigning field by field keeps the reference when nothing has changed.
         if (state.user?.id === user.id) Object.assign(state.user, user);

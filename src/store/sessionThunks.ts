@@ -58,10 +58,9 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-/** Signs out and removes everything that the device holds for the account. */
+/** Removes everything that the device holds for an account whose session has ended. */
 export function eraseLocalAccount(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { platform }) => {
-    dispatch(signedOut());
+  return async (_dispatch, _getState, { platform }) => {
     await clearAccountStorage(userId);
     await deleteUnreferencedPhotos(platform.photos);
   };

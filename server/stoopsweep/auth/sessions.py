@@ -1,5 +1,6 @@
 """Bearer tokens. A token names a session row, which expires when it has not been used for 90 days."""
 
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
@@ -17,6 +18,12 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_UPDATE_INTERVAL = timedelta(days=1)
 
 
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
+
+
 async def issue_token(context: Context, *, user: User) -> str:
     if user.suspended_at is not None:
         raise ForbiddenError(f"User {user.id} is suspended", code=ErrorCode.ACCOUNT_SUSPENDED)
@@ -29,15 +36,16 @@ async def issue_token(context: Context, *, user: User) -> str:
 
 async def authenticate_token(context: Context, *, token: str) -> User:
     """Call it before any write: once a day it commits the renewal of the session."""
-    session_id = _decode_session_id(context, token)
+    claims = _decode_token(context, token)
     result = await context.session.execute(
         select(User, AuthSession.last_used_at)
         .join(AuthSession)
         # A sign-in that overlaps the account's deletion can commit its session after the revocation.
-        .where(AuthSession.id == session_id, User.deletion_requested_at.is_(None))
+        .where(AuthSession.id == claims.session_id, User.deletion_requested_at.is_(None))
     )
     row = result.one_or_none()
     if row is None:
+        await _reject_deleted_account(context, claims.user_id)
         raise UnauthorizedError("Bearer token is revoked")
     user, last_used_at = row
     idle_duration = context.now - last_used_at
@@ -45,7 +53,7 @@ async def authenticate_token(context: Context, *, token: str) -> User:
         raise UnauthorizedError("Bearer token is expired")
     if idle_duration >= LAST_USED_UPDATE_INTERVAL:
         await context.session.execute(
-            update(AuthSession).where(AuthSession.id == session_id).values(last_used_at=context.now)
+            update(AuthSession).where(AuthSession.id == claims.session_id).values(last_used_at=context.now)
         )
         # A revocation locks the user and then the session, so keeping this lock could deadlock.
         await context.session.commit()
@@ -53,7 +61,7 @@ async def authenticate_token(context: Context, *, token: str) -> User:
 
 
 async def revoke_token(context: Context, *, token: str) -> None:
-    session_id = _decode_session_id(context, token)
+    session_id = _decode_token(context, token).session_id
     await context.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
 
 
@@ -61,18 +69,25 @@ async def revoke_user_tokens(context: Context, *, user_id: UUID) -> None:
     await context.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
 
 
+async def _reject_deleted_account(context: Context, user_id: UUID) -> None:
+    """`account_deleted` makes the app erase unsent items, so a missing `users` row must not raise it."""
+    deletion_time = await context.session.scalar(select(User.deletion_requested_at).where(User.id == user_id))
+    if deletion_time is not None:
+        raise UnauthorizedError(f"User {user_id} is deleted", code=ErrorCode.ACCOUNT_DELETED)
+
+
 def _load_signing_key(context: Context) -> jwt.Key:
     return jwt.Key.load(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
-def _decode_session_id(context: Context, token: str) -> UUID:
+def _decode_token(context: Context, token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
             _load_signing_key(context),
             [JWT_ALGORITHM],
-            options={"require": ["sid"]},
+            options={"require": ["sub", "sid"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("Bearer token is invalid") from error
-    return UUID(claims["sid"])
+    return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))

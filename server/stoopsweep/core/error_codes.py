@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     SIGN_IN_CODE_EXPIRED = auto()
     SIGN_IN_CODE_LOCKED = auto()
     ACCOUNT_SUSPENDED = auto()
+    ACCOUNT_DELETED = auto()
     DISPLAY_NAME_IS_IDENTIFIER = auto()
 
     # Campaigns and locations

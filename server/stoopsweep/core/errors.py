@@ -21,8 +21,8 @@ class UnauthorizedError(ApiError):
     status_code = HTTPStatus.UNAUTHORIZED
     default_code = ErrorCode.UNAUTHORIZED
 
-    def __init__(self, message: str) -> None:
-        super().__init__(message)
+    def __init__(self, message: str, *, code: ErrorCode | None = None) -> None:
+        super().__init__(message, code=code)
         self.headers = {"WWW-Authenticate": "Bearer"}
 
 

@@ -31,7 +31,9 @@ async def lock_author(context: Context, *, user_id: UUID) -> User:
     """Like `lock_user`, for a request that creates or changes the user's content."""
     user = await lock_user(context, user_id=user_id)
     if user.deletion_requested_at is not None:
-        raise UnauthorizedError(f"User {user_id} was deleted during the request")
+        raise UnauthorizedError(
+            f"User {user_id} was deleted during the request", code=ErrorCode.ACCOUNT_DELETED
+        )
     return user
 
 

@@ -29,6 +29,16 @@ async def test_deletion_revokes_only_the_accounts_tokens(app, client, other_clie
     assert statuses == [401, 401, 200]
 
 
+async def test_second_device_is_told_that_the_account_is_deleted(app, runtime, client, email_sender):
+    result = await sign_in(client, email_sender, client.user.identifier)
+    await delete_account(client)
+    await run_final_erasure(runtime)
+
+    response = await ApiClient(app, token=result["token"]).get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
 async def test_next_sign_in_starts_an_empty_profile(client, anonymous_client, campaign, email_sender):
     await log_contribution(client, campaign)
     await delete_account(client)

@@ -1,15 +1,21 @@
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from stoopsweep.auth.models import AuthSession, SignInCode
 from stoopsweep.auth.sessions import authenticate_token
 from stoopsweep.auth.tasks import delete_expired_credentials
 from stoopsweep.core.context import open_context
 from stoopsweep.core.worker import run_job
+from stoopsweep.users.models import User
 from tests.auth.steps import request_code, sign_in
 from tests.support.clients import ApiClient
 from tests.support.database import fetch_scalars
 from tests.support.responses import get_status_and_code
+
+
+def sign_with_another_key(token):
+    claims = jwt.decode(token, options={"verify_signature": False})
+    return jwt.encode(claims, jwt.Key.load("another-deployment-secret-key-of-32-bytes", "HS256"))
 
 
 async def test_request_without_token_is_unauthorized(anonymous_client):
@@ -19,8 +25,7 @@ async def test_request_without_token_is_unauthorized(anonymous_client):
 
 
 async def test_token_signed_with_another_key_is_unauthorized(app, client):
-    claims = jwt.decode(client.token, options={"verify_signature": False})
-    token = jwt.encode(claims, jwt.Key.load("another-deployment-secret-key-of-32-bytes", "HS256"))
+    token = sign_with_another_key(client.token)
 
     assert (await ApiClient(app, token=token).get("/me")).status_code == 401
 
@@ -75,6 +80,29 @@ async def test_session_of_a_deleted_account_is_unauthorized(create_client, clock
     client = await create_client(identifier=None, deletion_requested_at=clock.now)
 
     assert (await client.get("/me")).status_code == 401
+
+
+async def test_signed_out_token_does_not_report_a_deletion(client):
+    await client.post("/auth/sign-out")
+
+    assert (await client.get("/me")).json()["code"] == "unauthorized"
+
+
+async def test_token_of_an_unknown_user_does_not_report_a_deletion(runtime, create_client):
+    client = await create_client()
+    async with open_context(runtime) as context:
+        await context.session.execute(delete(AuthSession))
+        await context.session.execute(delete(User))
+
+    assert (await client.get("/me")).json()["code"] == "unauthorized"
+
+
+async def test_token_signed_with_another_key_does_not_report_a_deletion(app, create_client, clock):
+    client = await create_client(identifier=None, deletion_requested_at=clock.now)
+
+    response = await ApiClient(app, token=sign_with_another_key(client.token)).get("/me")
+
+    assert response.json()["code"] == "unauthorized"
 
 
 async def test_renewed_session_is_not_locked_for_the_rest_of_the_request(runtime, client, clock):

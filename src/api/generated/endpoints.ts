@@ -1613,6 +1613,7 @@ export type ErrorCode =
   | "sign_in_code_expired"
   | "sign_in_code_locked"
   | "account_suspended"
+  | "account_deleted"
   | "display_name_is_identifier"
   | "campaign_ended"
   | "outside_region"

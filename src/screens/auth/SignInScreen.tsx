@@ -49,6 +49,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           <Wordmark />
           <AppText color="muted">Clean your block. Put it on the map.</AppText>
         </Stack>
+        {sessionStatus === 'accountDeleted' && (
+          <Notice message="Your account was deleted. Sign in to start a new one." />
+        )}
         {sessionStatus === 'expired' && (
           <Notice message="You were signed out. Sign in again, and anything unsent will be sent." />
         )}
