@@ -107,6 +107,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a destructuring pattern even for a fixture without dependencies.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.d.ts'],
     rules: { 'import/no-default-export': 'off' },
   },
