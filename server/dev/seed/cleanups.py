@@ -23,7 +23,7 @@ from stoopsweep.core.context import open_context
 from stoopsweep.geo.models import Area, AreaKind
 from stoopsweep.users.models import User
 
-CLEANUP_COUNT = 450
+CLEANUP_COUNT = 400
 HISTORY_DURATION = timedelta(weeks=12)
 RECENT_DURATION = timedelta(days=6)
 RECENT_CLEANUPS_PER_GROUP = 3
@@ -44,6 +44,7 @@ DEFAULT_VIEW_CLEANUP_COUNTS = {
 }
 DEFAULT_VIEW_GROUP_NAME = "3rd Street Block Club"
 DEFAULT_VIEW_RADIUS_DEGREES = 0.012
+LAST_WEEK_CLEANUP_COUNT = 15
 NOTES = [
     "Cleared the tree pits on the whole block.",
     "Mostly coffee cups by the bus stop.",
@@ -94,7 +95,9 @@ async def seed_cleanups(state: SeedState) -> None:
         for author, area_id, max_age in zip(authors, area_ids, max_ages, strict=True)
     ]
     cleanups = [cleanup for cleanup in random_cleanups if not _is_in_default_view(state, cleanup)]
-    cleanups += _build_default_view_cleanups(state, volunteers)
+    group_id = state.groups[DEFAULT_VIEW_GROUP_NAME].group.id
+    members = [volunteer for volunteer in volunteers if volunteer.group_id == group_id]
+    cleanups += _build_default_view_cleanups(state, members) + _build_weekly_cleanups(state, members)
     for cleanup in sorted(cleanups, key=lambda cleanup: cleanup.time):
         await _log_cleanup(state, cleanup.author, position=cleanup.position, time=cleanup.time)
 
@@ -104,9 +107,20 @@ def _is_in_default_view(state: SeedState, cleanup: DemoCleanup) -> bool:
     return distance_degrees < DEFAULT_VIEW_RADIUS_DEGREES and state.now - cleanup.time < timedelta(days=8)
 
 
-def _build_default_view_cleanups(state: SeedState, volunteers: list[Volunteer]) -> list[DemoCleanup]:
-    group_id = state.groups[DEFAULT_VIEW_GROUP_NAME].group.id
-    members = [volunteer for volunteer in volunteers if volunteer.group_id == group_id]
+def _build_weekly_cleanups(state: SeedState, members: list[Volunteer]) -> list[DemoCleanup]:
+    """Return Park Slope's earlier weeks, with counts that rise toward that of the default view."""
+    return [
+        DemoCleanup(
+            state.random.choice(members),
+            get_grid_position(state.random.randint(5, 8), state.random.uniform(0, 8)),
+            _choose_time(state, max_age=timedelta(weeks=week + 1), min_age=timedelta(weeks=week, days=1)),
+        )
+        for week in range(1, HISTORY_DURATION.days // 7)
+        for _ in range(LAST_WEEK_CLEANUP_COUNT + 1 - week)
+    ]
+
+
+def _build_default_view_cleanups(state: SeedState, members: list[Volunteer]) -> list[DemoCleanup]:
     return [
         DemoCleanup(
             state.random.choice(members),
@@ -149,9 +163,9 @@ def _choose_activity_weights(state: SeedState) -> list[float]:
     return [3.5 if user in regulars else 0.5 + 3 * state.random.random() ** 2 for user in state.users]
 
 
-def _choose_time(state: SeedState, *, max_age: timedelta) -> datetime:
+def _choose_time(state: SeedState, *, max_age: timedelta, min_age: timedelta = timedelta()) -> datetime:
     """Return a time whose likelihood grows toward now, in the daytime unless it is within the last day."""
-    age = max_age * math.pow(state.random.random(), 1.3)
+    age = min_age + (max_age - min_age) * math.pow(state.random.random(), 1.3)
     time = (state.now - age).astimezone(ZoneInfo(state.campaign.time_zone))
     if age > timedelta(days=1):
         time = time.replace(hour=state.random.randint(7, 17))

@@ -138,7 +138,7 @@ DEMO_EVENTS = [
     DemoEvent(
         "Washington Park sweep",
         "3rd Street Block Club",
-        (40.6730, -73.9843),
+        (40.6732, -73.9846),
         "Playground gate",
         None,
         rsvp_count=16,

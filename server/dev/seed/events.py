@@ -25,7 +25,7 @@ from stoopsweep.users.models import User
 ANNOUNCEMENT_LEAD_TIME = timedelta(days=5)
 EVENT_DURATION = timedelta(hours=2)
 LIVE_EVENT_DURATION = timedelta(hours=5)
-MAX_POSITION_OFFSET_DEGREES = 0.0007
+MAX_POSITION_OFFSET_DEGREES = 0.0004
 
 
 async def seed_events(state: SeedState) -> None:

@@ -23,6 +23,7 @@ import { useRouteDraft } from '../../recording/useRouteDraft';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { StatusBarFade } from '../../components/map/StatusBarFade';
 import { DiscardRouteSheet } from './DiscardRouteSheet';
 import { RecordingCard } from './RecordingCard';
@@ -33,6 +34,7 @@ export function RecordRouteScreen({
   navigation,
 }: RootScreenProps<'RecordRoute'>): ReactElement | null {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const recording = useAppSelector(selectRecording);
   const { setRecordingStatus } = useRecordingControls();
@@ -99,7 +101,8 @@ export function RecordRouteScreen({
             />
           )}
           <Button
-            label="Add a bag"
+            label={isLargeText ? 'Bag' : 'Add a bag'}
+            aria-label="Add a bag"
             icon={Plus}
             variant="tinted"
             disabled={amounts.bags >= MAX_BAGS}

@@ -33,13 +33,19 @@ export function RecordingCard({
   onFinish,
 }: RecordingCardProps): ReactElement {
   const { setRecordingStatus } = useRecordingControls();
-  const hasIcons = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const elapsedMs = getElapsedMs(header, useNow(1000));
   const isRecording = header.status === 'recording';
   const toggleIcon = isRecording ? Pause : Play;
   const distanceM = getTrackDistanceM(track);
   const miles = formatMiles(distanceM);
   const { points } = previewPoints({ bags, pounds: parsePounds(poundsText).pounds, distanceM });
+  const figures = [
+    { value: formatTimer(elapsedMs / 1000), label: 'time' },
+    { value: formatNumber(bags), label: pluralizeNoun(bags, 'bag') },
+  ];
+  // With large text, a third figure would add a row and cover most of the map.
+  const pointsFigure = { value: `+${points}`, label: pluralizeNoun(points, 'point') };
 
   return (
     <Card variant="floating" style={styles.card}>
@@ -51,18 +57,11 @@ export function RecordingCard({
           miles
         </AppText>
       </View>
-      <FigureRow
-        plain
-        figures={[
-          { value: formatTimer(elapsedMs / 1000), label: 'time' },
-          { value: formatNumber(bags), label: pluralizeNoun(bags, 'bag') },
-          { value: `+${points}`, label: pluralizeNoun(points, 'point') },
-        ]}
-      />
+      <FigureRow plain figures={isLargeText ? figures : [...figures, pointsFigure]} />
       <Row>
         <Button
           label={isRecording ? 'Pause' : 'Resume'}
-          icon={hasIcons ? toggleIcon : undefined}
+          icon={isLargeText ? undefined : toggleIcon}
           variant="tinted"
           grow
           disabled={isTrackFull(track)}
@@ -71,7 +70,7 @@ export function RecordingCard({
         />
         <Button
           label="Finish"
-          icon={hasIcons ? Flag : undefined}
+          icon={isLargeText ? undefined : Flag}
           grow
           style={styles.button}
           onPress={onFinish}
