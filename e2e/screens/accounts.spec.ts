@@ -61,18 +61,24 @@ test('campaign picker for switching', async ({ openDevice }) => {
 });
 
 test('loading, empty and invalid campaign picker', async ({ openDevice }) => {
-  const page = await openDevice({ account: await signInAccount(generateEmail()) });
-  await tapButton(page, 'Join Clean NYC');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'campaign-picker-name-missing');
+  const account = await signInAccount(generateEmail());
+  const page = await openDevice({ account, controls: { isOnline: false } });
+  await expect(page.getByText("Couldn't load your account")).toBeVisible();
+  await page.route(`${API_URL}/campaigns`, () => undefined);
+  await updateControls(page, { isOnline: true });
+  await expect(page.getByLabel('Your name')).toBeVisible();
+  await captureScreen(page, 'campaign-picker-loading');
 
-  await page.route(`${API_URL}/campaigns`, (route) => route.fulfill({ json: { items: [] } }));
+  await page.route(`${API_URL}/campaigns`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await page.reload();
   await expect(page.getByText('No campaigns are running')).toBeVisible();
   await captureScreen(page, 'campaign-picker-empty');
 
-  await page.route(`${API_URL}/campaigns`, () => undefined);
-  await page.reload();
-  await expect(page.getByLabel('Your name')).toBeVisible();
-  await captureScreen(page, 'campaign-picker-loading');
+  await page.unrouteAll();
+  await tapButton(page, 'Check again');
+  await tapButton(page, 'Join Clean NYC');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'campaign-picker-name-missing');
 });

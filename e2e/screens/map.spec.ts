@@ -32,7 +32,7 @@ test('live feed', async ({ openDevice }) => {
 test('pin sheet and stacked pin', async ({ createAccount, openDevice }) => {
   const account = await createAccount('Maximiliana Featherstonehaugh-Cholmondel');
   const { id } = await logCleanup(account, {
-    lat: 40.6712,
+    lat: 40.6705,
     pounds: 12.4,
     note: 'Mostly bottles and takeout boxes around the tree pits.',
   });
@@ -104,6 +104,8 @@ test('loading map and its location prompt', async ({ createAccount, openDevice }
   await expect(page.getByRole('button', { name: 'Show my location' })).toBeVisible();
   await captureScreen(page, 'map-loading');
 
+  await page.unrouteAll();
+  await page.reload();
   await page.getByRole('button', { name: 'Show my location' }).click();
   await captureScreen(page, 'map-location-prompt');
 });

@@ -77,7 +77,7 @@ export function PhotoField({
   }
 
   return (
-    <Stack gap="sm">
+    <Stack>
       <PhotoGrid
         photos={value}
         isMine
