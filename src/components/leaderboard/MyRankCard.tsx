@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useGetMyRankQuery, type UserRankRead } from '../../api/generated/endpoints';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatNumber, formatRank } from '../../utils/formatNumber';
+import { formatCompactNumber, formatRank } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -15,7 +15,10 @@ function describeUserRank(userRank: UserRankRead | undefined): { figure: string;
   if (!userRank) return { figure: 'Rank', caption: 'Leaderboard' };
   const { standing, rankedCount } = userRank;
   if (standing.rank === null) return { figure: 'No rank', caption: 'Leaderboard' };
-  return { figure: formatRank(standing.rank), caption: `of ${formatNumber(rankedCount)} overall` };
+  return {
+    figure: formatRank(standing.rank),
+    caption: `of ${formatCompactNumber(rankedCount)} overall`,
+  };
 }
 
 export function MyRankCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {

@@ -35,6 +35,7 @@ export const ReportRow = memo(function ReportRow({
         ) : null
       }
       title={PILE_LABELS[size]}
+      subtitleLines={1}
       subtitle={joinDetails([
         timeLabel ?? formatRelativeTime(createdAt),
         locationLabel ?? areaNames.neighborhood ?? 'Area pending',

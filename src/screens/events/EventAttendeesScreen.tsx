@@ -60,11 +60,12 @@ export function EventAttendeesScreen({
               <ListRow
                 leading={<EventDateTile startsAt={event.startsAt} isMuted={hasEnded} />}
                 title={event.title}
-                subtitle={
+                subtitle={joinDetails([
                   hasEnded
                     ? `${formatNumber(event.attendeeCount)} attended`
-                    : `${formatNumber(event.goingCount)} going, guests included`
-                }
+                    : `${formatNumber(event.goingCount)} going`,
+                  event.groupName,
+                ])}
               />
             </Card>
           )

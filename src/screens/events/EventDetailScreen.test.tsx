@@ -99,8 +99,11 @@ it('asks before leaving the waitlist', async () => {
   expect(screen.getByText('Leave the waitlist?')).toBeOnTheScreen();
 });
 
-it('lets an attendee invite people before check-in opens', async () => {
-  const { platform } = await renderEvent(buildEvent({ rsvpStatus: 'going' }));
+it.each([
+  ['an attendee', { rsvpStatus: 'going' }],
+  ['an organizer', { isOrganizer: true }],
+] as const)('lets %s invite people before check-in opens', async (_role, eventFields) => {
+  const { platform } = await renderEvent(buildEvent(eventFields));
 
   pressButton('Invite people');
 
