@@ -22,7 +22,7 @@ function renderInbox(notifications: NotificationRead[]) {
 test('an empty inbox says what will appear in it', async () => {
   await renderInbox([]);
 
-  expect(await screen.findByText(/^New events from your groups/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^News about your groups/)).toBeOnTheScreen();
 });
 
 test('a row opens its target', async () => {

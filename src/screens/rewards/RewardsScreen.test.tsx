@@ -90,8 +90,8 @@ test('pending points exclude refused cleanups and cannot be spent', async () => 
 test('an offer above the balance leads to logging a cleanup', async () => {
   const { getCurrentRoute } = await renderRewards({ user: buildUser({ points: 100 }) });
 
-  fireEvent.press(await screen.findByText('Any small coffee'));
-  fireEvent.press(screen.getByRole('button', { name: 'Log a cleanup' }));
+  await pressButton(/^Any small coffee/);
+  await pressButton('Log a cleanup');
 
   expect(getCurrentRoute().name).toBe('LogCleanup');
 });
