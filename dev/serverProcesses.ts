@@ -19,7 +19,7 @@ export function prepareServer(prepareArguments: string[]): void {
     exitWithError('Poetry is not installed, or is not on PATH.');
   }
   if (importCheck.status !== 0) {
-    exitWithError("The server's packages are not installed; run `poetry -C server install`.");
+    exitWithError("The server's packages are not installed; run `poetry install` in server/.");
   }
   const { status } = spawnSync(
     'poetry',

@@ -39,6 +39,16 @@ test('flag and block sheets', async ({ createAccount, openDevice }) => {
   await captureScreen(page, 'moderation-block');
 });
 
+test('flag sheet over the photo viewer', async ({ createAccount, openDevice }) => {
+  const author = await createAccount('Ben');
+  const { id } = await logCleanup(author, { bags: 2, photoUrls: [await uploadPhoto(author)] });
+  const page = await openDevice({ account: await createAccount('Ada'), path: `/cleanups/${id}` });
+
+  await page.getByLabel('View photo 1 of 1').click();
+  await tapButton(page, 'Flag this photo');
+  await captureScreen(page, 'moderation-photo-flag');
+});
+
 test('blocked users', async ({ createAccount, openDevice }) => {
   const account = await createAccount('Ada');
   const blockedNames = ['Ben', LONG_NAME];

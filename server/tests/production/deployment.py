@@ -33,6 +33,7 @@ class Deployment:
             (self.directory / f"{program}.stderr").open("ab") as stderr,
         ):
             return await asyncio.create_subprocess_exec(
+                sys.executable,
                 PROGRAM_DIRECTORY / program,
                 *arguments,
                 cwd=self.directory,
