@@ -845,7 +845,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
         sa.UniqueConstraint("series_id", "series_index", name=op.f("uq_events_series_id_series_index")),
     )
-    op.create_index(op.f("ix_events_group_id_starts_at"), "events", ["group_id", "starts_at"], unique=False)
+    op.create_index(
+        op.f("ix_events_group_id_starts_at_ends_at"),
+        "events",
+        ["group_id", "starts_at", "ends_at"],
+        unique=False,
+    )
     op.create_index("ix_events_recent", "events", ["campaign_id", "created_at", "id"], unique=False)
     op.create_index(
         "ix_events_unannounced",
@@ -855,7 +860,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_announcement_pending"),
     )
     op.create_index(
-        "ix_events_upcoming", "events", ["campaign_id", "ends_at", "starts_at", "lat", "lng"], unique=False
+        "ix_events_upcoming", "events", ["ends_at", "campaign_id", "starts_at", "lat", "lng"], unique=False
     )
     op.create_table(
         "group_scores",
@@ -1115,11 +1120,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
     op.create_index(
-        op.f("ix_rsvps_user_id_checked_in_at"),
+        "ix_rsvps_check_ins",
         "rsvps",
         ["user_id", "checked_in_at"],
         unique=False,
-        postgresql_include=["event_id", "status"],
+        postgresql_where=sa.text("checked_in_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_rsvps_user_id_event_id"),
+        "rsvps",
+        ["user_id", "event_id"],
+        unique=False,
+        postgresql_include=["status"],
     )
     op.create_table(
         "route_tracks",

@@ -47,8 +47,8 @@ class Event(LocatedMixin, Base):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", name="start_before_end"),
-        Index("ix_events_upcoming", "campaign_id", "ends_at", "starts_at", "lat", "lng"),
-        Index(None, "group_id", "starts_at"),
+        Index("ix_events_upcoming", "ends_at", "campaign_id", "starts_at", "lat", "lng"),
+        Index(None, "group_id", "starts_at", "ends_at"),
         Index("ix_events_unannounced", "created_at", postgresql_where=text("is_announcement_pending")),
         UniqueConstraint("series_id", "series_index"),
     )
@@ -117,7 +117,13 @@ class Rsvp(Base):
     __table_args__ = (
         CheckConstraint(f"guest_count BETWEEN 0 AND {MAX_GUEST_COUNT}", name="guest_count_range"),
         CheckConstraint("checked_in_at IS NULL OR status = 'going'", name="checked_in_is_going"),
-        Index(None, "user_id", "checked_in_at", postgresql_include=["event_id", "status"]),
+        Index(None, "user_id", "event_id", postgresql_include=["status"]),
+        Index(
+            "ix_rsvps_check_ins",
+            "user_id",
+            "checked_in_at",
+            postgresql_where=text("checked_in_at IS NOT NULL"),
+        ),
     )
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), primary_key=True)

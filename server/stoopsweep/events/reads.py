@@ -3,7 +3,7 @@
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 
 from stoopsweep.campaigns.models import Campaign
 from stoopsweep.core.context import Context
@@ -58,7 +58,12 @@ async def list_user_events(
     context: Context, *, user_id: UUID, period: EventPeriod | None, page: PageRequest
 ) -> EventPage:
     event_ids = select(Rsvp.event_id).where(Rsvp.user_id == user_id, Rsvp.status != RsvpStatus.CANCELLED)
-    statement = select_event_summaries(viewer_id=user_id).where(build_id_filter(Event.id, event_ids))
+    if period is EventPeriod.UPCOMING:
+        # IS TRUE makes PostgreSQL scan the upcoming events, instead of fetching the user's whole history.
+        has_responded: ColumnElement[bool] = Event.id.in_(event_ids).is_(True)
+    else:
+        has_responded = build_id_filter(Event.id, event_ids)
+    statement = select_event_summaries(viewer_id=user_id).where(has_responded)
     return await _fetch_event_page(context, statement, period=period, page=page)
 
 
