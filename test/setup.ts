@@ -6,6 +6,7 @@ import axios from 'axios';
 import { trackBackgroundTimers } from './backgroundTimers';
 import { createFakeApi } from './fakes/createFakeApi';
 import { FakeWebSocket } from './fakes/FakeWebSocket';
+import { setFontScale } from './fontScale';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -36,5 +37,7 @@ beforeEach(async () => {
   cancelBackgroundTimers();
   axios.defaults.adapter = createFakeApi().adapter;
   FakeWebSocket.instances = [];
+  // React Native's mock starts at a scale of 2.
+  setFontScale(1);
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { buildId } from '../../../test/factories/ids';
 import { buildPage } from '../../../test/factories/pages';
 import { createFakeApi } from '../../../test/fakes/createFakeApi';
+import { setFontScale } from '../../../test/fontScale';
 import { renderScreen } from '../../../test/renderScreen';
 
 const BROOKLYN = { id: buildId(1), name: 'Brooklyn', isMine: true };
@@ -31,12 +31,6 @@ function renderLeaderboard(page = {}, params = undefined) {
   api.on('GET /leaderboard/boroughs', buildPage([BROOKLYN]));
   return renderScreen('Leaderboard', params, { api });
 }
-
-function setFontScale(fontScale) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-}
-
-beforeEach(() => setFontScale(1));
 
 test('pins the own entry with the gap to the next rank', async () => {
   await renderLeaderboard();
