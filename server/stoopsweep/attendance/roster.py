@@ -3,8 +3,9 @@
 from functools import cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, bindparam, select, union_all
+from sqlalchemy import Row, Select, bindparam, select, union_all
 
 from stoopsweep.attendance.check_ins import erase_check_in, record_check_in, require_window_opened
 from stoopsweep.attendance.schemas import RosterEntry, RosterPage
@@ -31,17 +32,7 @@ async def list_roster(context: Context, *, view: EventView, query: str, page: Pa
     rows, next_cursor = await fetch_page(
         context.session, statement, page=page, sort_columns=[User.search_key, User.id], descending=False
     )
-    entries = [
-        RosterEntry(
-            user=UserSummary.model_validate(row),
-            rsvp_status=row.status,
-            guest_count=row.guest_count or 0,
-            checked_in_at=row.checked_in_at and row.checked_in_at.astimezone(view.time_zone),
-            check_in_method=row.check_in_method,
-        )
-        for row in rows
-    ]
-    return RosterPage(items=entries, next_cursor=next_cursor)
+    return RosterPage(items=[_build_entry(row, view.time_zone) for row in rows], next_cursor=next_cursor)
 
 
 async def check_in_attendee(context: Context, *, event: Event, user_id: UUID) -> None:
@@ -57,6 +48,17 @@ async def undo_check_in(context: Context, *, event: Event, user_id: UUID) -> Non
     if rsvp.checked_in_at is not None:
         await erase_check_in(context, event=event, rsvp=rsvp)
         _publish_to_attendee(context, rsvp)
+
+
+def _build_entry(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> RosterEntry:
+    user_id, display_name, avatar_url, status, guest_count, checked_in_at, check_in_method, *_ = row
+    return RosterEntry(
+        user=UserSummary(id=user_id, display_name=display_name, avatar_url=avatar_url),
+        rsvp_status=status,
+        guest_count=guest_count or 0,
+        checked_in_at=checked_in_at and checked_in_at.astimezone(time_zone),
+        check_in_method=check_in_method,
+    )
 
 
 def _select_roster(event: Event) -> Select[*tuple[Any, ...]]:
