@@ -64,8 +64,8 @@ function buildCasingLayer(
 const WIDTH_STOPS = {
   tract: [
     [10, 0.3],
-    [14, 2.4],
-    [19, 24],
+    [14, 4],
+    [19, 56],
   ],
   path: [
     [13, 0.3],
@@ -101,6 +101,7 @@ function buildGeometryLayers(palette: MapPalette): LayerSpecification[] {
     buildFillLayer('airport', palette.airport),
     buildFillLayer('park', palette.park),
     buildFillLayer('water', palette.water),
+    { ...buildCasingLayer('tract', palette.streetCasing, WIDTH_STOPS.tract), minzoom: 13 },
     buildLineLayer('tract', palette.street, WIDTH_STOPS.tract),
     buildLineLayer('path', palette.path, WIDTH_STOPS.path),
     { ...buildCasingLayer('local', palette.streetCasing, WIDTH_STOPS.local), minzoom: 14.5 },
