@@ -20,16 +20,20 @@ export function getAuthorName({ isMine, author, anonymityReason }: ContributionR
   return anonymityReason === 'private_group' ? 'A group member' : 'A volunteer';
 }
 
-function formatAreas({ areaNames, isAreaPending }: ContributionRead): string {
+/** Omits the neighborhood when `locationLabel` is null, because the title then contains it. */
+function formatAreas({ areaNames, isAreaPending, locationLabel }: ContributionRead): string {
   if (isAreaPending) return 'Area pending';
-  return [areaNames.neighborhood, areaNames.borough].filter(Boolean).join(', ');
+  return [locationLabel && areaNames.neighborhood, areaNames.borough].filter(Boolean).join(', ');
 }
 
 export function summarizeContribution(contribution: ContributionRead): CleanupSummary {
   const { lat, lng, locationLabel, bags, pounds, distanceM, groupId, points, pointsCap } =
     contribution;
   return {
-    title: formatLocatedTitle(distanceM ? 'Walk' : 'Cleanup', { locationLabel }),
+    title: formatLocatedTitle(distanceM ? 'Walk' : 'Cleanup', {
+      locationLabel,
+      neighborhoodName: contribution.areaNames.neighborhood,
+    }),
     subtitle: joinDetails([
       getAuthorName(contribution),
       formatRelativeTime(contribution.loggedAt),

@@ -31,6 +31,13 @@ async function renderQueuedCleanup(overrides = {}) {
   return renderScreen('CleanupDetail', PARAMS, { platform });
 }
 
+test('without a street name the neighborhood is in the title and not in the subtitle', async () => {
+  await renderSavedCleanup({ locationLabel: null });
+
+  expect(screen.getByText('Cleanup in Park Slope')).toBeOnTheScreen();
+  expect(screen.getByText(/^You · .* · Brooklyn$/)).toBeOnTheScreen();
+});
+
 test('a pending cleanup has a badge and cannot be edited', async () => {
   await renderQueuedCleanup();
 
