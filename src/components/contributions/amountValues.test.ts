@@ -17,8 +17,8 @@ test.each([
 
 test.each([
   ['500.1', 'Enter 500 lb or less.'],
-  ['12.45', 'Enter up to 500 lb with one decimal, like 12.4.'],
-  ['1,000', 'Enter up to 500 lb with one decimal, like 12.4.'],
+  ['12.45', 'Enter up to 500 lb, one decimal at most.'],
+  ['1,000', 'Enter up to 500 lb, one decimal at most.'],
   ['-3', 'Enter the weight as a number, like 12.4.'],
   ['1e2', 'Enter the weight as a number, like 12.4.'],
   ['1.2.3', 'Enter the weight as a number, like 12.4.'],

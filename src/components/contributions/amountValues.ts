@@ -21,7 +21,7 @@ const poundsSchema = z
       .string()
       .regex(/^\d*\.?\d*$/, 'Enter the weight as a number, like 12.4.')
       // "12.50" is accepted, but not "1,000": its comma is not a decimal separator.
-      .regex(/^\d*(\.\d?0?)?$/, `Enter up to ${MAX_POUNDS} lb with one decimal, like 12.4.`),
+      .regex(/^\d*(\.\d?0?)?$/, `Enter up to ${MAX_POUNDS} lb, one decimal at most.`),
   )
   .transform((text) => Number(`0${text}`))
   .pipe(z.number().max(MAX_POUNDS, `Enter ${MAX_POUNDS} lb or less.`));

@@ -86,8 +86,8 @@ export function AttendanceExportScreen({
       <EmptyState
         card
         illustration="events"
-        title="Volunteer hours, as a spreadsheet"
-        message="One row per person and event, for the dates you choose."
+        title="Volunteer hours"
+        message="A spreadsheet with one row per person and event, for the dates you choose."
       />
       <ChipRow
         wrap

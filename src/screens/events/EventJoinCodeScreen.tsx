@@ -83,7 +83,7 @@ export function EventJoinCodeScreen({
         </AppText>
         <LargeCode label="Join code" code={event.joinCode} />
         <AppText color="onInverseMuted" align="center">
-          In Stoopsweep, open this event, tap Check in and enter the code.
+          In Stoopsweep, open this event, tap Check&nbsp;in and enter the code.
         </AppText>
       </Card>
       <CheckInProgress event={event} phase={getEventPhase(event, now)} />
