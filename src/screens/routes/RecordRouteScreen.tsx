@@ -42,7 +42,7 @@ export function RecordRouteScreen({
   const { fix } = useCurrentPosition();
   const permission = usePermissionPrompt('location');
   const [isFollowing, setIsFollowing] = useState(true);
-  const [cardOffset, setCardOffset] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
   const [isTooShortVisible, setIsTooShortVisible] = useState(false);
   if (!recording) return null;
 
@@ -50,6 +50,7 @@ export function RecordRouteScreen({
   const isLongEnough = getTrackDistanceM(recording.track) >= MIN_ROUTE_DISTANCE_M;
   const isLocationOff = permission.status !== null && permission.status !== 'granted';
   const pausedLabel = recording.header.status === 'recording' ? null : 'Paused';
+  const cardMargin = Math.max(insets.bottom, spacing.lg);
 
   function addBag(): void {
     updateValues({ amounts: { ...amounts, bags: amounts.bags + 1 } });
@@ -66,7 +67,7 @@ export function RecordRouteScreen({
       <RecordingMap
         userPosition={fix}
         isFollowing={isFollowing}
-        bottomInset={cardOffset}
+        bottomInset={cardHeight + cardMargin}
         onGestureStart={() => setIsFollowing(false)}
       />
       <StatusBarFade />
@@ -111,8 +112,8 @@ export function RecordRouteScreen({
           />
         </View>
         <View
-          style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}
-          onLayout={({ nativeEvent }) => setCardOffset(nativeEvent.layout.height)}
+          style={{ marginBottom: cardMargin }}
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         >
           <RecordingCard
             recording={recording}
