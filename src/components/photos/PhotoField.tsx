@@ -105,7 +105,7 @@ export function PhotoField({
         <Notice
           icon={CameraOff}
           title="Camera and photos are off"
-          message="This needs a photo. Allow the camera or your photo library to continue."
+          message="A photo is required. Allow the camera or your photo library to continue."
           actionLabel="Open Settings"
           onAction={permissions.openSettings}
         />

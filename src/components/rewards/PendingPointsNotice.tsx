@@ -24,7 +24,7 @@ export function PendingPointsNotice(): ReactElement | null {
     <Notice
       icon={Hourglass}
       title={`${formatCount(pendingPoints, 'point')} pending`}
-      message="Spend them once your cleanups send."
+      message="Spend them once your cleanups are sent."
     />
   );
 }

@@ -80,7 +80,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         icon={Lock}
         tone="neutral"
         title={user.identifier}
-        subtitle="You sign in with this. It's never shown to others."
+        subtitle="Your sign-in. Never shown to others."
       />
       {discardSheet}
     </Screen>
