@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
+import { drawCameraScene } from '../../dev/preview/adapters/cameraScene';
 import type { SignInResult } from '../../src/api/generated/endpoints';
 import { API_URL } from './addresses';
 
@@ -45,9 +46,9 @@ export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.org`;
 }
 
-/** Uploads a plain image and returns its URL. */
+/** Uploads the simulated camera's picture and returns its URL. */
 export async function uploadPhoto(account: Account): Promise<string> {
-  const image = sharp({ create: { width: 640, height: 480, channels: 3, background: 'teal' } });
+  const image = sharp(Buffer.from(drawCameraScene())).resize({ width: 640 });
   const form = new FormData();
   form.set('id', randomUUID());
   form.set('file', new Blob([new Uint8Array(await image.jpeg().toBuffer())]), 'photo.jpg');
