@@ -58,14 +58,12 @@ test('schedules with an inexact alarm', async () => {
 });
 
 test('lists scheduled notifications as they were scheduled', async () => {
-  jest
-    .mocked(notifee.getTriggerNotifications)
-    .mockResolvedValue([
-      {
-        notification: { ...REMINDER, title: 'Mops &amp; Co' },
-        trigger: { type: TriggerType.TIMESTAMP, timestamp: 5000 },
-      },
-    ]);
+  jest.mocked(notifee.getTriggerNotifications).mockResolvedValue([
+    {
+      notification: { ...REMINDER, title: 'Mops &amp; Co' },
+      trigger: { type: TriggerType.TIMESTAMP, timestamp: 5000 },
+    },
+  ]);
 
   expect(await createNativeNotifications().listScheduledNotifications()).toEqual([
     { ...REMINDER, title: 'Mops & Co', timestamp: 5000 },
