@@ -8,6 +8,7 @@ import { buildId } from '../../test/factories/ids';
 import { buildUser, USER_ID } from '../../test/factories/users';
 import { acceptContributions } from '../../test/fakes/acceptContributions';
 import { FakeResponse } from '../../test/fakes/createFakeApi';
+import { signedOut } from '../store/sessionActions';
 import { eraseLocalAccount, restoreApp, signOut, startSession } from '../store/sessionThunks';
 import { retryRequested, selectPendingPins, selectQueueItems } from './queueSlice';
 import { enqueueItem } from './queueThunks';
@@ -276,6 +277,7 @@ test('erasing the account leaves no value or photo on the device', async () => {
   const { platform, store, saveItem } = await setUpQueue();
   platform.connectivity.setOnline(false);
   await saveItem({ photos: [PHOTO] });
+  store.dispatch(signedOut());
 
   await store.dispatch(eraseLocalAccount(USER_ID));
 
