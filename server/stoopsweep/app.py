@@ -18,6 +18,7 @@ from stoopsweep.core.runtime import create_runtime
 from stoopsweep.core.settings import Settings
 from stoopsweep.geo.search.preloading import preload_search_index
 from stoopsweep.live.hub import LiveHub
+from stoopsweep.live.revalidation import revalidate_sockets_periodically
 from stoopsweep.live.schemas import LiveSubscription
 from stoopsweep.routers import ROUTERS
 
@@ -49,6 +50,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.freeze()
     tasks = [
         asyncio.create_task(app.state.live_hub.relay_messages()),
+        asyncio.create_task(revalidate_sockets_periodically(app)),
         asyncio.create_task(preload_search_index(app.state.runtime)),
     ]
     yield

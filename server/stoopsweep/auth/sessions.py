@@ -1,16 +1,19 @@
 """Bearer tokens. A token names a session row, which expires when it has not been used for 90 days."""
 
+from collections.abc import Set
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, Uuid, any_, delete, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from stoopsweep.auth.models import AuthSession
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ForbiddenError, UnauthorizedError
+from stoopsweep.core.live_messages import publish_revocation
 from stoopsweep.users.models import User
 
 JWT_ALGORITHM = "HS256"
@@ -60,13 +63,38 @@ async def authenticate_token(context: Context, *, token: str) -> User:
     return user
 
 
+def get_session_id(context: Context, *, token: str) -> UUID:
+    return _decode_token(context, token).session_id
+
+
+async def find_invalid_session_ids(context: Context, *, session_ids: Set[UUID]) -> Set[UUID]:
+    """Return, in one query, those of `session_ids` whose token `authenticate_token` would reject."""
+    valid_ids = await context.session.scalars(
+        select(AuthSession.id)
+        .join(User)
+        .where(
+            AuthSession.id == any_(literal(list(session_ids), ARRAY(Uuid))),
+            AuthSession.last_used_at > context.now - SESSION_IDLE_TIMEOUT,
+            User.deletion_requested_at.is_(None),
+        )
+    )
+    return session_ids - set(valid_ids)
+
+
 async def revoke_token(context: Context, *, token: str) -> None:
-    session_id = _decode_token(context, token).session_id
-    await context.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+    await _revoke_sessions(context, AuthSession.id == get_session_id(context, token=token))
 
 
 async def revoke_user_tokens(context: Context, *, user_id: UUID) -> None:
-    await context.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+    await _revoke_sessions(context, AuthSession.user_id == user_id)
+
+
+async def _revoke_sessions(context: Context, condition: ColumnElement[bool]) -> None:
+    session_ids = await context.session.scalars(
+        delete(AuthSession).where(condition).returning(AuthSession.id)
+    )
+    for session_id in session_ids:
+        publish_revocation(context, session_id=session_id)
 
 
 async def _reject_deleted_account(context: Context, user_id: UUID) -> None:

@@ -14,6 +14,9 @@ from stoopsweep.core.context import Context
 from stoopsweep.core.schemas import ApiModel
 from stoopsweep.core.settings import Settings
 
+# The payload that closes the sockets of an auth session. It is never sent to a device.
+REVOCATION_PAYLOAD = "revoked"
+
 
 class LiveMessageKind(StrEnum):
     READY = auto()
@@ -44,4 +47,12 @@ def publish_live_message(context: Context, *, topic_id: UUID, message: LiveMessa
     """After the commit, send `message` to the subscribers of `topic_id`: a campaign's or a user's id."""
     context.run_after_commit(
         partial(publish_to_redis, context.runtime.redis, context.settings, topic_id=topic_id, message=message)
+    )
+
+
+def publish_revocation(context: Context, *, session_id: UUID) -> None:
+    """After the commit, close the sockets that were opened with the token of `session_id`."""
+    channel = get_live_channel(context.settings)
+    context.run_after_commit(
+        partial(context.runtime.redis.publish, channel, f"{session_id} {REVOCATION_PAYLOAD}")
     )

@@ -6,12 +6,8 @@ from websockets.exceptions import ConnectionClosedError
 
 from stoopsweep.core.context import open_context
 from stoopsweep.core.live_messages import LiveMessage, publish_live_message
+from tests.live.steps import publish_message
 from tests.support.sockets import receive_message
-
-
-async def publish_message(runtime, topic_id, **values):
-    async with open_context(runtime) as context:
-        publish_live_message(context, topic_id=topic_id, message=LiveMessage(**values))
 
 
 async def test_socket_receives_campaign_message(subscribe_client, client, runtime, campaign):

@@ -17,6 +17,13 @@ class ApiClient(AsyncClient):
         self.token = token
 
 
+async def sign_in_device(app, user):
+    """Return a client with a new token of `user`."""
+    async with open_context(app.state.runtime) as context:
+        token = await issue_token(context, user=user)
+    return ApiClient(app, user=user, token=token)
+
+
 @pytest.fixture
 async def campaign(runtime):
     return await create_campaign(runtime)
@@ -33,9 +40,7 @@ def create_client(app, runtime, campaign):
 
     async def create_signed_in_client(**user_values):
         user = await create_user(runtime, **{"active_campaign_id": campaign.id, **user_values})
-        async with open_context(runtime) as context:
-            token = await issue_token(context, user=user)
-        return ApiClient(app, user=user, token=token)
+        return await sign_in_device(app, user)
 
     return create_signed_in_client
 

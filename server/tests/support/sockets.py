@@ -16,10 +16,21 @@ async def receive_message(websocket):
     return json.loads(await asyncio.wait_for(websocket.recv(), RECEIVE_TIMEOUT_SECONDS))
 
 
+async def wait_for_close_code(websocket):
+    await asyncio.wait_for(websocket.wait_closed(), RECEIVE_TIMEOUT_SECONDS)
+    return websocket.close_code
+
+
 @pytest.fixture
-async def open_socket(app):
+def socket_app(app):
+    """The application that serves the sockets."""
+    return app
+
+
+@pytest.fixture
+async def open_socket(socket_app):
     """Return a function that connects to /live and sends a subscription."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    server = uvicorn.Server(uvicorn.Config(socket_app, lifespan="off", log_config=None))
     listener = socket.create_server(("127.0.0.1", 0))
     url = f"ws://127.0.0.1:{listener.getsockname()[1]}/live"
     server_task = asyncio.create_task(server.serve([listener]))
