@@ -16,7 +16,7 @@ from stoopsweep.geo.locations import find_location
 from stoopsweep.geo.models import Area
 from stoopsweep.users.blocks import build_not_blocked_filter
 from stoopsweep.users.models import LocationShare, User, UserBlock
-from stoopsweep.users.schemas import UserSummary
+from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
 PRESENCE_DURATION = timedelta(minutes=60)
 MAX_PRESENCE_COUNT = 20
@@ -55,7 +55,7 @@ async def list_presences(context: Context, *, viewer_id: UUID, query: PresenceQu
         Area.west <= query.east, Area.east >= query.west, Area.south <= query.north, Area.north >= query.south
     )
     rows = await context.session.execute(
-        select(User.id, User.display_name, User.avatar_url, Area.name)
+        select(*USER_SUMMARY_COLUMNS, Area.name)
         .join_from(Presence, User)
         .join(Area, Area.id == Presence.neighborhood_id)
         .where(
@@ -71,4 +71,4 @@ async def list_presences(context: Context, *, viewer_id: UUID, query: PresenceQu
         .order_by(overlaps_bounds.desc(), Presence.reported_at.desc())
         .limit(MAX_PRESENCE_COUNT)
     )
-    return [PresenceRead(user=UserSummary.model_validate(row), neighborhood_name=row.name) for row in rows]
+    return [PresenceRead(user=build_user_summary(row), neighborhood_name=row.name) for row in rows]

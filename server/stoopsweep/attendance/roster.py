@@ -22,8 +22,8 @@ from stoopsweep.events.rsvps import build_empty_rsvp
 from stoopsweep.events.summaries import EventView
 from stoopsweep.groups.models import Membership
 from stoopsweep.users.models import User
-from stoopsweep.users.schemas import UserSummary
 from stoopsweep.users.service import lock_user
+from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
 
 async def list_roster(context: Context, *, view: EventView, query: str, page: PageRequest) -> RosterPage:
@@ -51,13 +51,12 @@ async def undo_check_in(context: Context, *, event: Event, user_id: UUID) -> Non
 
 
 def _build_entry(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> RosterEntry:
-    user_id, display_name, avatar_url, status, guest_count, checked_in_at, check_in_method, *_ = row
     return RosterEntry(
-        user=UserSummary(id=user_id, display_name=display_name, avatar_url=avatar_url),
-        rsvp_status=status,
-        guest_count=guest_count or 0,
-        checked_in_at=checked_in_at and checked_in_at.astimezone(time_zone),
-        check_in_method=check_in_method,
+        user=build_user_summary(row),
+        rsvp_status=row.status,
+        guest_count=row.guest_count or 0,
+        checked_in_at=row.checked_in_at and row.checked_in_at.astimezone(time_zone),
+        check_in_method=row.check_in_method,
     )
 
 
@@ -77,7 +76,7 @@ def _get_roster_statement() -> Select[*tuple[Any, ...]]:
         select(column).where(is_event_rsvp, Rsvp.user_id == User.id).label(column.key)
         for column in (Rsvp.status, Rsvp.guest_count, Rsvp.checked_in_at, Rsvp.check_in_method)
     ]
-    return select(User.id, User.display_name, User.avatar_url, *rsvp_columns).where(
+    return select(*USER_SUMMARY_COLUMNS, *rsvp_columns).where(
         build_id_filter(User.id, user_ids), User.deletion_requested_at.is_(None)
     )
 

@@ -24,7 +24,7 @@ from stoopsweep.geo.models import Area
 from stoopsweep.groups.access import require_group_access
 from stoopsweep.users.blocks import build_not_blocked_filter
 from stoopsweep.users.models import User
-from stoopsweep.users.schemas import UserSummary
+from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
 GOING_PREVIEW_SIZE = 4
 
@@ -112,7 +112,7 @@ async def list_attendees(
 ) -> AttendeePage:
     """List who is going or, once the event has ended, who checked in."""
     statement = (
-        select(User.id, User.display_name, User.avatar_url, Rsvp.guest_count, Rsvp.checked_in_at)
+        select(*USER_SUMMARY_COLUMNS, Rsvp.guest_count, Rsvp.checked_in_at)
         .join(Rsvp, Rsvp.user_id == User.id)
         .where(
             Rsvp.event_id == event.id,
@@ -132,7 +132,7 @@ async def list_attendees(
     )
     attendees = [
         AttendeeRead(
-            user=UserSummary.model_validate(row),
+            user=build_user_summary(row),
             guest_count=row.guest_count,
             is_checked_in=row.checked_in_at is not None,
         )

@@ -13,8 +13,8 @@ from stoopsweep.groups.schemas import JoinRequestPage, JoinRequestRead, MemberPa
 from stoopsweep.users.blocks import build_not_blocked_filter
 from stoopsweep.users.models import User
 from stoopsweep.users.schemas import UserSummary
+from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
-USER_SUMMARY_COLUMNS = (User.id, User.display_name, User.avatar_url)
 # In descending order: organizers first, then the newest members.
 MEMBER_SORT_COLUMNS: list[SortColumn] = [Membership.role, Membership.joined_at, Membership.user_id]
 MEMBER_PREVIEW_SIZE = 4
@@ -40,7 +40,7 @@ async def list_members(
     )
     members = [
         MemberRead(
-            user=UserSummary.model_validate(row),
+            user=build_user_summary(row),
             role=row.role,
             is_creator=row.id == group.creator_id,
             joined_at=row.joined_at,
@@ -61,7 +61,7 @@ async def list_member_preview(context: Context, *, viewer_id: UUID, group_id: UU
         .order_by(*(column.desc() for column in MEMBER_SORT_COLUMNS))
         .limit(MEMBER_PREVIEW_SIZE)
     )
-    return [UserSummary.model_validate(row) for row in rows]
+    return [build_user_summary(row) for row in rows]
 
 
 async def list_join_requests(
@@ -77,7 +77,5 @@ async def list_join_requests(
         sort_columns=[JoinRequest.requested_at, JoinRequest.user_id],
         descending=False,
     )
-    requests = [
-        JoinRequestRead(user=UserSummary.model_validate(row), requested_at=row.requested_at) for row in rows
-    ]
+    requests = [JoinRequestRead(user=build_user_summary(row), requested_at=row.requested_at) for row in rows]
     return JoinRequestPage(items=requests, next_cursor=next_cursor)

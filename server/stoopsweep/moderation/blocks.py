@@ -13,8 +13,8 @@ from stoopsweep.notifications.models import Notification
 from stoopsweep.reports.claims import release_claim
 from stoopsweep.reports.models import Report
 from stoopsweep.users.models import User, UserBlock
-from stoopsweep.users.schemas import UserSummary
 from stoopsweep.users.service import lock_author
+from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
 
 async def block_user(context: Context, *, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -47,12 +47,12 @@ async def unblock_user(context: Context, *, blocker_id: UUID, blocked_id: UUID) 
 async def list_blocks(context: Context, *, blocker_id: UUID, page: PageRequest) -> BlockPage:
     rows, next_cursor = await fetch_page(
         context.session,
-        select(User.id, User.display_name, User.avatar_url, UserBlock.created_at)
+        select(*USER_SUMMARY_COLUMNS, UserBlock.created_at)
         .join(UserBlock, UserBlock.blocked_id == User.id)
         .where(UserBlock.blocker_id == blocker_id),
         page=page,
         sort_columns=[UserBlock.created_at, UserBlock.blocked_id],
         descending=True,
     )
-    blocks = [BlockRead(user=UserSummary.model_validate(row), created_at=row.created_at) for row in rows]
+    blocks = [BlockRead(user=build_user_summary(row), created_at=row.created_at) for row in rows]
     return BlockPage(items=blocks, next_cursor=next_cursor)
