@@ -1,18 +1,16 @@
 """An organizer's roster: the users who responded to an event, and the members of its group."""
 
-from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, Select, bindparam, select, union_all
+from sqlalchemy import Row, Select, Uuid, bindparam, exists, select, union_all
 
 from stoopsweep.attendance.check_ins import erase_check_in, record_check_in, require_window_opened
 from stoopsweep.attendance.schemas import RosterEntry, RosterPage
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, NotFoundError
-from stoopsweep.core.id_filters import build_id_filter
 from stoopsweep.core.live_messages import LiveMessage, LiveMessageKind, publish_live_message
 from stoopsweep.core.pagination import PageRequest, fetch_page
 from stoopsweep.core.search_keys import build_all_words_filter
@@ -25,12 +23,44 @@ from stoopsweep.users.models import User
 from stoopsweep.users.service import lock_user
 from stoopsweep.users.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 
+GROUP_ID = bindparam("group_id", type_=Uuid())
+IS_EVENT_RSVP = Rsvp.event_id == bindparam("event_id")
+
+# The members' branch has no WHERE clause, which would keep PostgreSQL from reading it in index order.
+ROSTER_KEYS = union_all(
+    select(Membership.group_id, Membership.user_search_key, Membership.user_id),
+    select(GROUP_ID, User.search_key, User.id)
+    .join_from(Rsvp, User)
+    .where(
+        IS_EVENT_RSVP,
+        Rsvp.status != RsvpStatus.CANCELLED,
+        ~exists().where(Membership.group_id == GROUP_ID, Membership.user_id == Rsvp.user_id),
+    ),
+).subquery()
+
+# Unlike a join, these subqueries run only for the users on the page.
+RSVP_COLUMNS = [
+    select(column).where(IS_EVENT_RSVP, Rsvp.user_id == User.id).label(column.key)
+    for column in (Rsvp.status, Rsvp.guest_count, Rsvp.checked_in_at, Rsvp.check_in_method)
+]
+
+SELECT_ROSTER = (
+    select(*USER_SUMMARY_COLUMNS, *RSVP_COLUMNS)
+    .join(ROSTER_KEYS, ROSTER_KEYS.c.user_id == User.id)
+    .where(ROSTER_KEYS.c.group_id == GROUP_ID, User.deletion_requested_at.is_(None))
+)
+
 
 async def list_roster(context: Context, *, view: EventView, query: str, page: PageRequest) -> RosterPage:
     """List by name. `query` matches any part of a name, ignoring case and accents."""
-    statement = _select_roster(view.event).where(build_all_words_filter(User.search_key, query))
+    keys = ROSTER_KEYS.c
+    statement = _select_roster(view.event).where(build_all_words_filter(keys.user_search_key, query))
     rows, next_cursor = await fetch_page(
-        context.session, statement, page=page, sort_columns=[User.search_key, User.id], descending=False
+        context.session,
+        statement,
+        page=page,
+        sort_columns=[keys.user_search_key, keys.user_id],
+        descending=False,
     )
     return RosterPage(items=[_build_entry(row, view.time_zone) for row in rows], next_cursor=next_cursor)
 
@@ -61,24 +91,7 @@ def _build_entry(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> RosterEntry
 
 
 def _select_roster(event: Event) -> Select[*tuple[Any, ...]]:
-    return _get_roster_statement().params(event_id=event.id, group_id=event.group_id)
-
-
-@cache
-def _get_roster_statement() -> Select[*tuple[Any, ...]]:
-    is_event_rsvp = Rsvp.event_id == bindparam("event_id")
-    user_ids = union_all(
-        select(Rsvp.user_id).where(is_event_rsvp, Rsvp.status != RsvpStatus.CANCELLED),
-        select(Membership.user_id).where(Membership.group_id == bindparam("group_id")),
-    )
-    # Unlike a join, these subqueries run only for the users on the page.
-    rsvp_columns = [
-        select(column).where(is_event_rsvp, Rsvp.user_id == User.id).label(column.key)
-        for column in (Rsvp.status, Rsvp.guest_count, Rsvp.checked_in_at, Rsvp.check_in_method)
-    ]
-    return select(*USER_SUMMARY_COLUMNS, *rsvp_columns).where(
-        build_id_filter(User.id, user_ids), User.deletion_requested_at.is_(None)
-    )
+    return SELECT_ROSTER.params(event_id=event.id, group_id=event.group_id)
 
 
 async def _lock_roster_entry(context: Context, *, event: Event, user_id: UUID) -> Rsvp:

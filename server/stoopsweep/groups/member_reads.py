@@ -29,7 +29,7 @@ async def list_members(
         .join_from(Membership, User)
         .where(
             Membership.group_id == group_id,
-            build_all_words_filter(User.search_key, query),
+            build_all_words_filter(Membership.user_search_key, query),
             # An organizer must be able to find and remove a member whom they blocked.
             build_not_blocked_filter(Membership.user_id, viewer_id=viewer_id)
             | build_membership_filter(Membership.group_id, user_id=viewer_id, role=MembershipRole.ORGANIZER),

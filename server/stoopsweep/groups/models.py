@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, column, text
+from sqlalchemy import CheckConstraint, FetchedValue, ForeignKey, ForeignKeyConstraint, Index, column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
@@ -53,10 +53,19 @@ class Membership(Base):
     """A current member of a group."""
 
     __tablename__ = "memberships"
-    __table_args__ = (Index(None, "group_id", "role", "joined_at", "user_id"),)
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["user_id", "user_search_key"], ["users.id", "users.search_key"], onupdate="CASCADE"
+        ),
+        Index(None, "group_id", "role", "joined_at", "user_id", postgresql_include=["user_search_key"]),
+        Index(None, "group_id", "user_search_key", "user_id"),
+    )
 
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    # A copy of `User.search_key`, so that sorting and searching by name read only an index.
+    # The trigger `copy_user_search_key` sets it on insert, and the foreign key follows a rename.
+    user_search_key: Mapped[str] = mapped_column(server_default=FetchedValue())
     role: Mapped[MembershipRole]
     joined_at: Mapped[datetime]
 

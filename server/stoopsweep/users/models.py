@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Numeric, column, func
+from sqlalchemy import CheckConstraint, ForeignKey, Numeric, UniqueConstraint, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopsweep.core.database import Base, UuidPrimaryKey
@@ -20,6 +20,8 @@ class LocationShare(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    # The target of the foreign key from `memberships`.
+    __table_args__ = (UniqueConstraint("id", "search_key"),)
 
     id: Mapped[UuidPrimaryKey]
     # Normalized e-mail address or E.164 number. Null once deletion is requested.

@@ -12,7 +12,7 @@ USER_REFERENCE_COLUMNS = [
     foreign_key.parent
     for table in load_metadata().sorted_tables
     for foreign_key in table.foreign_keys
-    if foreign_key.column.table.name == "users"
+    if foreign_key.target_fullname == "users.id"
 ]
 READ_COMMANDS_BY_REDIS_TYPE = {
     b"string": ("GET",),

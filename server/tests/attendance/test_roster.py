@@ -11,7 +11,7 @@ from tests.events.steps import (
     post_code_check_in,
     post_rsvp,
 )
-from tests.groups.factories import add_member
+from tests.groups.factories import add_member, create_group
 from tests.support.database import update_row
 from tests.support.responses import get_status_and_code
 
@@ -39,6 +39,31 @@ async def test_roster_continues_on_next_page(member_client, host_client, live_ev
     cursor = (await host_client.get(path, params={"limit": 1})).json()["nextCursor"]
 
     assert await list_display_names(host_client, path, cursor=cursor) == ["Maya"]
+
+
+async def test_roster_lists_responding_member_once(member_client, host_client, live_event):
+    await post_rsvp(member_client, live_event.id)
+
+    assert await list_display_names(host_client, get_roster_path(live_event)) == ["Ada", "Maya"]
+
+
+async def test_roster_lists_respondent_from_another_group(client, host_client, runtime, campaign, live_event):
+    await create_group(runtime, campaign, organizer=client.user)
+    await post_rsvp(client, live_event.id)
+
+    assert await list_display_names(host_client, get_roster_path(live_event)) == ["Ada", "Maya"]
+
+
+async def test_roster_omits_member_of_another_group(client, host_client, runtime, campaign, live_event):
+    await create_group(runtime, campaign, organizer=client.user)
+
+    assert await list_display_names(host_client, get_roster_path(live_event)) == ["Maya"]
+
+
+async def test_roster_sorts_renamed_member_by_new_name(member_client, host_client, live_event):
+    await member_client.patch("/me", json={"displayName": "Zoë"})
+
+    assert await list_display_names(host_client, get_roster_path(live_event)) == ["Maya", "Zoë"]
 
 
 async def test_roster_search_ignores_case_and_accents(create_client, host_client, live_event):

@@ -51,7 +51,11 @@ async def test_health_does_not_depend_on_the_database(runtime, refusing_port):
 
 @pytest.mark.parametrize(
     ("statement", "expected"),
-    [("DELETE FROM alembic_version", True), ("UPDATE alembic_version SET version_num = 'later'", False)],
+    [
+        ("DELETE FROM alembic_version", True),
+        ("UPDATE alembic_version SET version_num = '0001'", True),
+        ("UPDATE alembic_version SET version_num = 'later'", False),
+    ],
 )
 async def test_only_an_older_schema_has_pending_migrations(runtime, statement, expected):
     async with runtime.engine.connect() as connection:

@@ -1,7 +1,11 @@
 import pytest
+from sqlalchemy import update
 
+from stoopsweep.core.context import open_context
+from stoopsweep.users.models import User
 from tests.groups.factories import add_member
 from tests.groups.steps import get_group, join_group, list_member_names
+from tests.support.locks import start_blocked_task
 from tests.support.responses import get_status_and_code, list_all_items
 from tests.users.factories import create_block, create_user
 
@@ -25,6 +29,25 @@ async def test_pages_list_organizers_and_then_the_newest_members(client, runtime
 
 async def test_member_search_ignores_case_and_accents(client, open_group, member):
     assert await list_member_names(client, open_group, query="nunez ZOE") == ["Zoë Núñez"]
+
+
+async def test_member_search_finds_the_new_name_after_a_rename(client, open_group):
+    await client.patch("/me", json={"displayName": "Grace"})
+
+    assert await list_member_names(client, open_group, query="grace") == ["Grace"]
+
+
+async def test_member_search_finds_a_user_who_joined_during_a_rename(
+    client, other_client, runtime, open_group
+):
+    async with open_context(runtime) as context:
+        await context.session.execute(
+            update(User).filter_by(id=other_client.user.id).values(display_name="Grace")
+        )
+        join_task = await start_blocked_task(runtime, add_member(runtime, open_group, other_client.user))
+    await join_task
+
+    assert await list_member_names(client, open_group, query="grace") == ["Grace"]
 
 
 async def test_non_member_sees_the_members_of_an_open_group(other_client, open_group):

@@ -4,8 +4,6 @@ import asyncio
 from collections import Counter
 from uuid import UUID, uuid4
 
-from sqlalchemy import text
-
 from stoopsweep.core.context import open_context
 from stoopsweep.rewards.expiry import settle_expired_redemptions
 from stoopsweep.rewards.validation import mark_redemption_used
@@ -20,26 +18,12 @@ from tests.rewards.steps import (
     run_refund_job,
 )
 from tests.stats.queries import fetch_balance, fetch_ledger
-from tests.support.database import fetch_scalars
+from tests.support.locks import start_blocked_task
 from tests.totals.queries import find_mismatched_tables
-
-LOCK_WAIT_TIMEOUT_SECONDS = 60
-SELECT_BLOCKED_CONNECTIONS = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 def count_outcomes(responses):
     return Counter("success" if response.is_success else response.json()["code"] for response in responses)
-
-
-async def start_blocked_task(runtime, coroutine):
-    """Start `coroutine` and return its task once it waits for a database lock."""
-    task = asyncio.create_task(coroutine)
-    async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS):
-        while not await fetch_scalars(runtime, SELECT_BLOCKED_CONNECTIONS):
-            assert not task.done(), "The task finished without waiting for a lock"
-    return task
 
 
 async def test_50_users_compete_for_1_item(runtime, create_client, partner):

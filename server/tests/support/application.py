@@ -8,7 +8,7 @@ from datetime import UTC, datetime
 import pytest
 
 from dev.clock import ManualClock
-from dev.databases import create_database, drop_database, get_database_name, get_database_url
+from dev.databases import create_database, drop_database, get_database_name
 from dev.environment import get_redis_url
 from dev.inline_job_queue import InlineJobQueue
 from stoopsweep.adapters.file_media_storage import FileMediaStorage
@@ -16,7 +16,7 @@ from stoopsweep.adapters.interfaces import Adapters
 from stoopsweep.app import create_app
 from stoopsweep.core.migrations import upgrade_database
 from stoopsweep.production import ProductionSettings, create_production_adapters
-from tests.support.database import delete_all_rows
+from tests.support.database import build_test_database_url, delete_all_rows
 from tests.support.fakes import FakeEmailSender, FakePushSender, FakeSMSSender
 
 # A Wednesday, 10:00 in New York.
@@ -25,7 +25,7 @@ START_TIME = datetime(2027, 1, 13, 15, 0, tzinfo=UTC)
 
 @pytest.fixture(scope="session")
 async def settings(tmp_path_factory):
-    database_url = get_database_url(f"_test_{secrets.token_hex(4)}")
+    database_url = build_test_database_url()
     settings = ProductionSettings(
         database_url=database_url,
         database_pool_size=8,

@@ -1,11 +1,18 @@
+import secrets
+
 from sqlalchemy import text
 
+from dev.databases import get_database_url
 from stoopsweep.core.context import open_context
 from stoopsweep.core.database import load_metadata
 
 DELETE_STATEMENTS = " ".join(
     f'DELETE FROM "{table.name}";' for table in reversed(load_metadata().sorted_tables)
 )
+
+
+def build_test_database_url():
+    return get_database_url(f"_test_{secrets.token_hex(4)}")
 
 
 async def delete_all_rows(engine):
