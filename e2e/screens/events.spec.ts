@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { API_URL } from '../support/addresses';
 import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { createEvent } from '../support/events';
@@ -169,6 +170,17 @@ test('map pin, attendees and editing a series', async ({ createAccount, openDevi
 
   await tapButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Playground sweep' })).toBeVisible();
+});
+
+test('public pages of a shared event', async ({ createAccount, page }) => {
+  const organizer = await createAccount('Maya');
+  const group = await createGroup(organizer);
+  const event = await createEvent(organizer, { groupId: group.id, startsInHours: 72 });
+  await page.goto(`${API_URL}/share/events/${event.id}`);
+  await captureWithText(page, 'Open in Stoopsweep', 'event-share-page');
+
+  await page.goto(`${API_URL}/share/events/${event.id.slice(0, 8)}`);
+  await captureWithText(page, "This link doesn't work", 'event-share-page-not-found');
 });
 
 test('empty, offline and refused states', async ({ createAccount, openDevice }) => {

@@ -73,6 +73,7 @@ def _render_step(
     context: Context, step: str, *, identifier: str, error: ApiError | None = None
 ) -> HTMLResponse:
     return render_page(
+        context.settings,
         f"account_deletion/{step}.html",
         status_code=error.status_code if error else HTTPStatus.OK,
         identifier=identifier,

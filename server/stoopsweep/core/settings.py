@@ -22,6 +22,8 @@ class Settings(DatabaseSettings):
     public_url: HttpUrl
     contact_email: EmailStr
     media_directory: Path
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
 
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)

@@ -3,9 +3,15 @@ from http import HTTPStatus
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from stoopsweep.core.settings import Settings
+
+FONT_PATH = "/fonts/Comfortaa-Bold.ttf"
+
 PAGE_HEADERS = {
     "Cache-Control": "no-cache",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    "Content-Security-Policy": (
+        "default-src 'none'; font-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+    ),
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",
 }
@@ -15,5 +21,13 @@ _environment = Environment(
 )
 
 
-def render_page(template_name: str, *, status_code: int = HTTPStatus.OK, **values: object) -> HTMLResponse:
-    return HTMLResponse(_environment.get_template(template_name).render(values), status_code, PAGE_HEADERS)
+def render_page(
+    settings: Settings, template_name: str, *, status_code: int = HTTPStatus.OK, **values: object
+) -> HTMLResponse:
+    html = _environment.get_template(template_name).render(
+        values,
+        font_url=(settings.public_url.path or "").rstrip("/") + FONT_PATH,
+        app_store_url=settings.app_store_url,
+        play_store_url=settings.play_store_url,
+    )
+    return HTMLResponse(html, status_code, PAGE_HEADERS)

@@ -1,19 +1,29 @@
 """Landing pages of share links. Chat apps make an https link tappable, but not the app's own scheme."""
 
 from http import HTTPStatus
+from pathlib import Path
 from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
+from fastapi.responses import FileResponse, HTMLResponse
 
 from stoopsweep.core.context import RequestContext
 from stoopsweep.core.errors import NotFoundError
 from stoopsweep.core.share_links import SHARE_PATH_PREFIX
-from stoopsweep.public_pages.rendering import render_page
+from stoopsweep.public_pages.rendering import FONT_PATH, render_page
 from stoopsweep.public_pages.share_previews import get_event_preview, get_group_preview
 
+FONT_FILE = Path(__file__).parent / "fonts" / "Comfortaa-Bold.ttf"
+
 router = APIRouter(include_in_schema=False)
+
+
+@router.get(FONT_PATH)
+async def get_heading_font() -> FileResponse:
+    return FileResponse(
+        FONT_FILE, media_type="font/ttf", headers={"Cache-Control": "public, max-age=31536000"}
+    )
 
 
 @router.get(SHARE_PATH_PREFIX + "/{collection}/{item_id}")
@@ -24,8 +34,8 @@ async def get_share_page(
     try:
         preview = await get_preview(context, _parse_item_id(item_id))
     except NotFoundError:
-        return render_page("share_not_found.html", status_code=HTTPStatus.NOT_FOUND)
-    return render_page("share.html", preview=preview)
+        return render_page(context.settings, "share_not_found.html", status_code=HTTPStatus.NOT_FOUND)
+    return render_page(context.settings, "share.html", preview=preview)
 
 
 def _parse_item_id(item_id: str) -> UUID:

@@ -66,6 +66,7 @@ ACCESS_TABLE = {
     "POST /events/{event_id}/rsvp": allow_members(200),
     "GET /feed": allow_users(200),
     "POST /flags": allow_users(204),
+    "GET /fonts/Comfortaa-Bold.ttf": allow_anyone(200),
     "GET /geocode": allow_users(200),
     "POST /geocode/reverse": allow_users(200),
     "GET /groups": allow_users(200),

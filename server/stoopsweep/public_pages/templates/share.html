@@ -16,4 +16,5 @@
 {% endfor %}
 <a class="button" href="{{ preview.app_url }}">Open in Stoopsweep</a>
 <p class="hint">New here? Install Stoopsweep on your phone, then open this link again. It's free.</p>
+{% include "store_links.html" %}
 {% endblock %}

@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Comfortaa;
+  font-weight: 700;
+  font-display: swap;
+  src: url('{{ font_url }}');
+}
+
 :root {
   color-scheme: light dark;
   --background: #ffffff;
@@ -85,6 +92,7 @@ p {
 }
 
 .hint {
+  text-wrap: balance;
   font-size: 0.85rem;
   text-align: center;
 }
@@ -145,6 +153,20 @@ button {
   margin-top: 0;
   background: var(--surface);
   color: var(--text);
+}
+
+.stores {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+}
+
+.stores .button {
+  flex: 1 1 8rem;
+  margin: 0;
+  padding: 11px 12px;
+  font-size: 0.9rem;
 }
 
 [role='alert'] {
