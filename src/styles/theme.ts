@@ -27,6 +27,7 @@ const lightColors = {
   text: '#111827',
   muted: '#5A6769',
   border: '#E1E8E8',
+  skeleton: '#DCE5E5',
   accent: '#009B96',
   scrim: 'rgba(6, 22, 22, 0.55)',
 };
@@ -68,6 +69,7 @@ export const darkTheme: Theme = {
     text: '#F5F8F8',
     muted: '#A3B0B3',
     border: '#2B3337',
+    skeleton: '#384348',
     accent: '#1FC4B8',
     scrim: 'rgba(0, 0, 0, 0.65)',
   },

@@ -15,4 +15,4 @@ export type Spacing = keyof typeof spacing;
 
 export const radii = { input: 14, card: 16, sheet: 24, full: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 54, stepper: 60 } as const;
+export const sizes = { touchTarget: 44, button: 54, stepper: 60, header: 60 } as const;

@@ -37,6 +37,12 @@ div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
+/* react-native-web ignores `textBreakStrategy`, which `AppText` sets on these. */
+[role='heading'],
+[dir='auto'][style*='text-align: center']:not(input) {
+  text-wrap-style: balance;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
@@ -53,6 +59,11 @@ div:has(+ input[role='switch']) {
   display: flex;
   align-items: center;
   justify-content: space-between;
+}
+
+/* The inverse of a mid-gray scrim is the same gray. */
+body:has([aria-label$='Dismiss']) .status-bar {
+  mix-blend-mode: normal;
 }
 
 .status-bar::before {

@@ -11,6 +11,12 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Keeps a single word from ending up alone on the last line. */
+const BALANCED_LINE_BREAKS: TextProps = {
+  textBreakStrategy: 'balanced',
+  lineBreakStrategyIOS: 'push-out',
+};
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -19,6 +25,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
+  const isBalanced = textProps.role === 'heading' || align === 'center';
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales[variant]}
@@ -27,6 +34,7 @@ export function AppText({
         { color: getForegroundColor(theme, color), textAlign: align },
         style,
       ]}
+      {...(isBalanced && BALANCED_LINE_BREAKS)}
       {...textProps}
     />
   );

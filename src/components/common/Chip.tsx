@@ -25,6 +25,8 @@ interface ChipProps {
   /** Adds a shadow, for a chip over a map. */
   floating?: boolean;
   compact?: boolean;
+  /** Takes its horizontal padding from the free width of its row. */
+  grow?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
 }
@@ -39,6 +41,7 @@ export function Chip({
   dropdown,
   floating,
   compact,
+  grow,
   disabled,
   'aria-label': ariaLabel,
 }: ChipProps): ReactElement {
@@ -55,12 +58,13 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.touchTarget, disabled && styles.disabled]}
+      style={[styles.touchTarget, grow && styles.growingTouchTarget, disabled && styles.disabled]}
     >
       <View
         style={[
           styles.chip,
           compact && (floating ? styles.compactFloating : styles.compact),
+          grow && styles.growing,
           floating && styles.floating,
           selected && { backgroundColor: selectedFill, borderColor: selectedFill },
         ]}
@@ -82,6 +86,7 @@ export function Chip({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   touchTarget: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  growingTouchTarget: { flexGrow: 1 },
   disabled: { opacity: 0.5 },
   chip: {
     flexDirection: 'row',
@@ -98,6 +103,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   compact: { minHeight: 32, paddingHorizontal: 9 },
   compactFloating: { gap: 3, paddingHorizontal: 7 },
+  growing: { paddingHorizontal: 6 },
   floating: {
     borderColor: colors.elevated,
     backgroundColor: colors.elevated,

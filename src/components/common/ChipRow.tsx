@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { Chip } from './Chip';
 import type { OptionGroupProps, OptionValue } from './option';
 import { Row } from './Row';
@@ -10,6 +11,8 @@ interface ChipRowProps<Value extends OptionValue> extends OptionGroupProps<Value
   /** Wraps onto further lines instead of scrolling across the screen margin. */
   wrap?: boolean;
   compact?: boolean;
+  /** Sizes the chips to end at the screen margin, as long as their labels fit. */
+  justified?: boolean;
 }
 
 export function ChipRow<Value extends OptionValue>({
@@ -19,7 +22,9 @@ export function ChipRow<Value extends OptionValue>({
   'aria-label': ariaLabel,
   wrap,
   compact,
+  justified,
 }: ChipRowProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   const chips = (
     <Row
       role="radiogroup"
@@ -35,6 +40,7 @@ export function ChipRow<Value extends OptionValue>({
           label={option.label}
           icon={option.icon}
           compact={compact}
+          grow={justified && !isLargeText}
           disabled={option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -50,6 +56,7 @@ export function ChipRow<Value extends OptionValue>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
       {chips}
     </ScrollView>
@@ -58,6 +65,7 @@ export function ChipRow<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  scrolled: { paddingHorizontal: spacing.screen },
+  scrollContent: { flexGrow: 1 },
+  scrolled: { flexGrow: 1, paddingHorizontal: spacing.screen },
   wrapped: { flexShrink: 1, rowGap: 0 },
 });

@@ -11,8 +11,6 @@ import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
-const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
-
 interface HeroScreenProps extends BackButtonHandlers {
   /** A map, photo or illustration that fills the top of the screen, under the status bar. */
   hero: ReactNode;
@@ -42,7 +40,7 @@ export function HeroScreen({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const collapseOffset = heroHeight - radii.sheet - TOOLBAR_HEIGHT;
+  const collapseOffset = heroHeight - radii.sheet - sizes.header;
 
   return (
     <View style={styles.screen}>

@@ -55,7 +55,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StatusBar, StyleSheet } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -18,6 +18,7 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): R
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}>
+      <StatusBar barStyle="light-content" />
       <Pressable
         role="button"
         aria-label="Dismiss"

@@ -3,6 +3,7 @@ import type { DimensionValue } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -18,18 +19,22 @@ interface SkeletonProps {
 
 export function Skeleton({ width = '100%', height = 14, radius = 8 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  // Reanimated skips the animation when Reduce Motion is on.
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+    if (isMotionReduced) return;
+    opacity.set(withRepeat(withTiming(0.6, { duration: 800 }), -1, true));
     return () => cancelAnimation(opacity);
-  }, [opacity]);
+  }, [isMotionReduced, opacity]);
 
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.skeleton },
+        pulseStyle,
+      ]}
     />
   );
 }

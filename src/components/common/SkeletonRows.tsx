@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes } from '../../styles/tokens';
 import { Row } from './Row';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 import { Stack } from './Stack';
 
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElement {
   return (
-    <Stack accessible role="progressbar" aria-label="Loading" gap="lg" style={styles.rows}>
+    <SkeletonGroup gap="lg" style={styles.rows}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index}>
           <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.input} />
@@ -18,7 +19,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
           </Stack>
         </Row>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 

@@ -3,13 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useEffect } from 'react';
 import { Platform, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { darkTheme } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -17,7 +17,7 @@ import { Stack } from './Stack';
 import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { plain: Check, points: Sparkles, error: CircleAlert };
-const INITIAL_OFFSET = -120;
+const SLIDE_DISTANCE = 24;
 const MAX_FONT_SCALE = 1.5;
 
 export interface ToastContent {
@@ -26,21 +26,28 @@ export interface ToastContent {
   variant?: keyof typeof ICONS;
 }
 
-/** Touches pass through a toast, so the header controls under it stay usable. */
+/**
+ * Appears below the header, and lets touches pass through. The `points` variant follows a save and
+ * stays at the top, clear of the pin on the cleanup's map.
+ */
 export function Toast({ title, message, variant = 'plain' }: ToastContent): ReactElement {
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
-  const offset = useSharedValue(INITIAL_OFFSET);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const top = topInset + (variant === 'points' ? spacing.xs : sizes.header);
+  const progress = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * SLIDE_DISTANCE }],
+  }));
 
   useAnnouncement(message ? `${title}. ${message}` : title);
   useEffect(() => {
-    offset.set(withSpring(0, { duration: 350, dampingRatio: 0.8 }));
-  }, [offset]);
+    progress.set(withTiming(1, { duration: 200 }));
+  }, [progress]);
 
   const toast = (
-    <View style={[styles.container, { top: topInset + spacing.xs }]}>
-      <Animated.View style={slideStyle}>
+    <View style={[styles.container, { top }]}>
+      <Animated.View style={entranceStyle}>
         <Row role="status" style={styles.toast}>
           <View style={[styles.icon, styles[variant]]}>
             <Icon icon={ICONS[variant]} color="onPrimary" />

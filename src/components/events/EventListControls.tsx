@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
-import { useIsNarrowScreen } from '../../styles/useIsNarrowScreen';
 import type { EventFilter } from '../../utils/eventList';
 import { Button } from '../common/Button';
 import { ChipRow } from '../common/ChipRow';
@@ -28,7 +27,6 @@ export function EventListControls({
   onFilterChange,
   onQueryChange,
 }: EventListControlsProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
   const options: Option<EventFilter>[] = [
     { value: 'all', label: hasPosition ? 'Nearby' : 'All' },
     { value: 'weekend', label: 'This weekend' },
@@ -40,7 +38,7 @@ export function EventListControls({
     <View style={styles.controls}>
       {query === null ? (
         <ChipRow
-          compact={isNarrowScreen}
+          justified
           aria-label="Filter events"
           options={options}
           value={filter}

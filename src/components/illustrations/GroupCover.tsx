@@ -6,6 +6,8 @@ import { useIllustrationPalette } from './palette';
 import { Scene } from './Scene';
 import { Broom, Person, TrashBag, Tree } from './shapes';
 
+/** Between the group page's back button and its actions. */
+const SUN_X = 166;
 const SCHOOL_WINDOW_OFFSETS = [84, 112, 140, 244, 272, 300];
 
 function Block(): ReactElement {
@@ -114,7 +116,7 @@ const SUBJECTS = { block: Block, school: School, org: Storefront, other: Park };
 export function GroupCover({ type }: { type: keyof typeof SUBJECTS }): ReactElement {
   const Subject = SUBJECTS[type];
   return (
-    <Scene ground={type === 'other' ? 'grass' : 'pavement'} sunHeight={150}>
+    <Scene ground={type === 'other' ? 'grass' : 'pavement'} sunHeight={150} sunX={SUN_X}>
       <Subject />
     </Scene>
   );

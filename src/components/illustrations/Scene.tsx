@@ -14,6 +14,7 @@ interface SceneProps {
   ground?: 'pavement' | 'grass';
   /** The height of the sun above the ground line. Clouds and stars are placed relative to it. */
   sunHeight: number;
+  sunX?: number;
   children: ReactNode;
 }
 
@@ -21,7 +22,12 @@ interface SceneProps {
  * The sky and ground of an illustration that fills its parent, cropping the sky first.
  * Children draw with x from 0 to 400 and the ground line at y = 0.
  */
-export function Scene({ ground = 'pavement', sunHeight, children }: SceneProps): ReactElement {
+export function Scene({
+  ground = 'pavement',
+  sunHeight,
+  sunX = 292,
+  children,
+}: SceneProps): ReactElement {
   const palette = useIllustrationPalette();
   const isNight = useTheme().scheme === 'dark';
 
@@ -35,8 +41,8 @@ export function Scene({ ground = 'pavement', sunHeight, children }: SceneProps):
         style={StyleSheet.absoluteFill}
       >
         <Rect y={-SKY_HEIGHT} width={SCENE_WIDTH} height={SKY_HEIGHT + 1} fill={palette.sky} />
-        <Circle cx={292} cy={-sunHeight} r={25} fill={palette.sun} />
-        {isNight && <Circle cx={304} cy={-sunHeight - 8} r={21} fill={palette.sky} />}
+        <Circle cx={sunX} cy={-sunHeight} r={25} fill={palette.sun} />
+        {isNight && <Circle cx={sunX + 12} cy={-sunHeight - 8} r={21} fill={palette.sky} />}
         <Cloud x={112} y={-sunHeight - 8} />
         <Cloud x={326} y={-sunHeight + 24} scale={0.8} />
         <Sparkle x={226} y={-sunHeight - 32} scale={0.8} fill={palette.paper} />

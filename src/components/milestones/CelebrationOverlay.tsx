@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StatusBar, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { MilestoneRead } from '../../api/generated/endpoints';
@@ -40,6 +40,7 @@ export function CelebrationOverlay({
       onPress={onDismiss}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
+      <StatusBar barStyle="light-content" />
       <Confetti />
       <Animated.View style={[styles.container, isSingle && styles.narrow, scaleStyle]}>
         <Card variant="inverse" style={styles.card}>
