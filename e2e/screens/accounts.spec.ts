@@ -33,6 +33,14 @@ test('sign in', async ({ openDevice }) => {
   await captureScreen(page, 'sign-in-code-wrong');
 });
 
+test('sign in after the account was deleted elsewhere', async ({ createAccount, openDevice }) => {
+  const account = await createAccount('Ada');
+  await account.callApi('DELETE /me');
+  const page = await openDevice({ account });
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await captureScreen(page, 'sign-in-account-deleted');
+});
+
 test('campaign picker on the first run', async ({ openDevice }) => {
   const account = await signInAccount(generateEmail());
   const page = await openDevice({ account, controls: { isOnline: false } });

@@ -4,11 +4,9 @@ import { getErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { EventQuery } from '../../hooks/events/useEvent';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { radii } from '../../styles/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { Screen } from '../common/Screen';
-import { Skeleton } from '../common/Skeleton';
 import { SkeletonRows } from '../common/SkeletonRows';
 
 /** Replaces a screen whose event is loading, failed to load or is not accessible. */
@@ -16,14 +14,7 @@ export function EventPlaceholderScreen({ query }: { query: EventQuery }): ReactE
   const navigation = useAppNavigation();
 
   function renderContent(): ReactElement {
-    if (!query.error) {
-      return (
-        <>
-          <Skeleton height={160} radius={radii.card} />
-          <SkeletonRows rowCount={4} />
-        </>
-      );
-    }
+    if (!query.error) return <SkeletonRows />;
     switch (getErrorCode(query.error)) {
       case 'membership_required':
         return (

@@ -19,6 +19,7 @@ interface PeriodPreviewProps {
   title: string;
   /** Without it, the section is shown only when it has events. */
   emptyMessage?: string;
+  hasScreenError?: boolean;
 }
 
 function PeriodPreview({
@@ -26,6 +27,7 @@ function PeriodPreview({
   period,
   title,
   emptyMessage,
+  hasScreenError,
 }: PeriodPreviewProps): ReactElement | null {
   const navigation = useAppNavigation();
   const {
@@ -34,6 +36,7 @@ function PeriodPreview({
     refetch,
   } = useListGroupEventsQuery({ groupId, period, limit: PREVIEW_SIZE });
   if (!emptyMessage && !page?.items.length) return null;
+  if (hasScreenError && isError && !page) return null;
 
   function renderContent(): ReactNode {
     if (!page) {
@@ -62,11 +65,14 @@ function PeriodPreview({
 interface GroupEventsSectionProps {
   groupId: string;
   isOrganizer: boolean;
+  /** True while the screen shows an error whose retry also refetches the events. */
+  hasScreenError: boolean;
 }
 
 export function GroupEventsSection({
   groupId,
   isOrganizer,
+  hasScreenError,
 }: GroupEventsSectionProps): ReactElement {
   const navigation = useAppNavigation();
   const nextStep = isOrganizer
@@ -80,6 +86,7 @@ export function GroupEventsSection({
         period="upcoming"
         title="Upcoming events"
         emptyMessage={`Nothing planned yet. ${nextStep}`}
+        hasScreenError={hasScreenError}
       />
       <PeriodPreview groupId={groupId} period="past" title="Past events" />
       {isOrganizer && (

@@ -29,6 +29,8 @@ export function GroupSuggestions({ onStartGroup }: GroupSuggestionsProps): React
     'listSuggestedGroups',
     isLoading ? skipToken : { campaignId: campaign.id, areaId: area?.id },
   );
+  // The list's error state then stands for both queries, and its retry refetches both.
+  const hasNothingLoaded = list.isError && !list.items && myGroups.isError && !myGroups.groups;
 
   return (
     <>
@@ -41,7 +43,7 @@ export function GroupSuggestions({ onStartGroup }: GroupSuggestionsProps): React
         header={
           <>
             <CampaignEndedNotice />
-            <MyGroupsSection onStartGroup={onStartGroup} />
+            {!hasNothingLoaded && <MyGroupsSection onStartGroup={onStartGroup} />}
             <Row gap="sm" justify="space-between" wrap>
               <AppText role="heading" variant="subheading">
                 {area ? 'Groups near' : 'Popular groups'}

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useMyGroups } from '../../hooks/useMyGroups';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
+import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
+import { SkeletonGroup } from '../common/SkeletonGroup';
 import { GroupCard } from './GroupCard';
 
 const CARD_WIDTH = 240;
@@ -16,11 +18,23 @@ interface MyGroupsSectionProps {
   onStartGroup?: () => void;
 }
 
+function GroupCardSkeleton(): ReactElement {
+  return (
+    <Card padded={false}>
+      <Skeleton height={140} radius={0} />
+      <SkeletonGroup gap="sm" style={styles.skeletonText}>
+        <Skeleton width="55%" height={16} />
+        <Skeleton width="40%" height={12} />
+      </SkeletonGroup>
+    </Card>
+  );
+}
+
 export function MyGroupsSection({ onStartGroup }: MyGroupsSectionProps): ReactElement {
   const { groups, requestedGroups = [], isError, refetch } = useMyGroups();
 
   if (!groups) {
-    if (!isError) return <Skeleton height={200} radius={radii.card} />;
+    if (!isError) return <GroupCardSkeleton />;
     return (
       <Notice message="Couldn't load your groups." actionLabel="Try again" onAction={refetch} />
     );
@@ -62,6 +76,7 @@ export function MyGroupsSection({ onStartGroup }: MyGroupsSectionProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  skeletonText: { padding: spacing.lg },
   carousel: { marginHorizontal: -spacing.screen },
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.screen },
 });

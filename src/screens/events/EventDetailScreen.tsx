@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import type { EventRead } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
+import { Card } from '../../components/common/Card';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { DetailTitle } from '../../components/common/DetailTitle';
 import { Divider } from '../../components/common/Divider';
@@ -16,6 +17,8 @@ import { Notice } from '../../components/common/Notice';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Row } from '../../components/common/Row';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { Stack } from '../../components/common/Stack';
 import { AttendeeCard } from '../../components/events/AttendeeCard';
 import { CancelEventButton } from '../../components/events/CancelEventButton';
@@ -39,6 +42,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getEventPhase, isFinished } from '../../utils/eventTime';
 import { hasResponded } from '../../utils/rsvp';
 
+const MAP_HEIGHT = 210;
 const NOTIFICATION_REASON = "We'll remind you before the event and tell you if plans change.";
 
 interface EventDetailProps {
@@ -71,7 +75,7 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
   return (
     <HeroScreen
       title={event.title}
-      heroHeight={210}
+      heroHeight={MAP_HEIGHT}
       hero={
         <HeroMap
           position={event}
@@ -181,10 +185,24 @@ function EventDetail({ confirmedEvent, onRefresh }: EventDetailProps): ReactElem
   );
 }
 
-export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): ReactElement {
+export function EventDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EventDetail'>): ReactElement {
   const query = useEvent(route.params.eventId);
-  if (!query.event) return <EventPlaceholderScreen query={query} />;
+  if (query.event) {
+    return (
+      <EventDetail key={query.event.id} confirmedEvent={query.event} onRefresh={query.refetch} />
+    );
+  }
+  if (query.error) return <EventPlaceholderScreen query={query} />;
   return (
-    <EventDetail key={query.event.id} confirmedEvent={query.event} onRefresh={query.refetch} />
+    <HeroScreen hero={null} heroHeight={MAP_HEIGHT} onBack={navigation.goBack}>
+      <Skeleton width="75%" height={32} />
+      <SkeletonRows rowCount={3} />
+      <Card>
+        <SkeletonRows rowCount={1} />
+      </Card>
+    </HeroScreen>
   );
 }

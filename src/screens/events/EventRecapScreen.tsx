@@ -96,7 +96,11 @@ export function EventRecapScreen({
             <RecapSummary event={event} recap={recap} />
             <AttendeeCard event={event} hasEnded={hasEnded} />
             {recap.photoCount > 0 && (
-              <RecapPhotos eventId={eventId} photoCount={recap.photoCount} />
+              <RecapPhotos
+                eventId={eventId}
+                photoCount={recap.photoCount}
+                hasScreenError={list.isError}
+              />
             )}
             {recap.contributionCount > 0 && <SectionHeader title="Cleanups" />}
           </>

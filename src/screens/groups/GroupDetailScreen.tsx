@@ -103,7 +103,11 @@ function GroupDetail({ group, isStale }: GroupDetailProps): ReactElement {
       <GroupNotices group={group} />
       <GroupRankRow groupId={group.id} />
       {group.canViewContent ? (
-        <GroupEventsSection groupId={group.id} isOrganizer={group.myRole === 'organizer'} />
+        <GroupEventsSection
+          groupId={group.id}
+          isOrganizer={group.myRole === 'organizer'}
+          hasScreenError={isStale}
+        />
       ) : (
         <MembersOnlyCard />
       )}

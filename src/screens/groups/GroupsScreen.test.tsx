@@ -34,6 +34,21 @@ test('a pending request is listed with my groups', async () => {
   expect(await screen.findByText('Requested')).toBeOnTheScreen();
 });
 
+test('one retry reloads both my groups and the suggestions', async () => {
+  const api = createFakeApi();
+  api.onNetworkError('GET /me/groups');
+  api.onNetworkError('GET /me/suggested-groups');
+  await renderScreen('Groups', undefined, { api });
+  await screen.findByText("Couldn't load groups");
+  api.on('GET /me/groups', buildPage([buildGroup({ name: 'Eco Club', myRole: 'member' })]));
+  api.on('GET /me/suggested-groups', buildPage([CANAL_KEEPERS]));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Eco Club')).toBeOnTheScreen();
+  expect(await screen.findByText('Canal Keepers')).toBeOnTheScreen();
+});
+
 test('a search without results offers to start a group', async () => {
   const api = createGroupsApi();
   api.on('GET /groups', buildPage([]));

@@ -5,14 +5,13 @@ import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
 import { SyncBanner } from '../../components/offline/SyncBanner';
 import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import { useMilestoneLadders } from '../../hooks/useMilestoneLadders';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { radii } from '../../styles/tokens';
 import { formatCount } from '../../utils/formatNumber';
 import { LadderSection } from './LadderSection';
+import { MilestonesSkeleton } from './MilestonesSkeleton';
 
 export function MilestonesScreen({ navigation }: RootScreenProps<'Milestones'>): ReactElement {
   const campaign = useActiveCampaign();
@@ -21,9 +20,7 @@ export function MilestonesScreen({ navigation }: RootScreenProps<'Milestones'>):
   function renderContent(): ReactNode {
     if (!ladders) {
       if (isError) return <ErrorState title="Couldn't load your milestones" onRetry={refetch} />;
-      return [100, 340].map((height) => (
-        <Skeleton key={height} height={height} radius={radii.card} />
-      ));
+      return <MilestonesSkeleton />;
     }
     const milestones = ladders.flatMap((ladder) => ladder.milestones);
     if (milestones.length === 0) {

@@ -2,7 +2,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ListRow } from '../../components/common/ListRow';
-import { Notice } from '../../components/common/Notice';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { Stack } from '../../components/common/Stack';
@@ -12,11 +11,13 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const MAX_ROW_COUNT = 3;
 
-export function GroupsSection(): ReactElement {
+/** Renders nothing after a failed load. */
+export function GroupsSection(): ReactElement | null {
   const navigation = useAppNavigation();
-  const { groups, requestedGroups = [], isError, refetch } = useMyGroups();
+  const { groups, requestedGroups = [], isError } = useMyGroups();
   const visibleGroups = groups?.concat(requestedGroups).slice(0, MAX_ROW_COUNT);
   const openGroups = (): void => navigation.navigate('Groups');
+  if (isError && !groups) return null;
 
   function renderContent(): ReactNode {
     if (visibleGroups?.length) {
@@ -32,10 +33,7 @@ export function GroupsSection(): ReactElement {
         />
       );
     }
-    if (!isError) return <SkeletonRows rowCount={1} />;
-    return (
-      <Notice message="Couldn't load your groups." actionLabel="Try again" onAction={refetch} />
-    );
+    return <SkeletonRows rowCount={1} />;
   }
 
   return (

@@ -1,6 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Notice } from '../../components/common/Notice';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
@@ -9,30 +8,30 @@ import type { HistoryKind } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryRow } from './HistoryRow';
-import { HISTORY_OPTIONS, useHistory } from './useHistory';
+import { HISTORY_OPTIONS, type HistoryList } from './useHistory';
 
-const MAX_ROW_COUNT = 3;
+export const HISTORY_ROW_COUNT = 3;
 
-export function HistorySection(): ReactElement {
+interface HistorySectionProps {
+  kind: HistoryKind;
+  history: HistoryList;
+  onKindChange: (kind: HistoryKind) => void;
+}
+
+export function HistorySection({ kind, history, onKindChange }: HistorySectionProps): ReactElement {
   const navigation = useAppNavigation();
-  const [kind, setKind] = useState<HistoryKind>('cleanups');
-  const { items, isError, onRefresh } = useHistory(kind, { limit: MAX_ROW_COUNT });
+  const { items, isError } = history;
 
   function renderContent(): ReactNode {
-    if (!items) {
-      if (!isError) return <SkeletonRows rowCount={MAX_ROW_COUNT} />;
-      return (
-        <Notice
-          message={`Couldn't load your ${kind}.`}
-          actionLabel="Try again"
-          onAction={onRefresh}
-        />
-      );
-    }
+    if (!items) return !isError && <SkeletonRows rowCount={HISTORY_ROW_COUNT} />;
     if (items.length === 0) return <HistoryEmptyState kind={kind} card />;
-    return items
-      .slice(0, MAX_ROW_COUNT)
-      .map((entry) => <HistoryRow key={entry.value.id} entry={entry} />);
+    return (
+      <Stack gap="xs">
+        {items.slice(0, HISTORY_ROW_COUNT).map((entry) => (
+          <HistoryRow key={entry.value.id} entry={entry} />
+        ))}
+      </Stack>
+    );
   }
 
   return (
@@ -46,9 +45,9 @@ export function HistorySection(): ReactElement {
         aria-label="History"
         options={HISTORY_OPTIONS}
         value={kind}
-        onChange={setKind}
+        onChange={onKindChange}
       />
-      <Stack gap="xs">{renderContent()}</Stack>
+      {renderContent()}
     </>
   );
 }

@@ -1,52 +1,40 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
-import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonGroup } from '../../components/common/SkeletonGroup';
 import { Stack } from '../../components/common/Stack';
 import { MILESTONE_METRICS } from '../../components/milestones/milestoneMetrics';
 import { listCurrentProgress } from '../../components/milestones/milestoneProgress';
 import { MilestoneProgressBar } from '../../components/milestones/MilestoneProgressBar';
+import { MilestoneProgressSkeleton } from '../../components/milestones/MilestoneProgressSkeleton';
 import { useMilestoneLadders } from '../../hooks/useMilestoneLadders';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii } from '../../styles/tokens';
 
-/** Renders nothing in a campaign without milestones. */
+const ICON_SIZE = 40;
+
+function ProgressRowsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Object.keys(MILESTONE_METRICS).map((metric) => (
+        <Row key={metric}>
+          <Skeleton width={ICON_SIZE} height={ICON_SIZE} radius={radii.full} />
+          <MilestoneProgressSkeleton />
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Renders nothing after a failed load, or in a campaign without milestones. */
 export function MilestonesSection(): ReactElement | null {
   const navigation = useAppNavigation();
-  const { ladders, isError, refetch } = useMilestoneLadders();
-  if (ladders?.length === 0) return null;
-
-  function renderContent(): ReactNode {
-    if (!ladders) {
-      if (!isError) return <Skeleton height={176} radius={radii.card} />;
-      return (
-        <Notice
-          message="Couldn't load your milestones."
-          actionLabel="Try again"
-          onAction={refetch}
-        />
-      );
-    }
-    return (
-      <Card>
-        <Stack>
-          {listCurrentProgress(ladders).map((progress) => {
-            const { icon, tone } = MILESTONE_METRICS[progress.milestone.metric];
-            return (
-              <Row key={progress.milestone.id}>
-                <IconTile icon={icon} tone={tone} size={40} round />
-                <MilestoneProgressBar progress={progress} />
-              </Row>
-            );
-          })}
-        </Stack>
-      </Card>
-    );
-  }
+  const { ladders, isError } = useMilestoneLadders();
+  if (ladders ? ladders.length === 0 : isError) return null;
 
   return (
     <>
@@ -55,7 +43,23 @@ export function MilestonesSection(): ReactElement | null {
         actionLabel="See all"
         onAction={() => navigation.navigate('Milestones')}
       />
-      {renderContent()}
+      <Card>
+        {ladders ? (
+          <Stack>
+            {listCurrentProgress(ladders).map((progress) => {
+              const { icon, tone } = MILESTONE_METRICS[progress.milestone.metric];
+              return (
+                <Row key={progress.milestone.id}>
+                  <IconTile icon={icon} tone={tone} size={ICON_SIZE} round />
+                  <MilestoneProgressBar progress={progress} />
+                </Row>
+              );
+            })}
+          </Stack>
+        ) : (
+          <ProgressRowsSkeleton />
+        )}
+      </Card>
     </>
   );
 }

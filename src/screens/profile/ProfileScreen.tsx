@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
@@ -9,12 +9,15 @@ import { SyncBanner } from '../../components/offline/SyncBanner';
 import { MyClaimsSection } from '../../components/reports/MyClaimsSection';
 import { StaffModeCard } from '../../components/rewards/StaffModeCard';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
+import type { HistoryKind } from '../../navigation/routeTypes';
 import { useIsLargeText } from '../../styles/useIsLargeText';
 import { GroupsSection } from './GroupsSection';
-import { HistorySection } from './HistorySection';
+import { HISTORY_ROW_COUNT, HistorySection } from './HistorySection';
 import { MilestonesSection } from './MilestonesSection';
 import { PointsCard } from './PointsCard';
 import { ProfileHeader } from './ProfileHeader';
+import { ProfileLoadError } from './ProfileLoadError';
+import { useHistory } from './useHistory';
 
 const REFRESHED_TAGS = [
   'account',
@@ -29,6 +32,8 @@ const REFRESHED_TAGS = [
 
 export function ProfileScreen(): ReactElement {
   const refreshProfile = useTagRefresh(REFRESHED_TAGS);
+  const [historyKind, setHistoryKind] = useState<HistoryKind>('cleanups');
+  const history = useHistory(historyKind, { limit: HISTORY_ROW_COUNT });
   const cardStyle = useIsLargeText() ? styles.fullWidthCard : styles.halfWidthCard;
 
   return (
@@ -42,7 +47,8 @@ export function ProfileScreen(): ReactElement {
       <StaffModeCard />
       <MilestonesSection />
       <MyClaimsSection />
-      <HistorySection />
+      <HistorySection kind={historyKind} history={history} onKindChange={setHistoryKind} />
+      <ProfileLoadError historyKind={historyKind} history={history} />
       <GroupsSection />
     </Screen>
   );

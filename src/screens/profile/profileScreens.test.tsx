@@ -28,6 +28,21 @@ describe('Profile', () => {
     expect(screen.getByText('1,640 / 2,500 points')).toBeOnTheScreen();
   });
 
+  test('one retry reloads every section that failed', async () => {
+    const api = createFakeApi();
+    api.onNetworkError('GET /milestones');
+    api.onNetworkError('GET /me/contributions');
+    await renderScreen('Profile', undefined, { api });
+    await screen.findByText("Couldn't load your profile");
+    api.on('GET /milestones', buildPage(buildLadders()));
+    api.on('GET /me/contributions', buildPage([]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('46 / 50 bags')).toBeOnTheScreen();
+    expect(await screen.findByText('No cleanups yet')).toBeOnTheScreen();
+  });
+
   test('the balance opens Rewards', async () => {
     const user = buildUser({ points: 1240 });
     const { getCurrentRoute } = await renderScreen('Profile', undefined, { user });

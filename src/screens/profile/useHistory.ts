@@ -26,7 +26,7 @@ export type HistoryEntry =
   | { type: 'report'; value: ReportSummary }
   | { type: 'event'; value: EventSummary };
 
-interface HistoryList extends Omit<PagedListState<Page>, 'items'> {
+export interface HistoryList extends Omit<PagedListState<Page>, 'items'> {
   /** Undefined while the first page is missing and nothing is queued. */
   items: HistoryEntry[] | undefined;
 }
