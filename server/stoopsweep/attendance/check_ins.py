@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from limits import RateLimitItemPerHour
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
 
 from stoopsweep.attendance.schemas import CodeCheckIn, GpsCheckIn
 from stoopsweep.contributions.attribution import attribute_contributions_to_event, find_checked_in_event
@@ -18,6 +18,7 @@ from stoopsweep.events.models import JOIN_CODE_LENGTH, CheckInMethod, Event, Rsv
 from stoopsweep.events.rsvps import build_empty_rsvp, reconcile_rsvps
 from stoopsweep.events.schemas import EventSummary
 from stoopsweep.events.summaries import build_event_summary, select_event_summaries
+from stoopsweep.groups.access import build_restricted_group_filter
 from stoopsweep.users.service import lock_author
 
 MAX_ACCURACY_M = 100
@@ -51,8 +52,13 @@ async def record_check_in(context: Context, *, event: Event, rsvp: Rsvp, method:
 
 
 async def erase_check_in(context: Context, *, event: Event, rsvp: Rsvp) -> None:
-    """The user and `event` must be locked."""
-    rsvp.status = rsvp.status_before_check_in or rsvp.status
+    """The user and `event` must be locked. A former member gets no spot at a members-only event back."""
+    is_event_restricted = await context.session.scalar(
+        select(build_restricted_group_filter(literal(event.group_id), viewer_id=rsvp.user_id))
+    )
+    rsvp.status = RsvpStatus.CANCELLED if is_event_restricted else rsvp.status_before_check_in or rsvp.status
+    if rsvp.status is RsvpStatus.CANCELLED:
+        rsvp.guest_count = 0
     rsvp.status_before_check_in = None
     rsvp.checked_in_at = None
     rsvp.check_in_method = None

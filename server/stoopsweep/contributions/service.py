@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from stoopsweep.campaigns.service import clamp_save_time, get_active_campaign, get_campaign_for_queued_item
-from stoopsweep.contributions.attribution import assign_event_and_group, find_valid_group_id
+from stoopsweep.contributions.attribution import attribute_new_contribution, find_valid_group_id
 from stoopsweep.contributions.changes import lock_contribution, record_changes, take_snapshot
 from stoopsweep.contributions.models import Contribution, ContributionKind, ContributionStatus, RouteTrack
 from stoopsweep.contributions.routes.schemas import RecordedRoute
@@ -124,7 +124,7 @@ async def save_new_contribution(
 ) -> None:
     """Apply `fields`, attribute the contribution, award its points and update every total."""
     await _apply_fields(context, contribution, fields)
-    await assign_event_and_group(context, contribution=contribution)
+    await attribute_new_contribution(context, contribution=contribution)
     await _award_points(context, contribution)
     await insert_with_client_id(context, row=contribution, row_id=contribution.id)
     if fields.photo_urls:

@@ -12,6 +12,7 @@ from tests.events.steps import (
     post_rsvp,
 )
 from tests.groups.factories import add_member, create_group
+from tests.groups.steps import remove_member
 from tests.support.database import update_row
 from tests.support.responses import get_status_and_code
 
@@ -191,3 +192,25 @@ async def test_undo_restores_waitlist_position(client, other_client, host_client
     await delete_roster_check_in(host_client, live_event.id, client.user)
 
     assert (await fetch_event(client, live_event.id))["waitlistPosition"] == 1
+
+
+async def test_undo_removes_guests_of_attendee_without_rsvp(member_client, host_client, live_event):
+    await post_code_check_in(member_client, live_event.id)
+    await post_rsvp(member_client, live_event.id, guest_count=2)
+
+    await delete_roster_check_in(host_client, live_event.id, member_client.user)
+
+    assert (await fetch_event(member_client, live_event.id))["guestCount"] == 0
+
+
+async def test_undo_cancels_rsvp_of_member_removed_from_approval_group(
+    client, host_client, runtime, members_only_group, members_only_event
+):
+    await add_member(runtime, members_only_group, client.user)
+    await post_rsvp(client, members_only_event.id)
+    await post_code_check_in(client, members_only_event.id)
+    await remove_member(host_client, members_only_group, client.user)
+
+    await delete_roster_check_in(host_client, members_only_event.id, client.user)
+
+    assert (await fetch_event(host_client, members_only_event.id))["goingCount"] == 0

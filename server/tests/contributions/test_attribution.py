@@ -172,6 +172,20 @@ async def test_removed_check_in_returns_the_points_to_the_chosen_group(
     assert [await fetch_group_points(runtime, group) for group in (own_group, host_group)] == [30, 0]
 
 
+async def test_removed_check_in_detaches_contribution_outside_the_edited_window(
+    runtime, client, campaign, clock, event
+):
+    rsvp = await check_in_user(runtime, event, client.user)
+    contribution = await log_contribution(client, campaign)
+    event.starts_at = clock.now + timedelta(hours=1)
+    await update_row(runtime, event, starts_at=event.starts_at)
+
+    await update_row(runtime, rsvp, checked_in_at=None, check_in_method=None)
+    await reattribute_contributions(runtime, event, client.user)
+
+    assert (await client.get(get_contribution_path(contribution))).json()["eventId"] is None
+
+
 async def test_contribution_hidden_during_check_in_counts_for_the_host_once_restored(
     runtime, client, campaign, host_group, event
 ):
