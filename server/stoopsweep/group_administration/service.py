@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
@@ -11,11 +11,11 @@ from stoopsweep.events.models import Event
 from stoopsweep.events.rsvps import cancel_non_member_rsvps
 from stoopsweep.events.schemas import SeriesScope
 from stoopsweep.events.service import cancel_event
-from stoopsweep.events.visibility import build_unfinished_filter
+from stoopsweep.events.visibility import IS_EVENT_NOT_HIDDEN, build_unfinished_filter
 from stoopsweep.groups import memberships
 from stoopsweep.groups import service as group_service
-from stoopsweep.groups.access import get_membership_role, lock_organized_group
-from stoopsweep.groups.models import MemberRemoval
+from stoopsweep.groups.access import lock_organized_group
+from stoopsweep.groups.models import Group, MemberRemoval
 from stoopsweep.groups.schemas import GroupUpdate
 from stoopsweep.groups.succession import lock_user_groups, remove_with_succession
 
@@ -40,7 +40,7 @@ async def close_group(context: Context, *, organizer_id: UUID, group_id: UUID) -
     group = await lock_organized_group(context, group_id=group_id, user_id=organizer_id)
     if group.member_count > 1:
         raise ConflictError(f"Group {group_id} has other members", code=ErrorCode.GROUP_HAS_MEMBERS)
-    await _cancel_unfinished_events(context, organizer_id=organizer_id, group_id=group_id)
+    await _cancel_unfinished_events(context, organizer_id=organizer_id, group=group)
     await remove_with_succession(context, group=group, user_id=organizer_id)
 
 
@@ -50,18 +50,23 @@ async def remove_user_from_groups(context: Context, *, user_id: UUID) -> None:
     The longest-standing member succeeds a sole organizer. A group with no other member is closed.
     """
     for group in await lock_user_groups(context, user_id=user_id):
-        if group.member_count == 1 and await get_membership_role(context, group_id=group.id, user_id=user_id):
-            await _cancel_unfinished_events(context, organizer_id=user_id, group_id=group.id)
+        if group.member_count == 1 and await memberships.find_membership(
+            context, group=group, user_id=user_id
+        ):
+            await _cancel_unfinished_events(context, organizer_id=user_id, group=group)
         await remove_with_succession(context, group=group, user_id=user_id)
     await context.session.execute(delete(MemberRemoval).where(MemberRemoval.user_id == user_id))
 
 
-async def _cancel_unfinished_events(context: Context, *, organizer_id: UUID, group_id: UUID) -> None:
+async def _cancel_unfinished_events(context: Context, *, organizer_id: UUID, group: Group) -> None:
     """Cancel each series from its first date, so that a respondent gets one notification for it."""
+    is_unfinished = (Event.group_id == group.id) & build_unfinished_filter(context.now)
     event_ids = await context.session.scalars(
-        select(Event.id)
-        .where(Event.group_id == group_id, Event.hidden_at.is_(None), build_unfinished_filter(context.now))
-        .order_by(Event.starts_at)
+        select(Event.id).where(is_unfinished, IS_EVENT_NOT_HIDDEN).order_by(Event.starts_at)
     )
     for event_id in event_ids:
         await cancel_event(context, user_id=organizer_id, event_id=event_id, scope=SeriesScope.FOLLOWING)
+    # The remaining events are hidden, so nobody is notified. Restored, they would have no organizer.
+    await context.session.execute(
+        update(Event).where(is_unfinished).values(cancelled_at=context.now, revision=Event.revision + 1)
+    )

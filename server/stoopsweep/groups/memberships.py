@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, func, select
+from sqlalchemy import CompoundSelect, Select, func, select
 
 from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
@@ -11,6 +11,7 @@ from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError
 from stoopsweep.groups.access import lock_group, lock_organized_group, select_member_ids
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
 from stoopsweep.groups.notifications import notify_organizer_assigned
+from stoopsweep.users.models import User
 
 MAX_GROUPS_PER_USER = 50
 
@@ -22,6 +23,12 @@ def select_user_group_ids(user_id: UUID) -> CompoundSelect[UUID]:
         .where(Membership.user_id == user_id)
         .union_all(select(JoinRequest.group_id).where(JoinRequest.user_id == user_id))
     )
+
+
+def select_active_organizer_ids(group_id: UUID) -> Select[UUID]:
+    """Omits suspended organizers, who cannot sign in."""
+    organizer_ids = select_member_ids(group_id, role=MembershipRole.ORGANIZER)
+    return organizer_ids.join(User, User.id == Membership.user_id).where(User.suspended_at.is_(None))
 
 
 async def enforce_group_limit(context: Context, *, user_id: UUID, campaign_id: UUID) -> None:
@@ -66,7 +73,7 @@ async def delete_membership(context: Context, *, group: Group, membership: Membe
 async def is_last_organizer(context: Context, *, membership: Membership) -> bool:
     if membership.role is not MembershipRole.ORGANIZER:
         return False
-    organizer_ids = select_member_ids(membership.group_id, role=MembershipRole.ORGANIZER)
+    organizer_ids = select_active_organizer_ids(membership.group_id)
     other_organizer_id = await context.session.scalar(
         organizer_ids.where(Membership.user_id != membership.user_id).limit(1)
     )

@@ -16,7 +16,7 @@ from stoopsweep.core.search_keys import build_all_words_filter, build_substring_
 from stoopsweep.geo.areas import get_area, select_area_name
 from stoopsweep.geo.models import Area
 from stoopsweep.groups.member_reads import list_member_preview
-from stoopsweep.groups.memberships import select_user_group_ids
+from stoopsweep.groups.memberships import select_active_organizer_ids, select_user_group_ids
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
 from stoopsweep.groups.schemas import GroupPage, GroupRead, GroupSummary, HomeArea
 from stoopsweep.stats.models import GroupScore
@@ -76,9 +76,7 @@ async def list_suggested_groups(
 async def get_group_read(context: Context, *, viewer_id: UUID, group_id: UUID) -> GroupRead:
     is_removed = exists().where(MemberRemoval.group_id == Group.id, MemberRemoval.user_id == viewer_id)
     request_count = select(func.count()).where(JoinRequest.group_id == Group.id)
-    organizer_count = select(func.count()).where(
-        Membership.group_id == Group.id, Membership.role == MembershipRole.ORGANIZER
-    )
+    organizer_count = select_active_organizer_ids(group_id).with_only_columns(func.count(Membership.user_id))
     result = await context.session.execute(
         _select_summaries(viewer_id)
         .add_columns(

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from stoopsweep.events.models import Rsvp
+from stoopsweep.events.models import Event, Rsvp
 from tests.events.factories import create_event, create_rsvp
 from tests.groups.factories import add_member
 from tests.groups.steps import (
@@ -13,7 +13,7 @@ from tests.groups.steps import (
     update_group,
 )
 from tests.notifications.steps import list_notification_titles
-from tests.support.database import fetch_scalars
+from tests.support.database import fetch_scalars, update_row
 
 
 @pytest.fixture
@@ -69,3 +69,22 @@ async def test_account_deletion_of_the_only_member_cancels_the_events(client, no
     await delete_group_records(runtime, client.user)
 
     assert await list_notification_titles(non_member) == ["Cancelled: Washington Park sweep"]
+
+
+async def test_closing_a_group_cancels_its_hidden_event(client, runtime, clock, open_group):
+    await create_event(runtime, open_group, hidden_at=clock.now)
+
+    await close_group(client, open_group)
+
+    assert await fetch_scalars(runtime, select(Event.cancelled_at)) == [clock.now]
+
+
+async def test_account_deletion_of_the_only_member_cancels_the_events_of_a_hidden_group(
+    client, runtime, clock, open_group
+):
+    await create_event(runtime, open_group)
+    await update_row(runtime, open_group, hidden_at=clock.now)
+
+    await delete_group_records(runtime, client.user)
+
+    assert await fetch_scalars(runtime, select(Event.cancelled_at)) == [clock.now]

@@ -4,6 +4,7 @@ import pytest
 
 from tests.groups.steps import answer_request, get_group, join_group, leave_group, remove_member, set_role
 from tests.notifications.steps import list_notification_titles
+from tests.support.database import update_row
 from tests.support.responses import get_status_and_code
 
 
@@ -66,6 +67,14 @@ async def test_last_organizer_cannot_remove_themselves(client, member, open_grou
         409,
         "last_organizer",
     )
+
+
+async def test_organizer_cannot_leave_the_group_to_a_suspended_organizer(
+    client, second_organizer, runtime, clock, open_group
+):
+    await update_row(runtime, second_organizer.user, suspended_at=clock.now)
+
+    assert get_status_and_code(await leave_group(client, open_group)) == (409, "last_organizer")
 
 
 async def test_organizer_leaves_after_promoting_a_member(client, second_organizer, open_group):
@@ -137,3 +146,11 @@ async def test_only_the_sole_organizer_is_reported_as_last(client, member, open_
 
 async def test_one_of_two_organizers_is_not_reported_as_last(second_organizer, open_group):
     assert (await get_group(second_organizer, open_group))["isLastOrganizer"] is False
+
+
+async def test_organizer_is_reported_as_last_while_the_other_is_suspended(
+    client, second_organizer, runtime, clock, open_group
+):
+    await update_row(runtime, second_organizer.user, suspended_at=clock.now)
+
+    assert (await get_group(client, open_group))["isLastOrganizer"] is True

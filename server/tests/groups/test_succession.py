@@ -47,6 +47,18 @@ async def test_nobody_is_promoted_while_another_organizer_remains(client, other_
     assert (group["myRole"], group["memberCount"]) == ("member", 2)
 
 
+async def test_member_succeeds_when_the_remaining_organizer_is_suspended(
+    client, other_client, runtime, clock, open_group
+):
+    suspended_user = await create_user(runtime, suspended_at=clock.now)
+    await add_member(runtime, open_group, suspended_user, role=MembershipRole.ORGANIZER)
+    await join_group(other_client, open_group)
+
+    await delete_group_records(runtime, client.user)
+
+    assert (await get_group(other_client, open_group))["myRole"] == "organizer"
+
+
 async def test_account_deletion_withdraws_join_requests(client, other_client, runtime, school_group):
     await join_group(other_client, school_group)
 
