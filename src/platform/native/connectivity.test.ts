@@ -1,31 +1,65 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+/** Runs the library's JavaScript on jest-expo's mock of its native module. */
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createNativeConnectivity } from './connectivity';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+interface SystemState {
+  isConnected: boolean;
+  /** Only Android reports it. */
+  isInternetReachable?: boolean;
+}
 
-test("probes our own server instead of using the system's verdict", () => {
-  createNativeConnectivity('https://api.stoopsweep.test');
+const fetchMock = jest.fn();
 
-  expect(configure).toHaveBeenCalledWith({
-    reachabilityUrl: 'https://api.stoopsweep.test/health',
-    useNativeReachability: false,
-  });
+async function watchConnectivity(systemState: SystemState) {
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(systemState);
+  const listener = jest.fn();
+  createNativeConnectivity('https://api.stoopsweep.test').watchConnectivity(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  return listener;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+  globalThis.fetch = fetchMock.mockResolvedValue({ status: 204 });
+});
+afterEach(() => jest.useRealTimers());
+
+test('probes our own server', async () => {
+  await watchConnectivity({ isConnected: true, isInternetReachable: true });
+
+  expect(fetchMock).toHaveBeenCalledWith(
+    'https://api.stoopsweep.test/health',
+    expect.objectContaining({ method: 'HEAD' }),
+  );
 });
 
 test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: null }, false],
-])('maps %j to isOnline %s', (state, expectedIsOnline) => {
-  const listener = jest.fn();
-  createNativeConnectivity('https://api.stoopsweep.test').watchConnectivity(listener);
+  [{ isConnected: true }, 204, true],
+  [{ isConnected: true, isInternetReachable: false }, 204, true],
+  [{ isConnected: true, isInternetReachable: true }, 200, false],
+  [{ isConnected: false }, 204, false],
+])('maps %j and the probe status %i to isOnline %s', async (state, status, expectedIsOnline) => {
+  fetchMock.mockResolvedValue({ status });
 
-  (addEventListener as jest.Mock).mock.lastCall[0](state);
+  expect(await watchConnectivity(state)).toHaveBeenLastCalledWith(expectedIsOnline);
+});
 
-  expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+test('is online while the first probe is pending', async () => {
+  fetchMock.mockReturnValue(new Promise(() => {}));
+
+  expect(await watchConnectivity({ isConnected: true })).toHaveBeenLastCalledWith(true);
+});
+
+test('is online after a switch to a network that Android considers unreachable', async () => {
+  const listener = await watchConnectivity({ isConnected: true, isInternetReachable: true });
+
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+    isConnected: true,
+    isInternetReachable: false,
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
