@@ -10,3 +10,10 @@ export async function emitAppState(status: AppStateStatus): Promise<void> {
     }
   });
 }
+
+/** Emits Android's `focus` event. */
+export function emitWindowFocus(): void {
+  for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (type === 'focus') listener('active');
+  }
+}

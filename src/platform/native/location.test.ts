@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 
+import { emitAppState, emitWindowFocus } from '../../../test/emitAppState';
 import { createNativeLocation } from './location';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -19,10 +20,10 @@ function createListener() {
   return { onFix: jest.fn(), onError: jest.fn() };
 }
 
-function emitPosition(accuracy = 8) {
+function emitPosition({ accuracy = 8, ageMs = 0 } = {}) {
   watchPositionMock.mock.lastCall[0]({
     coords: { latitude: 40.6727, longitude: -73.9833, accuracy },
-    timestamp: Date.now() + 0.25,
+    timestamp: Date.now() - ageMs + 0.25,
   });
 }
 
@@ -50,11 +51,26 @@ test('maps a position to a fix with an integer timestamp', () => {
   });
 });
 
+test.each([
+  ['android', 5000, 1_799_999_995_000],
+  ['android', 300_000, 1_800_000_000_000],
+  ['android', -300_000, 1_800_000_000_000],
+  ['ios', 300_000, 1_799_999_700_000],
+] as const)('on %s, a position %i ms old has the timestamp %i', (os, ageMs, timestamp) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  const listener = createListener();
+  createNativeLocation().watchPosition(listener);
+
+  emitPosition({ ageMs });
+
+  expect(listener.onFix).toHaveBeenCalledWith(expect.objectContaining({ timestamp }));
+});
+
 test('drops a position with a negative accuracy', () => {
   const listener = createListener();
   createNativeLocation().watchPosition(listener);
 
-  emitPosition(-1);
+  emitPosition({ accuracy: -1 });
 
   expect(listener.onFix).not.toHaveBeenCalled();
 });
@@ -107,6 +123,15 @@ test('clears the native watch after the last listener unsubscribes', () => {
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
 });
 
+test('clears an unused watch at its next position while timers are suspended', () => {
+  const stopWatching = createNativeLocation().watchPosition(createListener());
+  stopWatching();
+
+  emitPosition();
+
+  expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
+});
+
 test('restarts a failed watch for a new listener', () => {
   const location = createNativeLocation();
   location.watchPosition(createListener());
@@ -115,6 +140,54 @@ test('restarts a failed watch for a new listener', () => {
   location.watchPosition(createListener());
 
   expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('restarts a failed Android watch when the window regains focus', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  createNativeLocation().watchPosition(createListener());
+  emitError(2);
+
+  emitWindowFocus();
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('keeps a working Android watch when the window regains focus', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  createNativeLocation().watchPosition(createListener());
+
+  emitWindowFocus();
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+});
+
+test('restarts an iOS watch on return to the foreground', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  createNativeLocation().watchPosition(createListener());
+
+  await emitAppState('active');
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('starts no iOS watch on return to the foreground without a listener', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  createNativeLocation();
+
+  await emitAppState('active');
+
+  expect(Geolocation.watchPosition).not.toHaveBeenCalled();
+});
+
+test('starts the iOS watch again once background updates are allowed', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  createNativeLocation().watchPositionInBackground(createListener(), NOTIFICATION);
+  await jest.runAllTimersAsync();
+
+  const [authorizationOrder] = jest.mocked(Geolocation.requestAuthorization).mock
+    .invocationCallOrder;
+  expect(watchPositionMock.mock.invocationCallOrder.at(-1)).toBeGreaterThan(authorizationOrder!);
 });
 
 test('requests the iOS background authorization only when a background watch starts', async () => {
