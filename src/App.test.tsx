@@ -25,7 +25,7 @@ test('a new account chooses a name, joins a campaign and reaches the tabs', asyn
   fireEvent.press(await screen.findByRole('button', { name: 'Join Clean NYC' }));
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
-  expect(api.getRequests('PATCH /me')[0].body).toEqual({ displayName: 'Ada' });
+  expect(api.getRequests('PATCH /me')[0]?.body).toEqual({ displayName: 'Ada' });
 });
 
 test('the app starts without a connection on its stored account and campaign', async () => {

@@ -12,7 +12,7 @@ async function findGroupPath(account: Account, name: string): Promise<string> {
   const { items } = await account.callApi<GroupPage>(
     `GET /groups?campaignId=${account.user.activeCampaignId}&query=${encodeURIComponent(name)}`,
   );
-  return `/groups/${items[0].id}`;
+  return `/groups/${items[0]?.id}`;
 }
 
 test('group discovery', async ({ openDevice }) => {

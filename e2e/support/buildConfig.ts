@@ -13,9 +13,10 @@ const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser
 const STARTUP_TIMEOUT_MS = 20 * 60_000;
 
 function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));

@@ -17,7 +17,7 @@ export async function createGroup(
     campaignId,
     name: '3rd Street Block Club',
     type: 'block',
-    homeAreaId: areas.items[0].id,
+    homeAreaId: areas.items[0]?.id,
     ...values,
   });
 }

@@ -24,7 +24,7 @@ function SlowForm({ response }: { response: Promise<void> }) {
 }
 
 test('a save that ends after its form was closed does not replace the tabs', async () => {
-  let finishSaving;
+  let finishSaving: () => void;
   const response = new Promise<void>((resolve) => (finishSaving = resolve));
   const { getCurrentRoute } = await renderComponent(<SlowForm response={response} />);
   await pressButton('Save');

@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import { z } from 'zod';
 
@@ -8,12 +9,14 @@ import { useDraft } from './useDraft';
 const DRAFT_OPTIONS = {
   definition: { key: 'draft', version: 1, schema: z.object({ bags: z.number() }) },
   createValues: () => ({ bags: 0 }),
-  hasInput: ({ bags }) => bags > 0,
+  hasInput: ({ bags }: { bags: number }) => bags > 0,
 };
 
 async function renderStackedForms() {
   const { store } = await createTestStore();
-  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const wrapper = ({ children }: PropsWithChildren) => (
+    <Provider store={store}>{children}</Provider>
+  );
   const lowerForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });
   act(() => lowerForm.result.current.updateValues({ bags: 3 }));
   const upperForm = renderHook(() => useDraft(DRAFT_OPTIONS), { wrapper });

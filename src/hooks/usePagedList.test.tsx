@@ -1,7 +1,7 @@
 import { act, renderHookAsync, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { createTestStore } from '../../test/environment';
+import { createTestStore, type EnvironmentOptions } from '../../test/environment';
 import { buildContribution } from '../../test/factories/contributions';
 import { buildId } from '../../test/factories/ids';
 import { buildPage } from '../../test/factories/pages';
@@ -13,7 +13,7 @@ import { usePagedList } from './usePagedList';
 const ROUTE = 'GET /me/contributions';
 
 /** Serves one row for each of the descending `bagCounts`, two rows a page. */
-function createPagedApi(bagCounts) {
+function createPagedApi(bagCounts: number[]) {
   const api = createFakeApi();
   api.on(ROUTE, ({ query }) => {
     const remaining = bagCounts.filter((bags) => bags < Number(query.cursor ?? Infinity));
@@ -23,7 +23,7 @@ function createPagedApi(bagCounts) {
   return api;
 }
 
-async function renderList(options) {
+async function renderList(options: EnvironmentOptions) {
   const { store } = await createTestStore(options);
   const { result } = await renderHookAsync(() => usePagedList('listMyContributions', {}), {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
@@ -32,7 +32,7 @@ async function renderList(options) {
   return {
     result,
     getBagCounts: () => result.current.items?.map(({ bags }) => bags),
-    invalidateTag: (tag) =>
+    invalidateTag: (tag: 'campaigns' | 'contributions') =>
       act(async () => store.dispatch(generatedApi.util.invalidateTags([tag]))),
   };
 }

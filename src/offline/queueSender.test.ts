@@ -8,6 +8,7 @@ import { buildId } from '../../test/factories/ids';
 import { buildUser, USER_ID } from '../../test/factories/users';
 import { acceptContributions } from '../../test/fakes/acceptContributions';
 import { FakeResponse } from '../../test/fakes/createFakeApi';
+import type { ContributionCreate } from '../api/generated/endpoints';
 import { signedOut } from '../store/sessionActions';
 import { eraseLocalAccount, restoreApp, signOut, startSession } from '../store/sessionThunks';
 import { retryRequested, selectPendingPins, selectQueueItems } from './queueSlice';
@@ -28,7 +29,7 @@ async function setUpQueue() {
   return {
     ...environment,
     getItems: () => selectQueueItems(store.getState()),
-    getSentIds: () => api.getRequests(ROUTE).map(({ body }) => body.id),
+    getSentIds: () => api.getRequests(ROUTE).map(({ body }) => (body as ContributionCreate).id),
     async saveItem(overrides = {}) {
       await store.dispatch(enqueueItem(buildContributionItem(overrides)));
       await flushRequests();
@@ -216,7 +217,7 @@ test('a corrected item is sent with its original time', async () => {
   jest.setSystemTime(new Date('2027-01-10T16:00:00Z'));
   await saveItem({ bags: 4 });
 
-  expect(api.getRequests(ROUTE)[1].body).toMatchObject({
+  expect(api.getRequests(ROUTE)[1]?.body).toMatchObject({
     bags: 4,
     loggedAt: '2027-01-09T16:00:00.000Z',
   });
@@ -261,7 +262,7 @@ test('an item is not sent under another account', async () => {
 
 test('an item is not sent when the account changes during its upload', async () => {
   const { api, store, saveItem, getSentIds } = await setUpQueue();
-  let finishUpload;
+  let finishUpload!: (media: object) => void;
   api.on('POST /media', () => new Promise((resolve) => (finishUpload = resolve)));
   await saveItem({ photos: [PHOTO] });
 

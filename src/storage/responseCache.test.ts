@@ -6,6 +6,7 @@ import { buildId } from '../../test/factories/ids';
 import { buildUser, USER_ID } from '../../test/factories/users';
 import { generatedApi } from '../api/generated/endpoints';
 import { signOut, startSession } from '../store/sessionThunks';
+import type { AppStore } from '../store/types';
 import { readAccountSection } from './accountStorage';
 import { restoreResponses } from './responseCache';
 
@@ -20,7 +21,7 @@ async function loadCampaigns(campaign = buildCampaign()) {
   return store;
 }
 
-function getCachedCampaigns(store) {
+function getCachedCampaigns(store: AppStore) {
   return listCampaigns.select()(store.getState()).data?.items;
 }
 

@@ -5,7 +5,7 @@ import { deserializeValue } from './storedValue';
 const FORMAT = {
   version: 2,
   schema: z.object({ bags: z.number() }),
-  migrate: (bags) => ({ bags }),
+  migrate: (bags: unknown) => ({ bags }),
 };
 
 test.each([

@@ -1,14 +1,14 @@
 import { darkTheme, lightTheme } from './theme';
 
-function getLuminance(hexColor) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
+function getLuminance(hexColor: string) {
+  function getLinearChannel(offset: number) {
     const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  }
+  return 0.2126 * getLinearChannel(1) + 0.7152 * getLinearChannel(3) + 0.0722 * getLinearChannel(5);
 }
 
-function getContrastRatio(colorPair) {
+function getContrastRatio(colorPair: string[]) {
   const luminances = colorPair.map(getLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }

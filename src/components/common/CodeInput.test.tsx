@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { CodeInput } from './CodeInput';
 
-function enterCode(text, props = {}) {
+function enterCode(text: string, props = {}) {
   const handlers = { onChange: jest.fn(), onComplete: jest.fn() };
   render(<CodeInput label="Code" value="" {...handlers} {...props} />);
   fireEvent.changeText(screen.getByLabelText('Code'), text);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import { renderComponent } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
@@ -7,7 +8,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 
 test('a tree that failed to render is mounted again on retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const Content = jest.fn(() => {
+  const Content = jest.fn((): ReactElement => {
     throw new Error('Render failed');
   });
   await renderComponent(

@@ -1,9 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
 import { Text } from 'react-native';
 
 import { PagedList } from './PagedList';
 
-function renderList(props) {
+function renderList(props: Omit<ComponentProps<typeof PagedList<string>>, 'renderItem'>) {
   render(
     <PagedList
       renderItem={({ item }) => <Text>{item}</Text>}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Stepper } from './Stepper';
 
-function BagStepper({ initialValue, min = 0 }) {
+function BagStepper({ initialValue, min = 0 }: { initialValue: number; min?: number }) {
   const [value, setValue] = useState(initialValue);
   return <Stepper label="bags" value={value} onChange={setValue} min={min} max={50} />;
 }

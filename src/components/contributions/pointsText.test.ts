@@ -21,6 +21,6 @@ test.each([
     '+100 points',
     'You reached the daily limit of 1,000 points. Every bag and pound still counts.',
   ],
-])('the toast describes %s', (_name, overrides, title, message) => {
+] as const)('the toast describes %s', (_name, overrides, title, message) => {
   expect(buildPointsToast(buildContribution(overrides))).toMatchObject({ title, message });
 });

@@ -9,7 +9,7 @@ import { renderComponent } from '../../../test/renderScreen';
 import { writeQueueItem } from '../../offline/queueStorage';
 import { SyncBanner } from './SyncBanner';
 
-async function renderBanner(isOnline, refusalCodes) {
+async function renderBanner(isOnline: boolean, refusalCodes: (string | null)[]) {
   const api = createFakeApi();
   api.onNetworkError('POST /contributions');
   const platform = createFakePlatform();

@@ -118,7 +118,7 @@ test('pages through full-size photos in the viewer', async () => {
 test('reloads a failed photo when the connection returns', async () => {
   platform.connectivity.setOnline(false);
   await renderField(['/media/a.jpg']);
-  fireEvent(getImages()[0], 'error');
+  fireEvent(getImages()[0]!, 'error');
   expect(getImages()).toHaveLength(0);
 
   await act(async () => platform.connectivity.setOnline(true));

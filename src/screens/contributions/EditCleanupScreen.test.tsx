@@ -26,7 +26,7 @@ test('an edit keeps uploaded photos and omits an unchanged position', async () =
   await pressButton('Save · 40 points');
 
   await screen.findByText('It earns 40 points.');
-  expect(api.getRequests('PATCH /contributions/:id')[0].body).toEqual({
+  expect(api.getRequests('PATCH /contributions/:id')[0]?.body).toEqual({
     bags: 4,
     pounds: 0,
     note: '',

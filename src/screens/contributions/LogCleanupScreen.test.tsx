@@ -136,7 +136,7 @@ test("a cleanup counts for the user's group without a tap on the field", async (
 
 test('Save waits for a photo that is still being resized', async () => {
   const { platform } = await renderScreen('LogCleanup');
-  let finishResizing;
+  let finishResizing: () => void;
   platform.photos.storePhoto.mockReturnValue(new Promise((resolve) => (finishResizing = resolve)));
 
   for (const name of ['More bags', 'Add photo', 'Take a photo']) await pressButton(name);

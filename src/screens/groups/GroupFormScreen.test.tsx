@@ -92,7 +92,7 @@ test('a retry after a network error sends the same id', async () => {
 
   await screen.findByText('Your group is ready');
   const [firstRequest, secondRequest] = api.getRequests('POST /groups');
-  expect(secondRequest.body).toEqual(firstRequest.body);
+  expect(secondRequest!.body).toEqual(firstRequest!.body);
 });
 
 test('a replay that returns earlier values is followed by an update', async () => {
@@ -103,7 +103,7 @@ test('a replay that returns earlier values is followed by an update', async () =
   pressCreate();
 
   await screen.findByText('Your group is ready');
-  expect(api.getRequests('PUT /groups/:id')[0].body).toMatchObject({ requiresApproval: true });
+  expect(api.getRequests('PUT /groups/:id')[0]?.body).toMatchObject({ requiresApproval: true });
 });
 
 test('a taken name is reported and the input is kept', async () => {

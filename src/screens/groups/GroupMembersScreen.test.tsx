@@ -27,7 +27,7 @@ test('an organizer promotes a member', async () => {
   await confirmAction('Make organizer');
 
   expect(await screen.findByText('Ben is now an organizer')).toBeOnTheScreen();
-  expect(api.getRequests('PATCH /groups/:id/members/:userId')[0].body).toEqual({
+  expect(api.getRequests('PATCH /groups/:id/members/:userId')[0]?.body).toEqual({
     role: 'organizer',
   });
 });

@@ -22,7 +22,7 @@ test("suggestions start from the home area of the user's group", async () => {
   await renderScreen('Groups', undefined, { api });
 
   expect(await screen.findByText('Canal Keepers')).toBeOnTheScreen();
-  expect(api.getRequests('GET /me/suggested-groups')[0].query.areaId).toBe(HOME_AREA_ID);
+  expect(api.getRequests('GET /me/suggested-groups')[0]?.query.areaId).toBe(HOME_AREA_ID);
 });
 
 test('a pending request is listed with my groups', async () => {
@@ -58,7 +58,7 @@ test('a search without results offers to start a group', async () => {
   await screen.findByText('No groups found');
   fireEvent.press(screen.getByRole('button', { name: 'Start a group' }));
 
-  expect(api.getRequests('GET /groups')[0].query.query).toBe('maple');
+  expect(api.getRequests('GET /groups')[0]?.query.query).toBe('maple');
   expect(getCurrentRoute().name).toBe('GroupForm');
 });
 

@@ -5,6 +5,7 @@ import { buildPage } from '../../../test/factories/pages';
 import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { setFontScale } from '../../../test/fontScale';
 import { renderScreen } from '../../../test/renderScreen';
+import type { RootStackParamList } from '../../navigation/routeTypes';
 
 const BROOKLYN = { id: buildId(1), name: 'Brooklyn', isMine: true };
 const LEADER = {
@@ -25,7 +26,7 @@ const OWN_ENTRY = {
   standing: { points: 1600, rank: 11, gap: { rank: 10, points: 10 } },
 };
 
-function renderLeaderboard(page = {}, params = undefined) {
+function renderLeaderboard(page = {}, params?: RootStackParamList['Leaderboard']) {
   const api = createFakeApi();
   api.on('GET /leaderboard', { ...buildPage([LEADER]), ownEntry: OWN_ENTRY, ...page });
   api.on('GET /leaderboard/boroughs', buildPage([BROOKLYN]));
@@ -47,7 +48,7 @@ test('requests the selected subject, period and borough', async () => {
   fireEvent.press(await screen.findByText('Your borough'));
 
   await waitFor(() =>
-    expect(api.getRequests('GET /leaderboard').at(-1).query).toMatchObject({
+    expect(api.getRequests('GET /leaderboard').at(-1)?.query).toMatchObject({
       subject: 'groups',
       period: 'month',
       boroughId: BROOKLYN.id,

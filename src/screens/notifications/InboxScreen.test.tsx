@@ -44,5 +44,5 @@ test('Mark all read covers the notifications up to the newest on screen', async 
   fireEvent.press(await screen.findByText('Mark all read'));
 
   await waitFor(() => expect(screen.queryAllByLabelText(/unread/i)).toHaveLength(0));
-  expect(api.getRequests('POST /notifications/read')[0].body).toEqual({ maxSequenceNumber: 7 });
+  expect(api.getRequests('POST /notifications/read')[0]?.body).toEqual({ maxSequenceNumber: 7 });
 });

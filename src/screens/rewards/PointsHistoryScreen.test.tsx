@@ -6,7 +6,7 @@ import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
 
-function renderEntry(values) {
+function renderEntry(values: object) {
   const api = createFakeApi();
   const entry = { id: 1, createdAt: '2027-01-04T15:00:00Z', contribution: null, redemption: null };
   api.on('GET /me/points', buildPage([{ ...entry, ...values }]));

@@ -4,10 +4,11 @@ import { buildRedemption } from '../../../test/factories/rewards';
 import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
+import type { RedemptionRead } from '../../api/generated/endpoints';
 
 const PARAMS = { redemptionId: buildRedemption().id };
 
-function renderRedemption(values) {
+function renderRedemption(values: Partial<RedemptionRead>) {
   const api = createFakeApi();
   api.on('GET /redemptions/:id', buildRedemption(values));
   return renderScreen('Redemption', PARAMS, { api });

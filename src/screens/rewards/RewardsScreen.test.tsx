@@ -11,13 +11,14 @@ import {
   buildRewardsAccount,
 } from '../../../test/factories/rewards';
 import { buildUser, USER_ID } from '../../../test/factories/users';
-import { createFakeApi } from '../../../test/fakes/createFakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakes/createFakeApi';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
+import type { RedemptionCreate } from '../../api/generated/endpoints';
 import { writeQueueItem } from '../../offline/queueStorage';
 
-let api;
+let api: FakeApi;
 
 beforeEach(() => {
   api = createFakeApi();
@@ -30,7 +31,7 @@ function renderRewards(options = {}) {
 }
 
 function acceptRedemptions() {
-  api.on('POST /redemptions', ({ body }) => buildRedemption({ id: body.id }));
+  api.on('POST /redemptions', ({ body }) => buildRedemption({ id: (body as RedemptionCreate).id }));
 }
 
 async function confirmRedemption() {
@@ -49,7 +50,7 @@ test('a retry after a lost response repeats the id and opens the code', async ()
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Redemption'));
   const [firstRequest, secondRequest] = api.getRequests('POST /redemptions');
-  expect(secondRequest.body).toEqual(firstRequest.body);
+  expect(secondRequest!.body).toEqual(firstRequest!.body);
 });
 
 test('an offer that sells out during confirmation cannot be retried', async () => {

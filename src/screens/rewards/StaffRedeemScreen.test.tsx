@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRedemption } from '../../../test/factories/rewards';
-import { createFakeApi } from '../../../test/fakes/createFakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { enterText, pressButton } from '../../../test/userActions';
 
 const LOOKUP_ROUTE = 'POST /staff/redemptions/lookup';
 const USE_ROUTE = 'POST /staff/redemptions/:id/use';
 
-let api;
+let api: FakeApi;
 
 beforeEach(() => {
   api = createFakeApi();
@@ -64,5 +64,5 @@ test('a retry after a lost response repeats the request id', async () => {
 
   await screen.findByText('Marked as used');
   const [firstRequest, secondRequest] = api.getRequests(USE_ROUTE);
-  expect(secondRequest.body).toEqual(firstRequest.body);
+  expect(secondRequest!.body).toEqual(firstRequest!.body);
 });
