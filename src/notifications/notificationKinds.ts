@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -20,6 +21,10 @@ interface NotificationTarget {
   /** The cached data that a notification about this target makes stale. */
   staleTags: (typeof addTagTypes)[number][];
   openTarget: (navigation: AppNavigation, targetId: string) => void;
+}
+
+interface NotificationKindConfig extends NotificationTarget {
+  icon: IconComponent;
 }
 
 const EVENT_TARGET: NotificationTarget = {
@@ -52,11 +57,15 @@ const REDEMPTION_TARGET: NotificationTarget = {
   openTarget: (navigation, redemptionId) => navigation.navigate('Redemption', { redemptionId }),
 };
 
+const UNKNOWN_KIND: NotificationKindConfig = {
+  icon: Bell,
+  tone: 'neutral',
+  staleTags: [],
+  openTarget: (navigation) => navigation.navigate('Inbox'),
+};
+
 /** `event_reminder` is scheduled on the device and never appears in the inbox. */
-export const NOTIFICATION_KINDS: Record<
-  NotificationKind | 'event_reminder',
-  NotificationTarget & { icon: IconComponent }
-> = {
+const KNOWN_KINDS: Partial<Record<string, NotificationKindConfig>> = {
   event_created: { ...EVENT_TARGET, icon: CalendarPlus },
   event_changed: { ...EVENT_TARGET, icon: CalendarClock },
   event_cancelled: { ...EVENT_TARGET, icon: CalendarX, tone: 'error' },
@@ -69,4 +78,9 @@ export const NOTIFICATION_KINDS: Record<
   report_cleaned: { ...REPORT_TARGET, icon: Sparkles, tone: 'contribution' },
   claim_expiring: { ...REPORT_TARGET, icon: Hourglass },
   redemption_refunded: { ...REDEMPTION_TARGET, icon: Undo2 },
-};
+} satisfies Record<NotificationKind | 'event_reminder', NotificationKindConfig>;
+
+/** `kind` is any string, because a newer server can send kinds that this release lacks. */
+export function getNotificationKindConfig(kind: string): NotificationKindConfig {
+  return KNOWN_KINDS[kind] ?? UNKNOWN_KIND;
+}

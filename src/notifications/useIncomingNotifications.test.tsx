@@ -81,3 +81,11 @@ test('a toast replaces the system notification when the permission is denied', a
   expect(await screen.findByText('A spot opened up')).toBeOnTheScreen();
   await expectDisplayedTitles([]);
 });
+
+test('a notification of an unknown kind is displayed', async () => {
+  const { receiveNotifications, expectDisplayedTitles } = await renderSession();
+
+  await receiveNotifications([{ kind: 'badge_earned', title: 'New badge' }]);
+
+  await expectDisplayedTitles(['New badge']);
+});

@@ -14,7 +14,7 @@ import { useStoredValue } from '../hooks/useStoredValue';
 import type { StoredValueDefinition } from '../storage/storedValue';
 import { useAppDispatch } from '../store/hooks';
 import { buildLocalNotifications } from './localNotifications';
-import { NOTIFICATION_KINDS } from './notificationKinds';
+import { getNotificationKindConfig } from './notificationKinds';
 
 const MAX_SYSTEM_NOTIFICATIONS = 3;
 
@@ -58,7 +58,7 @@ export function useIncomingNotifications(): void {
     if (lastSequenceNumber === null || newestSequenceNumber <= lastSequenceNumber) return;
 
     const arrivals = latest.filter(({ sequenceNumber }) => sequenceNumber > lastSequenceNumber);
-    const staleTags = arrivals.flatMap(({ kind }) => NOTIFICATION_KINDS[kind].staleTags);
+    const staleTags = arrivals.flatMap(({ kind }) => getNotificationKindConfig(kind).staleTags);
     dispatch(generatedApi.util.invalidateTags(staleTags));
     void displayArrivals(arrivals, count);
   });

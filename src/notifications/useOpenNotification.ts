@@ -1,15 +1,14 @@
 import * as z from 'zod';
 
 import { useMarkNotificationReadMutation } from '../api/generated/endpoints';
-import { zNotificationKind } from '../api/generated/zod';
 import { usePlatform } from '../context/PlatformContext';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { NOTIFICATION_KINDS } from './notificationKinds';
+import { getNotificationKindConfig } from './notificationKinds';
 
 /** The `data` of a system notification. A reminder has no `id`, since it has no inbox entry. */
 export const notificationLinkSchema = z.object({
   id: z.string().optional(),
-  kind: z.union([zNotificationKind, z.literal('event_reminder')]),
+  kind: z.string(),
   targetId: z.string(),
 });
 
@@ -22,7 +21,7 @@ export function useOpenNotification(): (link: NotificationLink) => void {
   const [markNotificationRead] = useMarkNotificationReadMutation();
 
   return function openNotification({ id, kind, targetId }) {
-    NOTIFICATION_KINDS[kind].openTarget(navigation, targetId);
+    getNotificationKindConfig(kind).openTarget(navigation, targetId);
     if (id === undefined) return;
     void markNotificationRead({ notificationId: id });
     void notifications.cancelNotification(id);

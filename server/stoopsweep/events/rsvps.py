@@ -1,5 +1,6 @@
 """RSVPs, capacity and the waitlist."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
@@ -40,23 +41,26 @@ async def cancel_rsvp(context: Context, *, event_id: UUID, user_id: UUID) -> Non
     view = await lock_event_view(context, event_id=event_id, viewer_id=user_id)
     require_unfinished(view.event, context.now)
     require_not_checked_in(view)
-    await _cancel_rsvps(context, Rsvp.user_id == user_id, event=view.event)
+    await _cancel_rsvps(context, Rsvp.user_id == user_id, events=[view.event])
 
 
 async def cancel_user_rsvps(context: Context, *, user_id: UUID) -> None:
     """Cancel the user's RSVPs to every unfinished event."""
     event_ids = select(Rsvp.event_id).where(Rsvp.user_id == user_id, Rsvp.status != RsvpStatus.CANCELLED)
-    for event in await lock_events(context, Event.id.in_(event_ids), build_unfinished_filter(context.now)):
-        await _cancel_rsvps(context, Rsvp.user_id == user_id, event=event)
+    events = await lock_events(context, Event.id.in_(event_ids), build_unfinished_filter(context.now))
+    await _cancel_rsvps(context, Rsvp.user_id == user_id, events=events)
 
 
-async def cancel_non_member_rsvps(context: Context, *, group_id: UUID) -> None:
-    """If the group requires approval, cancel the RSVPs of non-members to its unfinished events."""
+async def cancel_non_member_rsvps(context: Context, *, group_id: UUID) -> set[UUID]:
+    """If the group requires approval, cancel the RSVPs of non-members to its unfinished events.
+
+    Return the ids of those users.
+    """
     group = await context.session.get_one(Group, group_id)
     if not group.requires_approval:
-        return
-    for event in await lock_events(context, Event.group_id == group_id, build_unfinished_filter(context.now)):
-        await _cancel_rsvps(context, Rsvp.user_id.not_in(select_member_ids(group_id)), event=event)
+        return set()
+    events = await lock_events(context, Event.group_id == group_id, build_unfinished_filter(context.now))
+    return await _cancel_rsvps(context, Rsvp.user_id.not_in(select_member_ids(group_id)), events=events)
 
 
 def build_empty_rsvp(context: Context, *, event_id: UUID, user_id: UUID) -> Rsvp:
@@ -97,14 +101,26 @@ async def _get_next_waitlist_index(context: Context, *, event_id: UUID) -> int:
     return 0 if last_index is None else last_index + 1
 
 
-async def _cancel_rsvps(context: Context, condition: ColumnElement[bool], *, event: Event) -> None:
-    """A check-in is a record of attendance, so it is never cancelled."""
-    await context.session.execute(
+async def _cancel_rsvps(
+    context: Context, condition: ColumnElement[bool], *, events: Sequence[Event]
+) -> set[UUID]:
+    """Return the affected user ids. A check-in is a record of attendance, so it is never cancelled."""
+    events_by_id = {event.id: event for event in events}
+    result = await context.session.execute(
         update(Rsvp)
-        .where(Rsvp.event_id == event.id, Rsvp.checked_in_at.is_(None), condition)
+        .where(
+            Rsvp.event_id.in_(events_by_id),
+            Rsvp.status != RsvpStatus.CANCELLED,
+            Rsvp.checked_in_at.is_(None),
+            condition,
+        )
         .values(status=RsvpStatus.CANCELLED, guest_count=0)
+        .returning(Rsvp.event_id, Rsvp.user_id)
     )
-    await reconcile_rsvps(context, event=event)
+    rows = result.all()
+    for event_id in {row.event_id for row in rows}:
+        await reconcile_rsvps(context, event=events_by_id[event_id])
+    return {row.user_id for row in rows}
 
 
 async def _recount_rsvps(context: Context, *, event: Event) -> None:

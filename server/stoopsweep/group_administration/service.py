@@ -14,15 +14,18 @@ from stoopsweep.events.service import cancel_event
 from stoopsweep.events.visibility import IS_EVENT_NOT_HIDDEN, build_unfinished_filter
 from stoopsweep.groups import memberships
 from stoopsweep.groups import service as group_service
-from stoopsweep.groups.access import lock_organized_group
+from stoopsweep.groups.access import get_group, lock_organized_group
 from stoopsweep.groups.models import Group, MemberRemoval
+from stoopsweep.groups.notifications import notify_non_member_rsvps_cancelled
 from stoopsweep.groups.schemas import GroupUpdate
 from stoopsweep.groups.succession import lock_user_groups, remove_with_succession
 
 
 async def update_group(context: Context, *, organizer_id: UUID, group_id: UUID, body: GroupUpdate) -> None:
     await group_service.update_group(context, organizer_id=organizer_id, group_id=group_id, body=body)
-    await cancel_non_member_rsvps(context, group_id=group_id)
+    if user_ids := await cancel_non_member_rsvps(context, group_id=group_id):
+        group = await get_group(context, group_id=group_id)
+        await notify_non_member_rsvps_cancelled(context, group=group, user_ids=user_ids)
 
 
 async def leave_group(context: Context, *, user_id: UUID, group_id: UUID) -> None:

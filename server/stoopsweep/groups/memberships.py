@@ -10,7 +10,11 @@ from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import ConflictError, ForbiddenError, NotFoundError
 from stoopsweep.groups.access import lock_group, lock_organized_group, select_member_ids
 from stoopsweep.groups.models import Group, JoinRequest, MemberRemoval, Membership, MembershipRole
-from stoopsweep.groups.notifications import notify_organizer_assigned
+from stoopsweep.groups.notifications import (
+    notify_member_removed,
+    notify_organizer_assigned,
+    notify_organizer_demoted,
+)
 from stoopsweep.users.models import User
 
 MAX_GROUPS_PER_USER = 50
@@ -95,6 +99,8 @@ async def remove_member(context: Context, *, organizer_id: UUID, group_id: UUID,
         await _require_revocable_role(context, group=group, membership=membership, actor_id=organizer_id)
         await delete_membership(context, group=group, membership=membership)
         context.session.add(MemberRemoval(group_id=group_id, user_id=user_id))
+        if user_id != organizer_id:
+            await notify_member_removed(context, group=group, user_id=user_id)
 
 
 async def set_member_role(
@@ -112,6 +118,8 @@ async def set_member_role(
     membership.role = role
     if role is MembershipRole.ORGANIZER:
         await notify_organizer_assigned(context, group=group, user_id=user_id)
+    elif user_id != organizer_id:
+        await notify_organizer_demoted(context, group=group, user_id=user_id)
 
 
 async def _require_revocable_role(

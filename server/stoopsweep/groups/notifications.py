@@ -12,6 +12,10 @@ from stoopsweep.notifications.models import NotificationKind
 from stoopsweep.notifications.service import notify_users
 from stoopsweep.users.models import DEFAULT_DISPLAY_NAME, User
 
+# The 1.0.0 app rejects a whole inbox page that contains an unknown kind, so a revoked membership,
+# role or RSVP reuses the kind of a declined request, which has the same target, icon and setting.
+ACCESS_REVOKED_KIND = NotificationKind.JOIN_DECLINED
+
 
 async def notify_join_requested(context: Context, *, group: Group, user: User) -> None:
     await _notify_about_group(
@@ -55,6 +59,42 @@ async def notify_organizer_assigned(context: Context, *, group: Group, user_id: 
         kind=NotificationKind.ORGANIZER_ASSIGNED,
         title="You're now an organizer",
         body=f"You can host events and manage members for {group.name}.",
+    )
+
+
+async def notify_organizer_demoted(context: Context, *, group: Group, user_id: UUID) -> None:
+    await _notify_about_group(
+        context,
+        group,
+        user_ids=[user_id],
+        kind=ACCESS_REVOKED_KIND,
+        title="You're no longer an organizer",
+        body=f"You're still a member of {group.name}.",
+    )
+
+
+async def notify_member_removed(context: Context, *, group: Group, user_id: UUID) -> None:
+    rsvp_notice = "Any RSVPs to its events are cancelled. " if group.requires_approval else ""
+    await _notify_about_group(
+        context,
+        group,
+        user_ids=[user_id],
+        kind=ACCESS_REVOKED_KIND,
+        title=f"You were removed from {group.name}",
+        body=f"{rsvp_notice}You keep your cleanups and points.",
+    )
+
+
+async def notify_non_member_rsvps_cancelled(
+    context: Context, *, group: Group, user_ids: Collection[UUID]
+) -> None:
+    await _notify_about_group(
+        context,
+        group,
+        user_ids=user_ids,
+        kind=ACCESS_REVOKED_KIND,
+        title=f"{group.name} is now members only",
+        body="Your RSVPs to its events are cancelled. Ask to join, then RSVP again.",
     )
 
 

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from stoopsweep.core.pagination import Page
 from stoopsweep.core.schemas import ApiModel
@@ -9,11 +10,14 @@ from stoopsweep.notifications.models import NotificationKind
 
 MAX_SAFE_JSON_INTEGER = 2**53 - 1
 
+# Responses declare a plain string, so that an installed app accepts the kinds of a newer server.
+ExtensibleNotificationKind = Annotated[NotificationKind, WithJsonSchema({"type": "string"})]
+
 
 class NotificationRead(ApiModel):
     id: UUID
     sequence_number: int
-    kind: NotificationKind
+    kind: ExtensibleNotificationKind = Field(description="A NotificationKind. Later releases can add kinds.")
     title: str
     body: str
     target_id: UUID = Field(description="An event, group, report or redemption, depending on `kind`.")
@@ -40,7 +44,7 @@ class MarkAllReadRequest(ApiModel):
 
 
 class NotificationPreferences(ApiModel):
-    muted_kinds: list[NotificationKind]
+    muted_kinds: list[ExtensibleNotificationKind]
 
 
 class NotificationPreferencesUpdate(ApiModel):

@@ -2262,22 +2262,11 @@ export type BlockPage = {
   items: BlockRead[];
   nextCursor: string | null;
 };
-export type NotificationKind =
-  | "event_created"
-  | "event_changed"
-  | "event_cancelled"
-  | "waitlist_promoted"
-  | "join_requested"
-  | "join_approved"
-  | "join_declined"
-  | "organizer_assigned"
-  | "report_cleaned"
-  | "claim_expiring"
-  | "redemption_refunded";
 export type NotificationRead = {
   id: string;
   sequenceNumber: number;
-  kind: NotificationKind;
+  /** A NotificationKind. Later releases can add kinds. */
+  kind: string;
   title: string;
   body: string;
   /** An event, group, report or redemption, depending on `kind`. */
@@ -2301,8 +2290,20 @@ export type MarkAllReadRequest = {
   maxSequenceNumber: number;
 };
 export type NotificationPreferences = {
-  mutedKinds: NotificationKind[];
+  mutedKinds: string[];
 };
+export type NotificationKind =
+  | "event_created"
+  | "event_changed"
+  | "event_cancelled"
+  | "waitlist_promoted"
+  | "join_requested"
+  | "join_approved"
+  | "join_declined"
+  | "organizer_assigned"
+  | "report_cleaned"
+  | "claim_expiring"
+  | "redemption_refunded";
 export type NotificationPreferencesUpdate = {
   kinds: NotificationKind[];
   isMuted: boolean;

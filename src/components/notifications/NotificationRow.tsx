@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { NotificationRead } from '../../api/generated/endpoints';
-import { NOTIFICATION_KINDS } from '../../notifications/notificationKinds';
+import { getNotificationKindConfig } from '../../notifications/notificationKinds';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii } from '../../styles/tokens';
 import { formatRelativeTime } from '../../utils/formatTime';
@@ -17,7 +17,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const styles = useStyles();
   const { kind, title, body, createdAt, readAt } = notification;
-  const { icon, tone } = NOTIFICATION_KINDS[kind];
+  const { icon, tone } = getNotificationKindConfig(kind);
   const isUnread = readAt === null;
   const relativeTime = formatRelativeTime(createdAt);
 

@@ -22,7 +22,7 @@ export const NOTIFICATION_TOPICS: NotificationTopic[] = [
   { title: 'Join requests', subtitle: 'For groups you organize', kinds: ['join_requested'] },
   {
     title: 'Your memberships',
-    subtitle: 'Answers to your requests, and new roles',
+    subtitle: 'Answers to your requests, and role changes',
     kinds: ['join_approved', 'join_declined', 'organizer_assigned'],
   },
   {

@@ -46,3 +46,14 @@ test('Mark all read covers the notifications up to the newest on screen', async 
   await waitFor(() => expect(screen.queryAllByLabelText(/unread/i)).toHaveLength(0));
   expect(api.getRequests('POST /notifications/read')[0]?.body).toEqual({ maxSequenceNumber: 7 });
 });
+
+test('a row of an unknown kind is marked as read and stays in the inbox', async () => {
+  const { api, getCurrentRoute } = await renderInbox([
+    buildNotification({ kind: 'badge_earned', title: 'New badge' }),
+  ]);
+
+  fireEvent.press(await screen.findByText('New badge'));
+
+  await waitFor(() => expect(api.getRequests('POST /notifications/:id/read')).toHaveLength(1));
+  expect(getCurrentRoute().name).toBe('Inbox');
+});

@@ -46,3 +46,12 @@ test('a blocked permission links to the system settings', async () => {
 
   expect(platform.permissions.openSettings).toHaveBeenCalledTimes(1);
 });
+
+test('an unknown muted kind is ignored', async () => {
+  const api = createFakeApi();
+  api.on('GET /notifications/preferences', { mutedKinds: ['badge_earned', 'event_created'] });
+
+  await renderScreen('NotificationSettings', undefined, { api });
+
+  expect(await screen.findByLabelText('New events')).not.toBeChecked();
+});
