@@ -27,7 +27,13 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
-from stoopsweep.activity.map_statements import build_cell_indexes, build_cell_key, build_cell_range_parameters
+from stoopsweep.activity.cells import (
+    build_box_filter,
+    build_box_parameters,
+    build_cell_indexes,
+    build_cell_key,
+    build_cell_range_parameters,
+)
 from stoopsweep.activity.schemas import ActivityKind, ActivityPage, FeedQuery, MapPeriod, StackQuery
 from stoopsweep.activity.sources import (
     ACTIVITY_SOURCES,
@@ -95,7 +101,9 @@ async def fetch_stack_page(context: Context, *, viewer_id: UUID, query: StackQue
         raise InvalidInputError(
             f"cells must lie in a rectangle of {MAX_STACK_AREA_CELLS} cells", field="cells"
         )
-    cell_parameters = build_cell_range_parameters(cell_range) | {"cell_keys": cell_keys}
+    cell_parameters = (
+        build_cell_range_parameters(cell_range) | build_box_parameters(cell_range) | {"cell_keys": cell_keys}
+    )
     return await _fetch_page(
         context, viewer_id=viewer_id, query=query, period=query.period, cell_parameters=cell_parameters
     )
@@ -192,9 +200,7 @@ def _select_kind_page(kind: ActivityKind, *, has_cell_filter: bool) -> AnySelect
 
 def _build_cell_filter(model: type[LocatedMixin]) -> ColumnElement[bool]:
     """Match the cells in `cell_keys`. The redundant bounding box selects the spatial index."""
-    south_west = func.point(bindparam("west"), bindparam("south"))
-    box = func.box(south_west, func.point(bindparam("east"), bindparam("north")))
     return and_(
-        func.point(model.lng, model.lat).bool_op("<@")(box),
+        build_box_filter(model),
         build_cell_key(*build_cell_indexes(model)) == any_(bindparam("cell_keys", type_=ARRAY(Text))),
     )

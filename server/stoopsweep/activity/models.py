@@ -50,12 +50,13 @@ Index(
     postgresql_using="spgist",
     postgresql_where=text("status = 'active'"),
 )
+# The newest route lines in a viewport.
 Index(
     "ix_contributions_map_line",
-    Contribution.campaign_id,
+    func.point(Contribution.lng, Contribution.lat),
     Contribution.logged_at,
-    Contribution.lat,
-    Contribution.lng,
+    Contribution.campaign_id,
+    postgresql_using="gist",
     postgresql_where=text("status = 'active' AND map_line IS NOT NULL"),
 )
 Index(

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from stoopsweep.activity import feed, presence, viewport
 from stoopsweep.activity.schemas import (
@@ -20,12 +20,13 @@ from stoopsweep.core.context import RequestContext
 router = APIRouter(tags=["activity"])
 
 
-@router.get("/map")
+@router.get("/map", response_model=MapActivity)
 async def get_map_activity(
     context: RequestContext, user: CurrentUser, query: Annotated[MapQuery, Query()]
-) -> MapActivity:
+) -> Response:
     """Return at most 500 markers and route lines that together cover every item in the bounds."""
-    return await viewport.fetch_map_activity(context, viewer_id=user.id, query=query)
+    activity_json = await viewport.fetch_map_json(context, viewer_id=user.id, query=query)
+    return Response(activity_json, media_type="application/json")
 
 
 @router.get("/map/items")

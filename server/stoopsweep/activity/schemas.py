@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Literal, Self
@@ -70,9 +69,7 @@ class StackQuery(FeedQuery):
     period: MapPeriod = MapPeriod.ALL
 
 
-# A dataclass, because validating the 480 markers of a response as models takes as long as its query.
-@dataclass
-class MapMarker:
+class MapMarker(ApiModel):
     """The items of one grid cell, at their mean position."""
 
     cell: str

@@ -31,7 +31,14 @@ class Contribution(LocatedMixin, Base):
         CheckConstraint("pounds BETWEEN 0 AND 500", name="pounds_range"),
         CheckConstraint("bonus_points BETWEEN 0 AND points", name="bonus_within_points"),
         CheckConstraint("kind = 'route' OR bags > 0 OR pounds > 0", name="pin_has_amount"),
-        Index(None, "user_id", "logged_at", "id"),
+        # The map reads the included columns of every cleanup of a blocked user.
+        Index(
+            None,
+            "user_id",
+            "logged_at",
+            "id",
+            postgresql_include=["campaign_id", "lat", "lng", "group_id", "status"],
+        ),
         Index(None, "user_id", "cap_date"),
         Index(None, "event_id", "logged_at", "id", postgresql_where=text("event_id IS NOT NULL")),
         Index(

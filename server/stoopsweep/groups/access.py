@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Select, SQLColumnExpression, exists, select
+from sqlalchemy import BindParameter, ColumnElement, Select, SQLColumnExpression, and_, exists, select
 from sqlalchemy.orm import aliased
 
 from stoopsweep.core.context import Context
@@ -12,8 +12,7 @@ from stoopsweep.groups.models import Group, Membership, MembershipRole
 
 GroupIdColumn = SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
 
-# Aliases keep the subqueries independent of a caller that joins the same tables.
-_group = aliased(Group)
+# The alias keeps a subquery independent of a caller that joins the same table.
 _membership = aliased(Membership)
 
 # PostgreSQL hashes such a list once for NOT IN, where a join would look up each row's group.
@@ -95,12 +94,5 @@ def build_restricted_group_filter(
 
     The condition is false when `group_id` is null.
     """
-    return (
-        exists()
-        .where(
-            _group.id == group_id,
-            _group.requires_approval,
-            ~build_membership_filter(_group.id, user_id=viewer_id),
-        )
-        .correlate_except(_group)
-    )
+    viewer_group_ids = select(Membership.group_id).where(Membership.user_id == viewer_id).correlate(None)
+    return and_(group_id.in_(APPROVAL_GROUP_IDS), group_id.not_in(viewer_group_ids)).is_(True)

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import insert, select, update
 
+from stoopsweep.activity.schemas import MapActivity
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.core.context import open_context
 from stoopsweep.stats.map_cell_models import MapCell
@@ -199,6 +200,32 @@ async def test_route_lines_follow_zoom_and_kind_filter(client, campaign, runtime
     await set_map_lines(runtime)
 
     assert [route["segments"] for route in (await fetch_map(client, **params))["routes"]] == expected
+
+
+async def test_route_lines_are_the_20_newest(client, campaign, runtime, clock):
+    contribution_ids = []
+    for _ in range(21):
+        clock.advance_time(minutes=1)
+        contribution_ids.append((await log_contribution(client, campaign))["id"])
+    await set_map_lines(runtime)
+
+    assert {route["id"] for route in (await fetch_map(client))["routes"]} == set(contribution_ids[1:])
+
+
+async def test_route_line_far_outside_bounds_is_omitted(client, campaign, runtime):
+    await log_contribution(client, campaign)
+    await set_map_lines(runtime)
+
+    assert (await fetch_map(client, south=40.68, north=40.69))["routes"] == []
+
+
+async def test_response_has_exactly_the_fields_of_its_schema(client, campaign, runtime):
+    await log_contribution(client, campaign)
+    await set_map_lines(runtime)
+
+    activity = await fetch_map(client)
+
+    assert MapActivity.model_validate(activity).model_dump(mode="json") == activity
 
 
 async def test_route_line_of_deleted_account_is_omitted(client, other_client, campaign, runtime, clock):
