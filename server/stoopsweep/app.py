@@ -12,6 +12,7 @@ from pydantic.json_schema import models_json_schema
 
 from stoopsweep.adapters.interfaces import Adapters
 from stoopsweep.core.body_limit import BodyLimitMiddleware
+from stoopsweep.core.cache_control import NoStoreMiddleware
 from stoopsweep.core.error_handlers import ErrorBody, add_error_handlers
 from stoopsweep.core.live_messages import LiveMessage, get_live_channel
 from stoopsweep.core.runtime import create_runtime
@@ -30,6 +31,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 
