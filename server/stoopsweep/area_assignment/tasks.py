@@ -23,6 +23,8 @@ async def assign_pending_contribution_areas(context: Context) -> None:
         .limit(ASSIGNMENT_BATCH_SIZE)
     )
     contribution_ids = result.all()
+    # The commit returns the connection to the pool, which may have only one.
+    await context.session.commit()
     for contribution_id in contribution_ids:
         # One transaction each: locking an author while holding rollup rows could deadlock.
         async with open_context(context.runtime) as item_context:

@@ -11,7 +11,7 @@ from stoopsweep.core.context import Context
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import InvalidInputError
 from stoopsweep.geo.labels import build_label
-from stoopsweep.geo.models import AreaKind, AreaPart, LocatedMixin, Location
+from stoopsweep.geo.models import Area, AreaKind, AreaPart, LocatedMixin, Location
 from stoopsweep.geo.spatial import NEAREST_CANDIDATE_COUNT, build_distance_m, build_point, inline_constant
 
 MAX_AREA_DISTANCE_M = 2000
@@ -47,7 +47,12 @@ def build_assignable_filter(model: type[LocatedMixin]) -> ColumnElement[bool]:
     point = build_point(lat=model.lat, lng=model.lng)
     is_pending = {kind: getattr(model, kind.column_name).is_(None) for kind in AreaKind}
     is_assignable = [
-        and_(is_pending[kind], build_area_id(kind, model.campaign_id, point).is_not(None))
+        and_(
+            is_pending[kind],
+            # Without areas of a kind, all rows of a campaign stay pending. This skips their spatial lookups.
+            model.campaign_id.in_(select(Area.campaign_id).where(Area.kind == kind, ~Area.is_retired)),
+            build_area_id(kind, model.campaign_id, point).is_not(None),
+        )
         for kind in AreaKind
     ]
     # The first condition is redundant, and lets the planner use a partial index of pending rows.
