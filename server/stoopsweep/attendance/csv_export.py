@@ -4,6 +4,7 @@ import csv
 import io
 from collections.abc import Iterable, Sequence
 from datetime import datetime, time, timedelta
+from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -76,50 +77,50 @@ def escape_formula(text: str) -> str:
 async def _export_attendance(
     context: Context, condition: ColumnElement[bool], *, time_zone: ZoneInfo
 ) -> bytes:
-    is_logged_at_event = and_(
-        Contribution.event_id == Event.id,
-        Contribution.user_id == User.id,
-        Contribution.status == ContributionStatus.ACTIVE,
+    events = await context.session.scalars(
+        select(Event).where(condition, Event.cancelled_at.is_(None), Event.hidden_at.is_(None))
     )
-    result = await context.session.execute(
-        select(
-            Event,
-            User,
-            Rsvp.checked_in_at,
-            Rsvp.check_in_method,
-            Rsvp.guest_count,
-            func.coalesce(func.sum(Contribution.bags), 0).label("bags"),
-            func.coalesce(func.sum(Contribution.pounds), 0).label("pounds"),
-        )
-        .join(Rsvp, Rsvp.event_id == Event.id)
-        .join(User, User.id == Rsvp.user_id)
-        .outerjoin(Contribution, is_logged_at_event)
-        .where(
-            condition,
-            Event.cancelled_at.is_(None),
-            Event.hidden_at.is_(None),
-            Rsvp.checked_in_at.is_not(None),
-        )
-        .group_by(Event.id, User.id, Rsvp.event_id, Rsvp.user_id)
+    events_by_id = {event.id: event for event in events}
+    event_cells = {event.id: _format_event_cells(event, time_zone) for event in events_by_id.values()}
+    amounts = await _sum_logged_amounts(context, list(events_by_id))
+    check_ins = await context.session.execute(
+        select(User, Rsvp.event_id, Rsvp.checked_in_at, Rsvp.check_in_method, Rsvp.guest_count)
+        .join(Rsvp, Rsvp.user_id == User.id)
+        .join(Event, Event.id == Rsvp.event_id)
+        .where(Rsvp.event_id.in_(events_by_id), Rsvp.checked_in_at.is_not(None))
         .order_by(Event.starts_at, Event.id, func.lower(func.unaccent(User.display_name)), User.id)
     )
     return _encode_csv(
         (
-            f"{row.Event.starts_at.astimezone(time_zone):%Y-%m-%d}",
-            escape_formula(row.Event.title),
-            f"{row.Event.starts_at.astimezone(time_zone):%H:%M}",
-            f"{row.Event.ends_at.astimezone(time_zone):%H:%M}",
+            *event_cells[row.event_id],
             escape_formula(_get_attendee_name(row.User)),
-            round(row.Event.duration_hours, 2),
+            round(events_by_id[row.event_id].duration_hours, 2),
             f"{row.checked_in_at.astimezone(time_zone):%Y-%m-%d %H:%M}",
             METHOD_LABELS[row.check_in_method],
             row.guest_count,
-            row.bags,
-            row.pounds,
+            *amounts.get((row.event_id, row.User.id), (0, 0)),
             "" if row.User.deletion_requested_at else str(row.User.id),
         )
-        for row in result
+        for row in check_ins
     )
+
+
+def _format_event_cells(event: Event, time_zone: ZoneInfo) -> tuple[str, str, str, str]:
+    start, end = event.starts_at.astimezone(time_zone), event.ends_at.astimezone(time_zone)
+    return f"{start:%Y-%m-%d}", escape_formula(event.title), f"{start:%H:%M}", f"{end:%H:%M}"
+
+
+async def _sum_logged_amounts(
+    context: Context, event_ids: Sequence[UUID]
+) -> dict[tuple[UUID | None, UUID], tuple[int, Decimal]]:
+    """Return the bags and pounds by event id and user id."""
+    keys = (Contribution.event_id, Contribution.user_id)
+    rows = await context.session.execute(
+        select(*keys, func.sum(Contribution.bags), func.sum(Contribution.pounds))
+        .where(Contribution.event_id.in_(event_ids), Contribution.status == ContributionStatus.ACTIVE)
+        .group_by(*keys)
+    )
+    return {(event_id, user_id): (bags, pounds) for event_id, user_id, bags, pounds in rows}
 
 
 def _get_attendee_name(user: User) -> str:
