@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from typing import Annotated
 
 from pydantic import BeforeValidator, Field
@@ -31,10 +32,12 @@ RecordedRoute = Annotated[
 ]
 
 
-class RoutePoint(ApiModel):
+# A response has up to 20,000 points, and a model takes several times longer to construct.
+@dataclass(slots=True)
+class RoutePoint:
     lat: float
     lng: float
-    t: float | None = Field(default=None, description="Epoch milliseconds; for the author only.")
+    t: Annotated[float | None, Field(description="Epoch milliseconds; for the author only.")]
 
 
 class RouteRead(ApiModel):

@@ -1,5 +1,6 @@
 """Measures, stores, reads and erases the tracks of route contributions."""
 
+import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -58,10 +59,7 @@ async def get_route_read(context: Context, *, viewer_id: UUID, contribution_id: 
     if row.user_id == viewer_id:
         points = [[RoutePoint(lat=lat, lng=lng, t=t) for lat, lng, t in segment] for segment in row.segments]
         return RouteRead(segments=points, is_trimmed=False)
-    line = [[Position(lat, lng) for lat, lng, _ in segment] for segment in row.segments]
-    trimmed_line = trim_line(line, length_m=row.distance_m)
-    points = [[RoutePoint(lat=lat, lng=lng) for lat, lng in segment] for segment in trimmed_line]
-    return RouteRead(segments=points, is_trimmed=True)
+    return await asyncio.to_thread(_build_trimmed_read, row.segments, length_m=row.distance_m)
 
 
 async def erase_route(context: Context, *, contribution_id: UUID) -> None:
@@ -71,6 +69,13 @@ async def erase_route(context: Context, *, contribution_id: UUID) -> None:
 async def erase_user_routes(context: Context, *, user_id: UUID) -> None:
     """Erase the user's tracks and map lines. Distances and midpoints remain, for the totals."""
     await _erase_routes(context, Contribution.user_id == user_id)
+
+
+def _build_trimmed_read(track_segments: list[list[list[float]]], *, length_m: float) -> RouteRead:
+    line = [[Position(lat, lng) for lat, lng, _ in segment] for segment in track_segments]
+    trimmed_line = trim_line(line, length_m=length_m)
+    points = [[RoutePoint(lat=lat, lng=lng, t=None) for lat, lng in segment] for segment in trimmed_line]
+    return RouteRead(segments=points, is_trimmed=True)
 
 
 async def _erase_routes(context: Context, condition: ColumnElement[bool]) -> None:
