@@ -1,11 +1,24 @@
 """A campaign's cleanups without anything that identifies a person or links two rows."""
 
 from collections.abc import AsyncIterator
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Numeric,
+    Select,
+    SQLColumnExpression,
+    Text,
+    and_,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.contributions.reads import IS_CONTRIBUTION_ACTIVE
@@ -41,46 +54,40 @@ async def count_cleanups(session: AsyncSession, *, campaign_id: UUID) -> int:
 async def stream_cleanup_batches(
     session: AsyncSession, *, campaign_id: UUID
 ) -> AsyncIterator[list[CleanupRow]]:
-    areas = await session.execute(select(Area.id, Area.name).where(Area.campaign_id == campaign_id))
-    area_names = {area.id: area.name for area in areas}
-    result = await session.stream(
+    result = await session.stream(_select_cleanup_rows(campaign_id).execution_options(yield_per=BATCH_SIZE))
+    async for rows in result.partitions():
+        yield [CleanupRow(*row) for row in rows]
+
+
+def _select_cleanup_rows(campaign_id: UUID) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `CleanupRow`, in its order."""
+    neighborhood, zip_area, borough = aliased(Area), aliased(Area), aliased(Area)
+    return (
         select(
-            Contribution.logged_date,
-            Contribution.kind,
+            func.to_char(Contribution.logged_date, "YYYY-MM-DD"),
+            cast(Contribution.kind, Text),
             Contribution.bags,
-            Contribution.pounds,
-            Contribution.distance_m,
-            Contribution.lat,
-            Contribution.lng,
-            Contribution.neighborhood_id,
-            Contribution.zip_id,
-            Contribution.borough_id,
-            Contribution.event_id,
-            Contribution.report_id,
+            cast(Contribution.pounds, Double),
+            cast(Contribution.distance_m, Integer),
+            _round_coordinate(Contribution.lat),
+            _round_coordinate(Contribution.lng),
+            neighborhood.name,
+            zip_area.name,
+            borough.name,
+            Contribution.event_id.is_not(None),
+            Contribution.report_id.is_not(None),
         )
+        .outerjoin(neighborhood, neighborhood.id == Contribution.neighborhood_id)
+        .outerjoin(zip_area, zip_area.id == Contribution.zip_id)
+        .outerjoin(borough, borough.id == Contribution.borough_id)
         .where(_build_campaign_filter(campaign_id))
         # Chronological order within a day would reveal the time of day.
         .order_by(Contribution.logged_date, Contribution.lat, Contribution.lng)
-        .execution_options(yield_per=BATCH_SIZE)
     )
-    async for rows in result.partitions():
-        yield [
-            CleanupRow(
-                date=row.logged_date.isoformat(),
-                kind=row.kind.value,
-                bags=row.bags,
-                pounds=float(row.pounds),
-                distance_m=None if row.distance_m is None else round(row.distance_m),
-                latitude=round(row.lat, COORDINATE_DECIMALS),
-                longitude=round(row.lng, COORDINATE_DECIMALS),
-                neighborhood=area_names.get(row.neighborhood_id),
-                zip=area_names.get(row.zip_id),
-                borough=area_names.get(row.borough_id),
-                at_event=row.event_id is not None,
-                from_report=row.report_id is not None,
-            )
-            for row in rows
-        ]
+
+
+def _round_coordinate(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
+    return cast(func.round(cast(degrees, Numeric), COORDINATE_DECIMALS), Double)
 
 
 def _build_campaign_filter(campaign_id: UUID) -> ColumnElement[bool]:
