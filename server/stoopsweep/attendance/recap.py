@@ -47,7 +47,7 @@ async def list_contributions(
     context: Context, *, event: Event, viewer_id: UUID, page: PageRequest
 ) -> ContributionPage:
     statement = select_visible_contributions(viewer_id).where(Contribution.event_id == event.id)
-    return await fetch_contribution_page(context, statement, page=page, sort_column=Contribution.logged_at)
+    return await fetch_contribution_page(context, statement, page=page)
 
 
 async def list_photos(

@@ -1,12 +1,10 @@
 """Decides which contributions a viewer sees, and which of their fields. Every response is built here."""
 
-from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, bindparam, false, select, true
-from sqlalchemy.orm import InstrumentedAttribute
 
 from stoopsweep.contributions.models import Contribution, ContributionStatus
 from stoopsweep.contributions.schemas import AnonymityReason, ContributionPage, ContributionRead
@@ -47,15 +45,15 @@ def select_visible_contributions(viewer_id: UUID) -> ContributionSelect:
 
 
 async def fetch_contribution_page(
-    context: Context,
-    statement: ContributionSelect,
-    *,
-    page: PageRequest,
-    sort_column: InstrumentedAttribute[datetime] = Contribution.logged_at,
+    context: Context, statement: ContributionSelect, *, page: PageRequest
 ) -> ContributionPage:
     """Return one page of `statement`, newest first."""
     rows, next_cursor = await fetch_page(
-        context.session, statement, page=page, sort_columns=[sort_column, Contribution.id], descending=True
+        context.session,
+        statement,
+        page=page,
+        sort_columns=[Contribution.logged_at, Contribution.id],
+        descending=True,
     )
     return ContributionPage(items=[build_contribution_read(row) for row in rows], next_cursor=next_cursor)
 
