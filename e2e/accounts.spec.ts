@@ -1,19 +1,15 @@
 import { expect } from '@playwright/test';
 
-import { generateEmail } from './support/api';
 import { test } from './support/fixtures';
-import { signInByEmail } from './support/signIn';
-import { tapButton } from './support/userActions';
+import { signInByEmail, signUp } from './support/signIn';
 
-test('a new account picks a campaign and sees the first-pin prompt', async ({
+test('acceptance 1: a new account picks a campaign and sees the first-pin prompt', async ({
   campaign,
   openDevice,
 }) => {
   const page = await openDevice();
 
-  await signInByEmail(page, generateEmail());
-  await page.getByLabel('Your name').fill('Ada');
-  await tapButton(page, `Join ${campaign.name}`);
+  await signUp(page, campaign);
 
   await expect(page.getByText('No activity yet — drop the first pin')).toBeVisible();
 });

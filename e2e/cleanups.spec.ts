@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dropPin, listCleanups, openLogFromMap, saveBags } from './support/cleanups';
+import { dropPin, listCleanups, logCleanup, openLogFromMap, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { listPins, waitForMapIdle } from './support/map';
 import { HOBOKEN } from './support/positions';
@@ -8,7 +8,7 @@ import { takePhoto, tapButton } from './support/userActions';
 
 const PROSPECT_HEIGHTS = { lat: 40.6775, lng: -73.969 };
 
-test('3 bags logged by GPS earn 30 points and appear on a second device', async ({
+test('acceptance 2: 3 bags logged by GPS earn 30 points and appear on a second device', async ({
   createAccount,
   openDevice,
 }) => {
@@ -39,7 +39,10 @@ test('a GPS log takes four taps from the map', async ({ createAccount, openDevic
     .toMatchObject([{ bags: 1, lat: 40.6727, lng: -73.9833 }]);
 });
 
-test('0 bags and 0 pounds disable Save with a message', async ({ createAccount, openDevice }) => {
+test('acceptance 3: 0 bags and 0 pounds disable Save with a message', async ({
+  createAccount,
+  openDevice,
+}) => {
   const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });
 
   await page.getByLabel('Weight in pounds').fill('0');
@@ -49,28 +52,35 @@ test('0 bags and 0 pounds disable Save with a message', async ({ createAccount, 
   await expect(page.getByText('Add at least one bag or a weight.')).toBeVisible();
 });
 
-test('a pin outside the region is refused, and accepted once it is moved', async ({
-  createAccount,
-  openDevice,
-}) => {
+test('acceptance 4: a pin outside the region is refused', async ({ createAccount, openDevice }) => {
   const account = await createAccount('Ada');
   const page = await openDevice({ account, path: '/log' });
 
   await dropPin(page, HOBOKEN);
   await saveBags(page, 2);
+
   await expect(page.getByRole('alert')).toHaveText("Outside this campaign's area");
   expect(await listCleanups(account)).toEqual([]);
+});
+
+test('a refused cleanup is accepted once its pin is moved', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount('Ada');
+  const page = await openDevice({ account, path: '/log', controls: { position: HOBOKEN } });
+  await saveBags(page, 2);
 
   await tapButton(page, 'Edit');
   await dropPin(page, PROSPECT_HEIGHTS);
   await tapButton(page, 'Save · +20 points');
-  // The neighborhood is in the title if the region has no street data, else in the subtitle.
-  await expect(
-    page.getByText(/^(Cleanup in Prospect Heights|You · .* · Prospect Heights, Brooklyn)$/),
-  ).toBeVisible();
+
+  await expect
+    .poll(() => listCleanups(account))
+    .toMatchObject([{ bags: 2, areaNames: { neighborhood: 'Prospect Heights' } }]);
 });
 
-test('with location denied the Log screen works by a manual pin only', async ({
+test('acceptance 10: with location denied the Log screen works by a manual pin only', async ({
   createAccount,
   openDevice,
 }) => {
@@ -91,8 +101,9 @@ test('with location denied the Log screen works by a manual pin only', async ({
 });
 
 test('an edit corrects the balance and adds a photo', async ({ createAccount, openDevice }) => {
-  const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });
-  await saveBags(page, 3);
+  const account = await createAccount('Ada');
+  const { id } = await logCleanup(account, { bags: 3 });
+  const page = await openDevice({ account, path: `/cleanups/${id}` });
 
   await tapButton(page, 'Edit');
   await takePhoto(page);
@@ -108,8 +119,9 @@ test('deleting a cleanup takes back its points and its pin', async ({
   createAccount,
   openDevice,
 }) => {
-  const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });
-  await saveBags(page, 3);
+  const account = await createAccount('Ada');
+  const { id } = await logCleanup(account, { bags: 3 });
+  const page = await openDevice({ account, path: `/cleanups/${id}` });
 
   await tapButton(page, 'Delete cleanup');
   await tapButton(page, 'Delete');

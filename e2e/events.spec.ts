@@ -2,19 +2,38 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { type Account, callApi, fetchSignInCode, generateEmail, uploadPhoto } from './support/api';
+import type { EventRead } from '../src/api/generated/endpoints';
+import { type Account, uploadPhoto } from './support/api';
 import { logCleanup } from './support/cleanups';
-import { checkInByCode, createEvent } from './support/events';
+import { checkInByCode, createEvent, endEvent } from './support/events';
 import { test as baseTest } from './support/fixtures';
-import { createGroup } from './support/groups';
+import { createGroup, startGroup } from './support/groups';
 import { PARK_SLOPE } from './support/positions';
-import { tapButton } from './support/userActions';
+import { signUp } from './support/signIn';
+import { tapButton, tapTab } from './support/userActions';
 
 const ONE_KILOMETER_NORTH = { lat: PARK_SLOPE.lat + 0.009, lng: PARK_SLOPE.lng };
 
-const test = baseTest.extend<{ organizer: Account; groupId: string }>({
+interface Fixtures {
+  organizer: Account;
+  /** Not a member of the organizer's group. */
+  volunteer: Account;
+  groupId: string;
+  liveEvent: EventRead;
+  upcomingEvent: EventRead;
+  openEvent(account: Account, event: EventRead): Promise<Page>;
+}
+
+const test = baseTest.extend<Fixtures>({
   organizer: async ({ createAccount }, provide) => provide(await createAccount('Maya')),
+  volunteer: async ({ createAccount }, provide) => provide(await createAccount('Ben')),
   groupId: async ({ organizer }, provide) => provide((await createGroup(organizer)).id),
+  liveEvent: async ({ organizer, groupId }, provide) =>
+    provide(await createEvent(organizer, { groupId })),
+  upcomingEvent: async ({ organizer, groupId }, provide) =>
+    provide(await createEvent(organizer, { groupId, startsInHours: 48 })),
+  openEvent: ({ openDevice }, provide) =>
+    provide((account, event) => openDevice({ account, path: `/events/${event.id}` })),
 });
 
 // Event times are in the campaign's time zone, whatever the device's is.
@@ -28,48 +47,50 @@ async function downloadText(page: Page, buttonName: string): Promise<string> {
   return readFile(await download.path(), 'utf8');
 }
 
-test('GPS check-in is refused 1 km away, and the join code checks in', async ({
-  organizer,
-  groupId,
-  createAccount,
+function listReminders(page: Page): Promise<unknown[]> {
+  return page.evaluate(() => window.stoopsweepPreview.listScheduledNotifications());
+}
+
+test('acceptance 7: GPS check-in is refused 1 km away, and the join code checks in', async ({
+  volunteer,
+  liveEvent,
   openDevice,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  const account = await createAccount('Ben');
-  const page = await openDevice({ account, controls: { position: ONE_KILOMETER_NORTH } });
-  await page.getByRole('tab', { name: 'Events' }).click();
+  const page = await openDevice({
+    account: volunteer,
+    controls: { position: ONE_KILOMETER_NORTH },
+  });
+  await tapTab(page, 'Events');
   await tapButton(page, 'Check in');
 
   await tapButton(page, 'Use my location');
   await expect(page.getByText("You're 0.6 mi from the meeting point.")).toBeVisible();
-  await page.getByLabel('Join code').fill(String(event.joinCode).toLowerCase());
+  await page.getByLabel('Join code').fill(String(liveEvent.joinCode).toLowerCase());
   await tapButton(page, 'Check in with code');
 
   await expect(page.getByText('Checked in', { exact: true })).toBeVisible();
-  expect(await account.callApi(`GET /events/${event.id}`)).toMatchObject({ checkInMethod: 'code' });
+  expect(await volunteer.callApi(`GET /events/${liveEvent.id}`)).toMatchObject({
+    checkInMethod: 'code',
+  });
 });
 
 test('after a GPS check-in, a cleanup counts for the event', async ({
   organizer,
-  groupId,
-  createAccount,
-  openDevice,
+  volunteer,
+  liveEvent,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  const page = await openDevice({
-    account: await createAccount('Ben'),
-    path: `/events/${event.id}`,
-  });
+  const page = await openEvent(volunteer, liveEvent);
   await tapButton(page, 'Check in');
   await tapButton(page, 'Use my location');
 
   await tapButton(page, 'Log a cleanup');
   await page.getByLabel('Number of bags').fill('2');
-  await expect(page.getByText(event.title).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(liveEvent.title).filter({ visible: true })).toBeVisible();
   await tapButton(page, /^Save/);
 
   await expect
-    .poll(() => organizer.callApi(`GET /events/${event.id}/recap`))
+    .poll(() => organizer.callApi(`GET /events/${liveEvent.id}/recap`))
     .toMatchObject({ bags: 2 });
 });
 
@@ -81,7 +102,7 @@ for (const { permission, order, expectedTitles } of [
   },
   { permission: 'blocked', order: 'date', expectedTitles: ['Far and sooner', 'Near and later'] },
 ] as const) {
-  test(`with location ${permission}, the Events list sorts by ${order}`, async ({
+  test(`acceptance 10: with location ${permission}, the Events list sorts by ${order}`, async ({
     organizer,
     groupId,
     openDevice,
@@ -98,7 +119,7 @@ for (const { permission, order, expectedTitles } of [
       controls: { permissions: { location: permission } },
     });
 
-    await page.getByRole('tab', { name: 'Events' }).click();
+    await tapTab(page, 'Events');
 
     await expect(page.getByRole('button', { name: /Near and later|Far and sooner/ })).toContainText(
       expectedTitles,
@@ -106,21 +127,28 @@ for (const { permission, order, expectedTitles } of [
   });
 }
 
-test('a user without a group starts one and creates a weekly event', async ({
-  campaign,
-  createAccount,
+test('a user without a group starts one on the way to the event form', async ({
+  volunteer,
   openDevice,
 }) => {
-  const account = await createAccount('Maya');
-  const page = await openDevice({ account });
-  await page.getByRole('tab', { name: 'Events' }).click();
+  const page = await openDevice({ account: volunteer });
+  await tapTab(page, 'Events');
   await tapButton(page, 'Host an event');
-  await tapButton(page, 'Start a group');
-  await page.getByLabel('Group name').fill('Tree Pit Crew');
-  await tapButton(page, /^Home area/);
-  await page.getByLabel('Search neighborhoods').fill('gowanus');
-  await page.getByRole('dialog').getByRole('button', { name: 'Gowanus' }).click();
-  await tapButton(page, 'Create group');
+
+  await startGroup(page, { name: 'Tree Pit Crew', homeAreaName: 'Gowanus' });
+
+  await expect(page.getByLabel('Event name')).toBeVisible();
+  await expect(page.getByText('Tree Pit Crew')).toBeVisible();
+});
+
+test('an organizer creates a weekly event', async ({
+  campaign,
+  organizer,
+  groupId,
+  openDevice,
+}) => {
+  const page = await openDevice({ account: organizer, path: `/groups/${groupId}` });
+  await tapButton(page, 'Host an event');
 
   await page.getByLabel('Event name').fill('Tree pit tidy-up');
   await tapButton(page, /^Starts/);
@@ -129,14 +157,14 @@ test('a user without a group starts one and creates a weekly event', async ({
   await tapButton(page, /^Repeat/);
   await page.getByRole('radio', { name: 'Every Saturday' }).click();
   await page.getByLabel('Number of dates').fill('3');
-  await page.getByRole('tab', { name: 'GPS' }).click();
+  await tapTab(page, 'GPS');
   await expect(page.getByText('Within 25 ft')).toBeVisible();
   await page.getByLabel('Limit on people').fill('40');
   await tapButton(page, 'Create event');
 
   await expect(page.getByText('9:30 AM – 11:30 AM · Repeats weekly')).toBeVisible();
   await expect(page.getByText('40 spots left')).toBeVisible();
-  expect(await account.callApi(`GET /events?campaignId=${campaign.id}`)).toHaveProperty(
+  expect(await organizer.callApi(`GET /events?campaignId=${campaign.id}`)).toHaveProperty(
     'items.length',
     3,
   );
@@ -144,15 +172,11 @@ test('a user without a group starts one and creates a weekly event', async ({
 
 test('an RSVP with a guest counts as 2 going', async ({
   organizer,
-  groupId,
-  createAccount,
-  openDevice,
+  volunteer,
+  upcomingEvent,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId, startsInHours: 48 });
-  const page = await openDevice({
-    account: await createAccount('Ben'),
-    path: `/events/${event.id}`,
-  });
+  const page = await openEvent(volunteer, upcomingEvent);
 
   await tapButton(page, 'Guests');
   await tapButton(page, 'More guests');
@@ -160,58 +184,58 @@ test('an RSVP with a guest counts as 2 going', async ({
 
   await expect(page.getByText("You're going")).toBeVisible();
   await expect
-    .poll(() => organizer.callApi(`GET /events/${event.id}`))
+    .poll(() => organizer.callApi(`GET /events/${upcomingEvent.id}`))
     .toMatchObject({ goingCount: 2 });
 });
 
-test('Add to calendar exports the event', async ({
-  organizer,
-  groupId,
-  createAccount,
-  openDevice,
-}) => {
-  const event = await createEvent(organizer, { groupId, startsInHours: 48 });
-  const account = await createAccount('Ben');
-  await account.callApi(`POST /events/${event.id}/rsvp`, {});
+test('Add to calendar exports the event', async ({ volunteer, upcomingEvent, openEvent }) => {
+  await volunteer.callApi(`POST /events/${upcomingEvent.id}/rsvp`, {});
 
-  const page = await openDevice({ account, path: `/events/${event.id}` });
+  const page = await openEvent(volunteer, upcomingEvent);
 
   expect(await downloadText(page, 'Add to calendar')).toContain('SUMMARY:Washington Park sweep');
 });
 
-test('a waitlisted user is promoted, and the reminders follow the cancellation', async ({
+test('a waitlisted user gets a freed spot and its reminders', async ({
   organizer,
+  volunteer,
   groupId,
-  createAccount,
-  openDevice,
+  openEvent,
 }) => {
   const event = await createEvent(organizer, { groupId, startsInHours: 48, capacity: 1 });
   await organizer.callApi(`POST /events/${event.id}/rsvp`, {});
-  const page = await openDevice({
-    account: await createAccount('Ben'),
-    path: `/events/${event.id}`,
-  });
-  const listReminders = () =>
-    page.evaluate(() => window.stoopsweepPreview.listScheduledNotifications());
+  const page = await openEvent(volunteer, event);
   await tapButton(page, 'Join waitlist');
   await expect(page.getByText("You're number 1 in line")).toBeVisible();
 
   await organizer.callApi(`DELETE /events/${event.id}/rsvp`);
-  await expect(page.getByText("You're going", { exact: true })).toBeVisible();
-  await expect.poll(listReminders).toHaveLength(2);
 
-  await organizer.callApi(`POST /events/${event.id}/cancel`, {});
+  await expect(page.getByText("You're going", { exact: true })).toBeVisible();
+  await expect.poll(() => listReminders(page)).toHaveLength(2);
+});
+
+test('a cancellation is shown and removes the reminders', async ({
+  organizer,
+  volunteer,
+  upcomingEvent,
+  openEvent,
+}) => {
+  await volunteer.callApi(`POST /events/${upcomingEvent.id}/rsvp`, {});
+  const page = await openEvent(volunteer, upcomingEvent);
+  await expect.poll(() => listReminders(page)).toHaveLength(2);
+
+  await organizer.callApi(`POST /events/${upcomingEvent.id}/cancel`, {});
+
   await expect(page.getByText('The organizer cancelled this event.')).toBeVisible();
-  await expect.poll(listReminders).toHaveLength(0);
+  await expect.poll(() => listReminders(page)).toHaveLength(0);
 });
 
 test('an organizer checks a member in from the roster', async ({
   organizer,
-  groupId,
-  openDevice,
+  liveEvent,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  const page = await openDevice({ account: organizer, path: `/events/${event.id}` });
+  const page = await openEvent(organizer, liveEvent);
   await tapButton(page, 'Roster');
 
   await tapButton(page, 'Check in Maya');
@@ -221,33 +245,29 @@ test('an organizer checks a member in from the roster', async ({
 
 test('the roster shows check-ins as they happen', async ({
   organizer,
-  groupId,
-  createAccount,
-  openDevice,
+  volunteer,
+  liveEvent,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  const attendee = await createAccount('Ben');
-  const page = await openDevice({ account: organizer, path: `/events/${event.id}` });
+  const page = await openEvent(organizer, liveEvent);
   await tapButton(page, 'Roster');
   await expect(page.getByRole('button', { name: 'Check in Maya' })).toBeVisible();
 
-  await checkInByCode(attendee, event);
+  await checkInByCode(volunteer, liveEvent);
 
   await expect(page.getByText('by code')).toBeVisible();
 });
 
 test('the recap shows totals, attendees and photos', async ({
   organizer,
-  groupId,
-  createAccount,
-  openDevice,
+  volunteer,
+  liveEvent,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  const attendee = await createAccount('Ben');
-  await checkInByCode(attendee, event);
-  await logCleanup(attendee, { bags: 4, photoUrls: [await uploadPhoto(attendee)] });
-  await callApi(`POST /dev/events/${event.id}/end`);
-  const page = await openDevice({ account: organizer, path: `/events/${event.id}` });
+  await checkInByCode(volunteer, liveEvent);
+  await logCleanup(volunteer, { bags: 4, photoUrls: [await uploadPhoto(volunteer)] });
+  await endEvent(liveEvent);
+  const page = await openEvent(organizer, liveEvent);
 
   await tapButton(page, 'See the recap');
 
@@ -258,14 +278,13 @@ test('the recap shows totals, attendees and photos', async ({
 
 test('the recap exports volunteer hours', async ({
   organizer,
-  groupId,
+  liveEvent,
   createAccount,
-  openDevice,
+  openEvent,
 }) => {
-  const event = await createEvent(organizer, { groupId });
-  await checkInByCode(await createAccount('=Zoë'), event);
-  await callApi(`POST /dev/events/${event.id}/end`);
-  const page = await openDevice({ account: organizer, path: `/events/${event.id}` });
+  await checkInByCode(await createAccount('=Zoë'), liveEvent);
+  await endEvent(liveEvent);
+  const page = await openEvent(organizer, liveEvent);
 
   await tapButton(page, 'See the recap');
 
@@ -274,28 +293,28 @@ test('the recap exports volunteer hours', async ({
   );
 });
 
+test("Share event offers the link to the event's page", async ({
+  organizer,
+  upcomingEvent,
+  openEvent,
+}) => {
+  const page = await openEvent(organizer, upcomingEvent);
+
+  await tapButton(page, 'Share event');
+
+  await expect(page.getByRole('dialog', { name: 'Share' })).toContainText(
+    `/share/events/${upcomingEvent.id}`,
+  );
+});
+
 test('a shared link opens the event after sign-up', async ({
   campaign,
-  organizer,
-  groupId,
+  upcomingEvent,
   openDevice,
 }) => {
-  const event = await createEvent(organizer, { groupId, startsInHours: 48 });
-  const organizerPage = await openDevice({ account: organizer, path: `/events/${event.id}` });
-  await tapButton(organizerPage, 'Share event');
-  await expect(organizerPage.getByRole('dialog', { name: 'Share' })).toContainText(
-    `/share/events/${event.id}`,
-  );
+  const page = await openDevice({ path: `/events/${upcomingEvent.id}` });
 
-  const email = generateEmail();
-  const page = await openDevice({ path: `/events/${event.id}` });
-  await page.getByLabel('Email address').fill(email);
-  await tapButton(page, 'Send my code');
-  await expect(async () =>
-    page.getByLabel('6-digit code').fill(await fetchSignInCode(email)),
-  ).toPass();
-  await page.getByLabel('Your name').fill('Ben');
-  await tapButton(page, `Join ${campaign.name}`);
+  await signUp(page, campaign);
 
-  await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
+  await expect(page.getByRole('heading', { name: upcomingEvent.title })).toBeVisible();
 });

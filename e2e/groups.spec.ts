@@ -1,100 +1,130 @@
 import { expect } from '@playwright/test';
 
-import { fetchSignInCode, generateEmail } from './support/api';
-import { test, updateControls } from './support/fixtures';
-import { createGroup } from './support/groups';
+import type { GroupRead } from '../src/api/generated/endpoints';
+import type { Account } from './support/api';
+import { test as baseTest, updateControls } from './support/fixtures';
+import { createGroup, startGroup } from './support/groups';
+import { signUp } from './support/signIn';
+import { tapButton } from './support/userActions';
 
-test('a new group can be found and joined by a neighbor', async ({ createAccount, openDevice }) => {
-  const organizer = await openDevice({ account: await createAccount('Maya'), path: '/groups' });
-  await organizer.getByRole('button', { name: 'Start a group' }).click();
-  await organizer.getByLabel('Group name').fill('Jardín Limpio');
-  await organizer.getByRole('button', { name: 'Home area' }).click();
-  await organizer.getByLabel('Search neighborhoods').fill('park slope');
-  await organizer.getByRole('button', { name: 'Park Slope' }).click();
-  await organizer.getByRole('button', { name: 'Create group' }).click();
-  await expect(organizer.getByText('Block · Park Slope, Brooklyn')).toBeVisible();
-  await expect(organizer.getByRole('button', { name: 'Host an event' })).toBeVisible();
-
-  const neighbor = await openDevice({ account: await createAccount('Sam'), path: '/groups' });
-  await neighbor.getByLabel('Search groups').fill('JARDIN');
-  await expect(neighbor.getByText('Popular groups')).toBeHidden();
-  await neighbor.getByRole('button', { name: 'Jardín Limpio' }).click();
-  await neighbor.getByRole('button', { name: 'Join group' }).click();
-
-  await expect(neighbor.getByRole('button', { name: 'See 2 members' })).toBeVisible();
+const test = baseTest.extend<{ teacher: Account; student: Account; schoolGroup: GroupRead }>({
+  teacher: async ({ createAccount }, provide) => provide(await createAccount('Ms. Okafor')),
+  student: async ({ createAccount }, provide) => provide(await createAccount('Sam')),
+  schoolGroup: async ({ teacher }, provide) =>
+    provide(await createGroup(teacher, { name: 'Eco Club', type: 'school' })),
 });
 
-test('a student asks to join a school group and is approved', async ({
-  createAccount,
+test('a new group opens with its founder as organizer', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({ account: await createAccount('Maya'), path: '/groups' });
+
+  await startGroup(page, { name: 'Jardín Limpio', homeAreaName: 'Park Slope' });
+
+  await expect(page.getByText('Block · Park Slope, Brooklyn')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Host an event' })).toBeVisible();
+});
+
+test('a neighbor finds a group by search and joins it', async ({ createAccount, openDevice }) => {
+  await createGroup(await createAccount('Maya'), { name: 'Jardín Limpio' });
+  const page = await openDevice({ account: await createAccount('Sam'), path: '/groups' });
+  await expect(page.getByRole('button', { name: 'Jardín Limpio' })).toBeVisible();
+
+  await page.getByLabel('Search groups').fill('JARDIN');
+  await expect(page.getByText('Popular groups')).toBeHidden();
+  await page.getByRole('button', { name: 'Jardín Limpio' }).click();
+  await tapButton(page, 'Join group');
+
+  await expect(page.getByRole('button', { name: 'See 2 members' })).toBeVisible();
+});
+
+test('a student must ask to join a school group', async ({ student, schoolGroup, openDevice }) => {
+  const page = await openDevice({ account: student, path: `/groups/${schoolGroup.id}` });
+  await expect(page.getByText('For members only')).toBeVisible();
+
+  await tapButton(page, 'Ask to join');
+
+  await expect(page.getByText('Request sent')).toBeVisible();
+});
+
+test('a teacher approves a request that arrives in the inbox', async ({
+  teacher,
+  student,
+  schoolGroup,
   openDevice,
 }) => {
-  const teacherAccount = await createAccount('Ms. Okafor');
-  const group = await createGroup(teacherAccount, { name: 'Eco Club', type: 'school' });
-  const teacher = await openDevice({ account: teacherAccount, path: '/inbox' });
-  await expect(teacher.getByText('Nothing here yet')).toBeVisible();
-  const student = await openDevice({
-    account: await createAccount('Sam'),
-    path: `/groups/${group.id}`,
-  });
-  await expect(student.getByText('For members only')).toBeVisible();
+  const page = await openDevice({ account: teacher, path: '/inbox' });
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
 
-  await student.getByRole('button', { name: 'Ask to join' }).click();
-  await expect(student.getByText('Request sent')).toBeVisible();
-  await teacher.getByRole('button', { name: 'Unread: Sam asked to join' }).click();
-  await teacher.getByRole('button', { name: 'Approve Sam' }).click();
+  await student.callApi(`POST /groups/${schoolGroup.id}/join`);
+  await page.getByRole('button', { name: 'Unread: Sam asked to join' }).click();
+  await tapButton(page, 'Approve Sam');
 
-  await student.getByRole('button', { name: 'See 2 members' }).click();
-  await expect(student.getByText('Ms. Okafor')).toBeVisible();
-  await expect(teacher.getByText('Nobody is waiting')).toBeVisible();
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+});
+
+test("an approval shows the members on the student's open page", async ({
+  teacher,
+  student,
+  schoolGroup,
+  openDevice,
+}) => {
+  await student.callApi(`POST /groups/${schoolGroup.id}/join`);
+  const page = await openDevice({ account: student, path: `/groups/${schoolGroup.id}` });
+  await expect(page.getByText('Request sent')).toBeVisible();
+
+  await teacher.callApi(`POST /groups/${schoolGroup.id}/join-requests/${student.user.id}/approve`);
+
+  await page.getByRole('button', { name: 'See 2 members' }).click();
+  await expect(page.getByText('Ms. Okafor')).toBeVisible();
 });
 
 test('a notification missed while offline is displayed on reconnection and opens its target', async ({
-  createAccount,
+  teacher,
+  student,
+  schoolGroup,
   openDevice,
 }) => {
-  const teacherAccount = await createAccount('Ms. Okafor');
-  const studentAccount = await createAccount('Sam');
-  const group = await createGroup(teacherAccount, { name: 'Eco Club', type: 'school' });
-  const teacher = await openDevice({ account: teacherAccount, path: '/inbox' });
-  await expect(teacher.getByText('Nothing here yet')).toBeVisible();
-  await updateControls(teacher, { isOnline: false });
-  await studentAccount.callApi(`POST /groups/${group.id}/join`);
+  const page = await openDevice({ account: teacher, path: '/inbox' });
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await updateControls(page, { isOnline: false });
+  await student.callApi(`POST /groups/${schoolGroup.id}/join`);
 
-  await updateControls(teacher, { isOnline: true });
-  await teacher.getByTestId('system-notification').filter({ hasText: 'Sam asked to join' }).click();
+  await updateControls(page, { isOnline: true });
+  await page.getByTestId('system-notification').filter({ hasText: 'Sam asked to join' }).click();
 
-  await expect(teacher.getByRole('button', { name: 'Approve Sam' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve Sam' })).toBeVisible();
 });
 
-test('an invite link opens the group after a first sign-in', async ({
-  campaign,
+test('an invite leads to a page that links to the group in the app', async ({
   createAccount,
   openDevice,
   page: browserTab,
 }) => {
-  const organizerAccount = await createAccount('Maya');
-  const group = await createGroup(organizerAccount);
-  const organizer = await openDevice({ account: organizerAccount, path: `/groups/${group.id}` });
-  await organizer.getByRole('button', { name: 'Invite' }).click();
-  const sharedText = await organizer.getByRole('dialog', { name: 'Share' }).innerText();
+  const organizer = await createAccount('Maya');
+  const group = await createGroup(organizer);
+  const page = await openDevice({ account: organizer, path: `/groups/${group.id}` });
+  await page.getByRole('button', { name: 'Invite' }).click();
+  const sharedText = await page.getByRole('dialog', { name: 'Share' }).innerText();
 
   await browserTab.goto(String(sharedText.match(/http\S+/)));
+
   await expect(browserTab.getByRole('heading')).toHaveText('3rd Street Block Club');
-  const appUrl = await browserTab
-    .getByRole('link', { name: 'Open in Stoopsweep' })
-    .getAttribute('href');
+  await expect(browserTab.getByRole('link', { name: 'Open in Stoopsweep' })).toHaveAttribute(
+    'href',
+    `stoopsweep://groups/${group.id}`,
+  );
+});
 
-  // The preview receives a deep link as a path.
-  const invitee = await openDevice({ path: appUrl?.replace('stoopsweep://', '/') });
-  const email = generateEmail();
-  await invitee.getByLabel('Email address').fill(email);
-  await invitee.getByRole('button', { name: 'Send my code' }).click();
-  await expect(invitee.getByLabel('6-digit code')).toBeEditable();
-  await invitee.getByLabel('6-digit code').fill(await fetchSignInCode(email));
-  await invitee.getByLabel('Your name').fill('Sam');
-  await invitee.getByRole('button', { name: `Join ${campaign.name}` }).click();
-  await invitee.getByRole('button', { name: 'Join group' }).click();
+test('an invited neighbor signs up and joins the group', async ({
+  campaign,
+  createAccount,
+  openDevice,
+}) => {
+  const group = await createGroup(await createAccount('Maya'));
+  const page = await openDevice({ path: `/groups/${group.id}` });
 
-  await expect(invitee.getByRole('heading', { name: '3rd Street Block Club' })).toBeVisible();
-  await expect(invitee.getByRole('button', { name: 'See 2 members' })).toBeVisible();
+  await signUp(page, campaign);
+  await tapButton(page, 'Join group');
+
+  await expect(page.getByRole('heading', { name: '3rd Street Block Club' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'See 2 members' })).toBeVisible();
 });

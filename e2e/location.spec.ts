@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { listCleanups, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { waitForMapIdle } from './support/map';
-import { tapButton } from './support/userActions';
+import { tapButton, tapTab } from './support/userActions';
 
 test('GPS starts once the system prompt is accepted', async ({ createAccount, openDevice }) => {
   const page = await openDevice({
@@ -57,7 +57,7 @@ test('a cleanup is saved at the chosen search result', async ({ createAccount, o
   const account = await createAccount('Ada');
   const page = await openDevice({ account, path: '/log' });
 
-  await page.getByRole('tab', { name: 'Address' }).click();
+  await tapTab(page, 'Address');
   await page.getByLabel('Address or place').fill('prospect heights');
   await page
     .getByRole('button', { name: /^Prospect Heights/ })

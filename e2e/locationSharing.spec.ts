@@ -4,7 +4,7 @@ import { API_URL } from './support/addresses';
 import { openLogFromMap, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { waitForMapIdle } from './support/map';
-import { tapButton } from './support/userActions';
+import { tapButton, tapTab } from './support/userActions';
 
 /** Both coordinates are more than `NEAR_DEGREES` from the lines of the map's request grid. */
 const POSITION = { lat: 40.6751, lng: -73.9726 };
@@ -59,7 +59,7 @@ async function visitLocatedScreens(page: Page) {
   }
   await openLogFromMap(page);
   await expect(page.getByText(/^Within \d+ ft$/)).toBeVisible();
-  await page.getByRole('tab', { name: 'Address' }).click();
+  await tapTab(page, 'Address');
   const searchResponse = page.waitForResponse(/\/geocode\?/);
   await page.getByLabel('Address or place').fill('Park Slope');
   await searchResponse;

@@ -7,10 +7,7 @@ import { test } from './support/fixtures';
 import { listPins } from './support/map';
 import { tapButton } from './support/userActions';
 
-test("blocking takes a user's pins off the map, and unblocking brings them back", async ({
-  createAccount,
-  openDevice,
-}) => {
+test("blocking takes a user's pins off the map", async ({ createAccount, openDevice }) => {
   const { id } = await logCleanup(await createAccount('Ben'));
   const otherCleanup = await logCleanup(await createAccount('Cleo'), { lat: 40.6745 });
   const page = await openDevice({ account: await createAccount('Ada'), path: `/cleanups/${id}` });
@@ -18,17 +15,24 @@ test("blocking takes a user's pins off the map, and unblocking brings them back"
   await tapButton(page, 'Flag or block');
   await tapButton(page, 'Block Ben');
   await tapButton(page, 'Block');
+
   await expect.poll(() => listPins(page, { id: otherCleanup.id })).toHaveLength(1);
   await expect.poll(() => listPins(page, { id })).toHaveLength(0);
+});
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await tapButton(page, 'Settings');
+test("unblocking brings a user's pins back", async ({ createAccount, openDevice }) => {
+  const author = await createAccount('Ben');
+  const { id } = await logCleanup(author);
+  const account = await createAccount('Ada');
+  await account.callApi(`PUT /me/blocks/${author.user.id}`);
+  const page = await openDevice({ account, path: '/settings' });
+
   await tapButton(page, 'Blocked users');
   await tapButton(page, 'Unblock Ben');
+
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Map' }).click();
   await expect.poll(() => listPins(page, { id })).toHaveLength(1);
 });
 

@@ -7,7 +7,7 @@ import { takePhoto, tapButton } from './support/userActions';
 
 const ONE_CLEANUP_WITH_PHOTO = [{ points: 30, photoUrls: [expect.any(String)] }];
 
-test('a cleanup with a photo saved offline is pending, and uploads once after a restart', async ({
+test('acceptance 8: a cleanup with a photo saved offline is pending, and uploads once after a restart', async ({
   createAccount,
   openDevice,
 }) => {

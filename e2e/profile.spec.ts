@@ -4,9 +4,9 @@ import type { StatsRead } from '../src/api/generated/endpoints';
 import { logCleanup, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
 import { signInByEmail } from './support/signIn';
-import { tapButton } from './support/userActions';
+import { takePhoto, tapButton, tapTab } from './support/userActions';
 
-test('Delete my data signs out, and the next sign-in starts an empty profile', async ({
+test('acceptance 12: Delete my data signs out, and the next sign-in starts an empty profile', async ({
   campaign,
   createAccount,
   openDevice,
@@ -15,7 +15,7 @@ test('Delete my data signs out, and the next sign-in starts an empty profile', a
   const neighbor = await createAccount('Ben');
   await logCleanup(account, { bags: 3 });
   const page = await openDevice({ account });
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
   await expect(page.getByRole('button', { name: '30 points to spend' })).toBeVisible();
 
   await tapButton(page, 'Settings');
@@ -33,7 +33,7 @@ test('Delete my data signs out, and the next sign-in starts an empty profile', a
   await expect(page.getByLabel('Your name')).toHaveValue('');
   await page.getByLabel('Your name').fill('Grace');
   await tapButton(page, `Join ${campaign.name}`);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
 
   await expect(page.getByRole('button', { name: '0 points to spend', exact: true })).toBeVisible();
   await expect(page.getByText('0 / 5 bags')).toBeVisible();
@@ -60,13 +60,11 @@ test('crossing a milestone is celebrated once', async ({ createAccount, openDevi
 
 test('a new name and photo show on the profile', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada') });
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
 
   await tapButton(page, /edit profile$/);
   await page.getByLabel('Your name').fill('Grace');
-  await tapButton(page, 'Add photo');
-  await tapButton(page, 'Take a photo');
-  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await takePhoto(page);
   await tapButton(page, 'Save');
 
   const header = page.getByRole('button', { name: /^Grace, .* edit profile$/ });

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
-import { test, updateControls } from './support/fixtures';
+import type { Account } from './support/api';
+import { test as baseTest, updateControls } from './support/fixtures';
 import {
   createOffer,
   earnPoints,
@@ -15,6 +18,21 @@ import { tapButton } from './support/userActions';
 
 const FRESH_COUNTDOWN = /1[0-5]:\d\d/;
 
+interface Fixtures {
+  staff: Account;
+  /** Has 200 points. */
+  customer: Account;
+}
+
+const test = baseTest.extend<Fixtures>({
+  staff: async ({ createAccount }, provide) => provide(await createAccount('Theo')),
+  customer: async ({ createAccount }, provide) => {
+    const account = await createAccount('Ada');
+    await earnPoints(account, 200);
+    await provide(account);
+  },
+});
+
 async function expectBalance(page: Page, points: number): Promise<void> {
   await expect(page.getByRole('group', { name: `Your balance: ${points} points` })).toBeVisible();
 }
@@ -25,8 +43,12 @@ async function redeemCoffee(page: Page): Promise<void> {
   await expect(getLargeCode(page)).toHaveText(/^[2-9A-Z]{8}$/);
 }
 
-test('Redeem is disabled at 100 points', async ({ createAccount, openDevice }) => {
-  await createOffer(await createAccount('Theo'), 5);
+test('acceptance 9: Redeem is disabled at 100 points', async ({
+  staff,
+  createAccount,
+  openDevice,
+}) => {
+  await createOffer(staff, 5);
   const account = await createAccount('Ada');
   await earnPoints(account, 100);
   const page = await openDevice({ account });
@@ -36,14 +58,13 @@ test('Redeem is disabled at 100 points', async ({ createAccount, openDevice }) =
   await expect(page.getByRole('button', { name: 'Redeem Any small coffee' })).toBeDisabled();
 });
 
-test('at 200 points, Redeem issues a code, leaves 50 and lowers the stock', async ({
-  createAccount,
+test('acceptance 9: at 200 points, Redeem issues a code, leaves 50 and lowers the stock', async ({
+  staff,
+  customer,
   openDevice,
 }) => {
-  await createOffer(await createAccount('Theo'), 5);
-  const account = await createAccount('Ada');
-  await earnPoints(account, 200);
-  const page = await openDevice({ account, path: '/rewards' });
+  await createOffer(staff, 5);
+  const page = await openDevice({ account: customer, path: '/rewards' });
   await expect(page.getByText(/· 5 left$/)).toBeVisible();
 
   await redeemCoffee(page);
@@ -53,13 +74,11 @@ test('at 200 points, Redeem issues a code, leaves 50 and lowers the stock', asyn
   await expect(page.getByText(/· 4 left$/)).toBeVisible();
 });
 
-test("staff mark a code as used once, and the customer's screen follows", async ({
-  createAccount,
+test("staff mark a code as used, and the customer's screen follows", async ({
+  staff,
+  customer,
   openDevice,
 }) => {
-  const staff = await createAccount('Theo');
-  const customer = await createAccount('Ada');
-  await earnPoints(customer, 200);
   const { code } = await redeemOffer(customer, await createOffer(staff, 5));
   const customerPage = await openDevice({ account: customer, path: '/rewards' });
   await openCode(customerPage);
@@ -69,20 +88,28 @@ test("staff mark a code as used once, and the customer's screen follows", async 
   await enterCustomerCode(staffPage, code.toLowerCase());
   await tapButton(staffPage, 'Mark as used');
 
+  await expect(staffPage.getByRole('button', { name: 'Next code' })).toBeVisible();
   await expect(customerPage.getByRole('heading', { name: 'Code used' })).toBeVisible();
-  await tapButton(staffPage, 'Next code');
-  await enterCustomerCode(staffPage, code);
-  await expect(staffPage.getByRole('heading', { name: 'Already used' })).toBeVisible();
+});
+
+test('staff are told that a code was already used', async ({ staff, customer, openDevice }) => {
+  const { id, code } = await redeemOffer(customer, await createOffer(staff, 5));
+  await staff.callApi(`POST /staff/redemptions/${id}/use`, { requestId: randomUUID() });
+  const page = await openDevice({ account: staff, path: '/rewards' });
+  await openStaffMode(page);
+
+  await enterCustomerCode(page, code);
+
+  await expect(page.getByRole('heading', { name: 'Already used' })).toBeVisible();
 });
 
 test('a code survives an offline restart on a device whose clock is 3 hours ahead', async ({
-  createAccount,
+  staff,
+  customer,
   openDevice,
 }) => {
-  await createOffer(await createAccount('Theo'), 5);
-  const account = await createAccount('Ada');
-  await earnPoints(account, 200);
-  const page = await openDevice({ account, path: '/rewards' });
+  await createOffer(staff, 5);
+  const page = await openDevice({ account: customer, path: '/rewards' });
   await page.clock.install({ time: Date.now() + 3 * 60 * 60 * 1000 });
   await page.goto('/rewards');
   await redeemCoffee(page);
@@ -98,13 +125,12 @@ test('a code survives an offline restart on a device whose clock is 3 hours ahea
 });
 
 test('an expired code returns the points and the last item', async ({
-  createAccount,
+  staff,
+  customer,
   openDevice,
 }) => {
-  const account = await createAccount('Ada');
-  await earnPoints(account, 200);
-  const redemption = await redeemOffer(account, await createOffer(await createAccount('Theo'), 1));
-  const page = await openDevice({ account, path: '/rewards' });
+  const redemption = await redeemOffer(customer, await createOffer(staff, 1));
+  const page = await openDevice({ account: customer, path: '/rewards' });
   await expect(page.getByRole('button', { name: 'Sold out' })).toBeDisabled();
   await openCode(page);
 

@@ -1,20 +1,18 @@
 import { expect } from '@playwright/test';
 
-import type { ContributionPage } from '../src/api/generated/endpoints';
+import { uploadPhoto } from './support/api';
+import { listCleanups, logCleanup } from './support/cleanups';
 import { test, updateControls } from './support/fixtures';
 import { countRenderedFeatures } from './support/map';
 import { PARK_SLOPE } from './support/positions';
 import { playWalk, startRoute, waitForGpsFix } from './support/routes';
-import { takePhoto, tapButton } from './support/userActions';
+import { takePhoto, tapButton, tapTab } from './support/userActions';
 
 function getNorthPosition(offsetM: number) {
   return { ...PARK_SLOPE, lat: PARK_SLOPE.lat + offsetM / 111_195.08 };
 }
 
-test('a paused walk of 150 m and 160 m earns 3 points and is a line for others', async ({
-  createAccount,
-  openDevice,
-}) => {
+test('a paused walk of 150 m and 160 m earns 3 points', async ({ createAccount, openDevice }) => {
   const account = await createAccount('Ada');
   const page = await openDevice({ account, path: '/log' });
   await startRoute(page);
@@ -30,28 +28,46 @@ test('a paused walk of 150 m and 160 m earns 3 points and is a line for others',
   await page.getByRole('button', { name: 'Save · +3 points' }).click();
 
   await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
-  expect((await account.callApi<ContributionPage>('GET /me/contributions')).items).toMatchObject([
-    { kind: 'route', distanceM: 310, points: 3 },
-  ]);
-  await page.close();
-  const otherPage = await openDevice({ account: await createAccount('Ben') });
-  await expect.poll(() => countRenderedFeatures(otherPage, 'routes')).toBeGreaterThan(0);
+  expect(await listCleanups(account)).toMatchObject([{ kind: 'route', distanceM: 310, points: 3 }]);
 });
 
-test('a recording continues on another tab and is offered again after a restart', async ({
-  createAccount,
-  openDevice,
-}) => {
+test("a route is a line on another user's map", async ({ createAccount, openDevice }) => {
+  const author = await createAccount('Ada');
+  const startTime = Date.now() - 600_000;
+  const segment = [0, 100, 200, 300].map((offsetM) => ({
+    ...getNorthPosition(offsetM),
+    t: startTime + offsetM * 1000,
+  }));
+  await logCleanup(author, {
+    kind: 'route',
+    route: [segment],
+    photoUrls: [await uploadPhoto(author)],
+  });
+
+  const page = await openDevice({ account: await createAccount('Ben') });
+
+  await expect.poll(() => countRenderedFeatures(page, 'routes')).toBeGreaterThan(0);
+});
+
+test('a recording continues on another tab', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });
   await startRoute(page);
   await page.getByRole('button', { name: 'Minimize' }).click();
-  await page.getByRole('tab', { name: 'Events' }).click();
+  await tapTab(page, 'Events');
 
   await playWalk(page, [0, 322].map(getNorthPosition));
+
   await expect(page.getByRole('button', { name: 'Recording route, 0.2 mi' })).toBeVisible();
+});
+
+test('a recording can be resumed after a restart', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({ account: await createAccount('Ada'), path: '/log' });
+  await startRoute(page);
+  await playWalk(page, [0, 80].map(getNorthPosition));
+
   await page.goto('/');
   await page.getByRole('button', { name: 'Resume route' }).click();
 
-  await expect(page.getByRole('group', { name: '0.20 miles' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '0.05 miles' })).toBeVisible();
   await waitForGpsFix(page);
 });

@@ -1,22 +1,24 @@
 import { expect } from '@playwright/test';
 
-import { logCleanup } from './support/cleanups';
+import { logCleanup, openLogFromMap, saveBags } from './support/cleanups';
 import { test } from './support/fixtures';
+import { tapButton, tapTab } from './support/userActions';
 
-test('logging 2 bags raises the ZIP total by 2', async ({ createAccount, openDevice }) => {
+test('acceptance 11: logging 2 bags raises the ZIP total by 2', async ({
+  createAccount,
+  openDevice,
+}) => {
   await logCleanup(await createAccount('Ben'), { bags: 5 });
   const page = await openDevice({ account: await createAccount('Ada') });
-  await page.getByRole('tab', { name: 'Stats' }).click();
-  await page.getByRole('tab', { name: 'ZIP' }).click();
+  await tapTab(page, 'Stats');
+  await tapTab(page, 'ZIP');
   await expect(page.getByRole('group', { name: '5 bags', exact: true })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Map' }).click();
-  await page.getByRole('button', { name: 'Add to the map' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Log a cleanup' }).click();
-  await page.getByLabel('Number of bags').fill('2');
-  await page.getByRole('button', { name: /^Save/ }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('tab', { name: 'Stats' }).click();
+  await tapTab(page, 'Map');
+  await openLogFromMap(page);
+  await saveBags(page, 2);
+  await tapButton(page, 'Done');
+  await tapTab(page, 'Stats');
 
   await expect(page.getByRole('heading', { name: '11215' })).toBeVisible();
   await expect(page.getByRole('group', { name: '7 bags', exact: true })).toBeVisible();
@@ -27,7 +29,7 @@ test('an area is found by search without location', async ({ createAccount, open
     account: await createAccount('Ada'),
     controls: { permissions: { location: 'blocked' } },
   });
-  await page.getByRole('tab', { name: 'Stats' }).click();
+  await tapTab(page, 'Stats');
 
   await page.getByRole('button', { name: 'Change neighborhood' }).click();
   await page.getByLabel('Search neighborhoods').fill(' GREEN point');

@@ -11,7 +11,7 @@ import type { LatLng } from '../../src/platform/mapTypes';
 import type { Account } from './api';
 import { moveMap } from './map';
 import { PARK_SLOPE } from './positions';
-import { tapButton } from './userActions';
+import { tapButton, tapTab } from './userActions';
 
 export async function openLogFromMap(page: Page): Promise<void> {
   await tapButton(page, 'Add to the map');
@@ -19,7 +19,7 @@ export async function openLogFromMap(page: Page): Promise<void> {
 }
 
 export async function dropPin(page: Page, position: LatLng): Promise<void> {
-  await page.getByRole('tab', { name: 'Pin' }).click();
+  await tapTab(page, 'Pin');
   await expect(page.getByTestId('pin-picker-map')).toBeVisible();
   await moveMap(page, { ...position, zoom: 16 });
   await tapButton(page, 'Use this spot');

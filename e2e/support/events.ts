@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { EventCreate, EventRead } from '../../src/api/generated/endpoints';
-import type { Account } from './api';
+import { callApi, type Account } from './api';
 import { PARK_SLOPE } from './positions';
 
 const HOUR_MS = 3_600_000;
@@ -38,4 +38,8 @@ export function checkInByCode(account: Account, event: EventRead): Promise<void>
     method: 'code',
     code: event.joinCode,
   });
+}
+
+export function endEvent(event: EventRead): Promise<void> {
+  return callApi(`POST /dev/events/${event.id}/end`);
 }
