@@ -91,8 +91,6 @@ const ERROR_MESSAGES: Record<string, string | undefined> = {
   staff_required: "Only a partner's staff can check codes.",
   redemption_code_unknown: "Unknown code. Check each character, and that it's for your business.",
   redemption_lookup_locked: 'Too many tries. Wait a minute, then check the code again.',
-
-  // Moderation
 } satisfies Partial<Record<ErrorCode | ClientErrorCode, string>>;
 
 export function getMessageForCode(code: string | null): string {

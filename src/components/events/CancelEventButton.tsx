@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactElement, useState } from 'react';
 
+import { cacheEvent } from '../../api/cacheEvent';
 import { getErrorMessage } from '../../api/errorMessages';
 import {
   type EventRead,
@@ -8,7 +9,6 @@ import {
   useCancelEventMutation,
 } from '../../api/generated/endpoints';
 import { useToast } from '../../context/ToastContext';
-import { cacheEvent } from '../../hooks/events/useEvent';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';

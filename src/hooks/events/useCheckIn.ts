@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorCode } from '../../api/apiError';
+import { cacheEvent } from '../../api/cacheEvent';
 import { getErrorMessage } from '../../api/errorMessages';
 import {
   type CodeCheckIn,
@@ -13,8 +14,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { getDistanceMeters } from '../../utils/distance';
 import { formatDistance } from '../../utils/formatDistance';
 import { useCurrentUser } from '../useCurrentUser';
-import { usePermission } from '../usePermission';
-import { cacheEvent } from './useEvent';
+import { isPermissionDenied, usePermission } from '../usePermission';
 
 const FIX_TIMEOUT_MS = 10_000;
 const NO_FIX_MESSAGE = "We can't find your location. Try again, or ask an organizer for the code.";
@@ -82,8 +82,7 @@ export function useCheckIn(event: EventSummary, onCheckedIn: () => void): CheckI
 
   function getGpsRestriction(): GpsRestriction | null {
     if (locationShare === 'off') return 'sharing_off';
-    const isDenied = permission.status === 'blocked' || permission.status === 'unavailable';
-    return isDenied ? 'permission_denied' : null;
+    return isPermissionDenied(permission.status) ? 'permission_denied' : null;
   }
 
   return {

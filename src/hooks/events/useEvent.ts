@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { getErrorCode } from '../../api/apiError';
-import { type EventRead, generatedApi, useGetEventQuery } from '../../api/generated/endpoints';
-import type { AppThunk } from '../../store/types';
+import { type EventRead, useGetEventQuery } from '../../api/generated/endpoints';
 
 const DEFAULT_POLLING_INTERVAL_MS = 30_000;
 /** For the organizer's screens, on which check-ins appear as they happen. */
@@ -28,11 +27,4 @@ export function useEvent(
   const errorCode = getErrorCode(error);
   const isRefused = errorCode === 'not_found' || errorCode === 'membership_required';
   return { event: isRefused ? undefined : currentData, error, refetch };
-}
-
-/** Displays a mutation's response without waiting for the refetch that follows it. */
-export function cacheEvent(event: EventRead): AppThunk {
-  return (dispatch) => {
-    dispatch(generatedApi.util.updateQueryData('getEvent', { eventId: event.id }, () => event));
-  };
 }

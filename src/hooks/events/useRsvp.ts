@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { cacheEvent } from '../../api/cacheEvent';
 import { getErrorMessage } from '../../api/errorMessages';
 import {
   type EventRead,
@@ -9,7 +10,6 @@ import {
 import { useToast } from '../../context/ToastContext';
 import { useAppDispatch } from '../../store/hooks';
 import { applyRsvpChange, predictRsvpStatus, type RsvpChange } from '../../utils/rsvp';
-import { cacheEvent } from './useEvent';
 
 interface OptimisticRsvp {
   /** The event with the changes that the server has not answered yet. */

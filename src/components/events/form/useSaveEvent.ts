@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 
 import { isConnectionError } from '../../../api/apiError';
+import { cacheEvent } from '../../../api/cacheEvent';
 import {
   type EventRead,
   type SeriesScope,
   useCreateEventMutation,
   useUpdateEventMutation,
 } from '../../../api/generated/endpoints';
-import { cacheEvent } from '../../../hooks/events/useEvent';
 import { useAppDispatch } from '../../../store/hooks';
 import { generateId } from '../../../utils/generateId';
 import { buildEventCreate, buildEventFields, type EventFormValues } from './eventFormValues';
