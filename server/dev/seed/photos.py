@@ -7,7 +7,7 @@ from pathlib import Path
 from uuid import uuid4
 
 from dev.environment import PROJECT_DIRECTORY
-from dev.seed.illustrations import draw_street_scene
+from dev.seed.illustrations import VARIANT_COUNT, draw_scene
 from stoopsweep.core.context import Context
 from stoopsweep.media.images import ProcessedPhoto, process_photo
 from stoopsweep.media.uploads import store_photo
@@ -16,7 +16,6 @@ from stoopsweep.users.models import User
 DEFAULT_PHOTO_DIRECTORY = PROJECT_DIRECTORY.parent / "shared" / "samples" / "photos"
 # Files with any other name show litter.
 CLEANED_FILE_PREFIXES = ("clear-", "collected-")
-VARIANT_COUNT = 6
 
 
 class PhotoScene(Enum):
@@ -38,5 +37,10 @@ def _load_photo(scene: PhotoScene, variant: int) -> ProcessedPhoto:
         path for path in directory.glob("*.jpg") if path.name.startswith(CLEANED_FILE_PREFIXES) == is_cleaned
     )
     if paths:
-        return process_photo(paths[variant % len(paths)].read_bytes())
-    return process_photo(draw_street_scene(variant=variant, is_cleaned=is_cleaned))
+        return _load_photo_file(paths[variant % len(paths)])
+    return process_photo(draw_scene(variant=variant, is_cleaned=is_cleaned))
+
+
+@cache
+def _load_photo_file(path: Path) -> ProcessedPhoto:
+    return process_photo(path.read_bytes())

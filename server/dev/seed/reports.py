@@ -38,9 +38,9 @@ async def seed_reports(state: SeedState) -> None:
         DemoReport(get_grid_position(6, -1), ReportSize.MEDIUM, 2, neighbors[0]),
         DemoReport(get_grid_position(4.4, 9), ReportSize.LARGE, 9, neighbors[1]),
         DemoReport(get_grid_position(7.5, 8), ReportSize.SMALL, 30, neighbors[2]),
-        DemoReport(get_grid_position(7.5, 16), ReportSize.LARGE, 75, neighbors[3]),
-        DemoReport(get_grid_position(8.5, 14), ReportSize.SMALL, 20, volunteer),
         DemoReport(get_grid_position(4.5, 6), ReportSize.MEDIUM, 14, neighbors[4], claimer=volunteer),
+        DemoReport(get_grid_position(8.5, 14), ReportSize.SMALL, 20, volunteer),
+        DemoReport(get_grid_position(7.5, 16), ReportSize.LARGE, 75, neighbors[3]),
         DemoReport(get_grid_position(8, -3), ReportSize.LARGE, 22, volunteer, claimer=neighbors[5]),
         DemoReport(
             get_grid_position(5.5, 7), ReportSize.MEDIUM, 60, volunteer, claimer=neighbors[6], is_cleaned=True
