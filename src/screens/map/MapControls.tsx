@@ -14,6 +14,8 @@ interface MapControlsProps {
   card: ReactNode;
   /** Hides the buttons and the card, which a sheet covers. */
   isFooterHidden: boolean;
+  /** Reports the distance from the top of the map to the bottom of the header. */
+  onHeaderHeightChange: (height: number) => void;
   /** Reports the distance from the bottom of the map to the top of the card. */
   onCardOffsetChange: (offset: number) => void;
 }
@@ -24,6 +26,7 @@ export function MapControls({
   buttons,
   card,
   isFooterHidden,
+  onHeaderHeightChange,
   onCardOffsetChange,
 }: MapControlsProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
@@ -32,14 +35,13 @@ export function MapControls({
   return (
     <>
       <StatusBarFade />
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.controls,
-          { paddingTop, paddingHorizontal: margin },
-        ]}
-      >
-        <View style={styles.header}>{header}</View>
+      <View style={[StyleSheet.absoluteFill, styles.controls, { paddingHorizontal: margin }]}>
+        <View
+          style={[styles.header, { paddingTop }]}
+          onLayout={({ nativeEvent }) => onHeaderHeightChange(nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
         {!isFooterHidden && (
           <View style={styles.footer}>
             <View style={styles.buttons}>{buttons}</View>
@@ -57,8 +59,8 @@ export function MapControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { pointerEvents: 'box-none' },
-  header: { flex: 1, gap: 6, pointerEvents: 'box-none' },
+  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  header: { flexShrink: 1, gap: 6, pointerEvents: 'box-none' },
   footer: { gap: spacing.md, pointerEvents: 'box-none' },
   buttons: {
     alignSelf: 'flex-end',

@@ -47,6 +47,9 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const isReadOnly = campaign.status === 'ended';
   const isOnline = useIsOnline();
   const [filters, setFilters] = useMapFilters();
+  const [mapHeight, setMapHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [preferredSheetHeight, setPreferredSheetHeight] = useState(0);
   const [cardOffset, setCardOffset] = useState(0);
 
   const { fix } = useCurrentPosition({ enabled: useIsFocused() });
@@ -58,8 +61,10 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
     handleGestureStart,
     handleViewportChange,
   } = useMapCamera(fix);
-  const { selection, isSheetOpen, openSheet, showFeedItem, closeSheet } =
-    useMapSelection(moveCamera);
+  const { selection, isSheetOpen, openSheet, showFeedItem, closeSheet } = useMapSelection(
+    moveCamera,
+    { mapHeight, headerHeight, preferredSheetHeight },
+  );
   const zoom = viewport?.zoom ?? NEIGHBORHOOD_ZOOM;
   const snappedViewport = viewport && snapViewport(viewport);
 
@@ -108,7 +113,10 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   }
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+    >
       <BaseMap
         ref={cameraRef}
         aria-label={`Map of ${campaign.name}. The live feed lists its activity.`}
@@ -124,6 +132,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
       />
       <MapControls
         isFooterHidden={isSheetOpen}
+        onHeaderHeightChange={setHeaderHeight}
         onCardOffsetChange={setCardOffset}
         header={
           <>
@@ -165,6 +174,8 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
         selection={selection}
         filters={filters}
         presences={presences}
+        headerHeight={headerHeight}
+        onPreferredHeightChange={setPreferredSheetHeight}
         onSelectFeedItem={showFeedItem}
         onClose={closeSheet}
       />

@@ -3,7 +3,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppPressable } from '../../components/common/AppPressable';
 import { AppText } from '../../components/common/AppText';
@@ -18,23 +17,33 @@ import {
 import { LayerContext } from '../../context/LayerContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/tokens';
+import { computeSheetTopInset } from './sheetLayout';
 
-const LIST_SNAP_POINTS = ['80%'];
-/** Keeps the pills and the filter chips clear of the tallest sheet. */
-const TOP_CLEARANCE = 120;
+const LIST_SNAP_POINTS = ['100%'];
+const HANDLE_HEIGHT = 24;
 
 interface MapSheetProps {
   visible: boolean;
   /** With a title the sheet has a fixed height for a list. Without, it fits and scrolls its content. */
   listTitle?: string;
+  /** The height of the map's header, which the sheet leaves uncovered. */
+  headerHeight: number;
+  /** Reports the height that would fit the content. Not called for a list. */
+  onPreferredHeightChange: (height: number) => void;
   /** Must keep its identity. */
   onClose: () => void;
   children: ReactNode;
 }
 
-function MountedMapSheet({ visible, listTitle, onClose, children }: MapSheetProps): ReactElement {
+function MountedMapSheet({
+  visible,
+  listTitle,
+  headerHeight,
+  onPreferredHeightChange,
+  onClose,
+  children,
+}: MapSheetProps): ReactElement {
   const styles = useStyles();
-  const { top: topInset } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const isList = listTitle !== undefined;
 
@@ -82,7 +91,7 @@ function MountedMapSheet({ visible, listTitle, onClose, children }: MapSheetProp
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={topInset + TOP_CLEARANCE}
+        topInset={computeSheetTopInset(headerHeight)}
         snapPoints={isList ? LIST_SNAP_POINTS : undefined}
         enableDynamicSizing={!isList}
         enableContentPanningGesture={!isList}
@@ -98,7 +107,14 @@ function MountedMapSheet({ visible, listTitle, onClose, children }: MapSheetProp
           <View style={styles.list}>{children}</View>
         ) : (
           <BottomSheetScrollView>
-            <View style={styles.content}>{children}</View>
+            <View
+              style={styles.content}
+              onLayout={({ nativeEvent }) =>
+                onPreferredHeightChange(HANDLE_HEIGHT + nativeEvent.layout.height)
+              }
+            >
+              {children}
+            </View>
           </BottomSheetScrollView>
         )}
       </BottomSheet>

@@ -14,6 +14,8 @@ interface SelectionSheetProps {
   selection: MapSelection;
   filters: MapFilters;
   presences: PresenceRead[];
+  headerHeight: number;
+  onPreferredHeightChange: (height: number) => void;
   onSelectFeedItem: (item: ActivityItem) => void;
   onClose: () => void;
 }
