@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 
 import { ThemeProvider } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../styles/tokens';
@@ -48,6 +48,7 @@ export function PhotoViewer({
 
   return (
     <ModalOverlay aria-label="Photo viewer" onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <ThemeProvider appearance="dark">
         <Screen scroll={false} title={title} actions={flagButton} onClose={onClose}>
           <ZoomableView key={photo} aria-label={title} onSwipe={handleSwipe}>

@@ -20,8 +20,9 @@ const PROGRESS: Record<ReportStatus, { stepCount: number; tone: Tone }> = {
 };
 
 export function ReportProgress({ status }: { status: ReportStatus }): ReactElement {
-  const { colors, tones } = useTheme();
+  const { scheme, tones } = useTheme();
   const { stepCount, tone } = PROGRESS[status];
+  const reachedColor = scheme === 'dark' ? tones[tone].text : tones[tone].solid;
 
   return (
     <Row
@@ -32,10 +33,10 @@ export function ReportProgress({ status }: { status: ReportStatus }): ReactEleme
     >
       {STEP_LABELS.map((label, index) => {
         const isReached = index < stepCount;
-        const backgroundColor = isReached ? tones[tone].solid : colors.border;
+        const backgroundColor = isReached ? reachedColor : tones.neutral.solid;
         return (
           <Stack key={label} grow gap="xs">
-            <View style={[styles.bar, { backgroundColor }]} />
+            <View style={[styles.bar, !isReached && styles.unreachedBar, { backgroundColor }]} />
             <AppText
               variant="caption"
               color={isReached ? 'text' : 'muted'}
@@ -50,4 +51,7 @@ export function ReportProgress({ status }: { status: ReportStatus }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 5, borderRadius: radii.full } });
+const styles = StyleSheet.create({
+  bar: { height: 5, borderRadius: radii.full },
+  unreachedBar: { opacity: 0.4 },
+});
