@@ -23,6 +23,7 @@ from stoopsweep.core.migrations import upgrade_database
 from stoopsweep.core.settings import DatabaseSettings
 from stoopsweep.geo.importing.region import import_region
 from stoopsweep.production import ProductionSettings
+from stoopsweep.tiles.tilesets import TILE_SCHEMA_VERSION
 
 TILE_DIRECTORY = PROJECT_DIRECTORY / "native-assets" / "map" / "tiles"
 TILE_FINGERPRINT_PATH = STATE_DIRECTORY / "tile-fingerprint"
@@ -64,7 +65,7 @@ async def reset_database(settings: DatabaseSettings, region_directory: Path | No
 
 
 def prepare_tiles(region_directory: Path | None) -> None:
-    fingerprint = compute_region_fingerprint(region_directory)
+    fingerprint = f"{TILE_SCHEMA_VERSION}:{compute_region_fingerprint(region_directory)}"
     if (
         TILE_DIRECTORY.exists()
         and TILE_FINGERPRINT_PATH.exists()

@@ -81,7 +81,7 @@ export const darkTheme: Theme = {
     error: { text: '#FF8A9B', tint: '#3D1A20', solid: '#C2203C' },
     neutral: { text: '#B9C4C6', tint: '#2F383C', solid: '#7C8A8D' },
   },
-  map: { land: '#171C1F', water: '#0C2226', park: '#16302A', street: '#2B3438', label: '#8A999D' },
+  map: { land: '#171C1F', water: '#0E2E3A', park: '#16302A', street: '#2B3438', label: '#8A999D' },
   shadows: {
     raised: '0px 1px 4px rgba(0, 0, 0, 0.4)',
     floating: '0px 3px 14px rgba(0, 0, 0, 0.5)',

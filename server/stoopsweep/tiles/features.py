@@ -82,6 +82,29 @@ INSERT_TRACT_BORDERS = """
     ) AS shared_segments
 """
 
+# A square grid, turned to the tract's own direction, gives a close view texture and a sense of scale.
+INSERT_TRACT_GRIDS = """
+    INSERT INTO tile_features
+    SELECT 'street', 'tract_grid', NULL, 14, ST_CollectionExtract(ST_Intersection(outline, lines), 2)
+    FROM (
+        SELECT ST_MakeValid(ST_SimplifyPreserveTopology(geometry, 3)) AS outline
+        FROM source_features WHERE kind = 'tract' AND EXISTS (SELECT FROM tile_features WHERE kind = 'tract')
+    ) AS tract,
+    ST_ExteriorRing(ST_OrientedEnvelope(outline)) AS box,
+    ST_MinimumBoundingRadius(box) AS circle,
+    unnest(ARRAY[0, pi() / 2]) AS turn,
+    LATERAL (
+        SELECT ST_Translate(
+            ST_Rotate(
+                ST_Collect(ST_MakeLine(ST_Point(x, -radius, 3857), ST_Point(x, radius, 3857))),
+                turn - ST_Azimuth(ST_PointN(box, 1), ST_PointN(box, 2))
+            ),
+            ST_X(center), ST_Y(center)
+        ) AS lines
+        FROM generate_series(-CAST(radius AS integer), CAST(radius AS integer), 80) AS x
+    ) AS grid
+"""
+
 # Without street names, each tract repeats its neighborhood's name so that a close view has a label.
 INSERT_TRACT_LABELS = """
     INSERT INTO tile_features
@@ -144,6 +167,23 @@ INSERT_SURROUNDING_LAND = """
     SELECT 'surroundings', 'surrounding_land', NULL, 0, ST_Buffer(geometry, 20, 1) FROM parts
 """
 
+# The sea is a feature rather than the style's background, and its tiles also hold a coarse copy of the
+# region's land. Land is therefore never drawn as water while a tile is loading.
+INSERT_SEA = """
+    INSERT INTO tile_features
+    SELECT 'surroundings', 'sea', NULL, 0, ST_SetSRID(ST_Extent(geometry), 3857)
+    FROM tile_features WHERE kind = 'surrounding_land'
+"""
+
+# The negative buffer keeps the coarse shoreline inside the exact one.
+INSERT_COARSE_LAND = """
+    INSERT INTO tile_features
+    SELECT
+        'surroundings', 'coarse_land', NULL, 0,
+        ST_Buffer(ST_MakeValid(ST_SimplifyPreserveTopology(geometry, 10)), -30, 1)
+    FROM source_features WHERE kind = 'borough'
+"""
+
 
 async def prepare_tile_features(session: AsyncSession) -> None:
     """Create `tile_features`, which lasts until the transaction ends."""
@@ -158,13 +198,16 @@ async def prepare_tile_features(session: AsyncSession) -> None:
         INSERT_SURFACES,
         INSERT_STREETS,
         INSERT_TRACT_BORDERS,
+        INSERT_TRACT_GRIDS,
         INSERT_TRACT_LABELS,
         INSERT_AREA_LABELS,
         INSERT_STATIONS,
+        INSERT_COARSE_LAND,
     ):
         await session.execute(text(statement))
     bundled_land = gzip.decompress(SURROUNDING_LAND_PATH.read_bytes()).decode()
     await session.execute(text(INSERT_SURROUNDING_LAND), {"geojson": bundled_land})
+    await session.execute(text(INSERT_SEA))
     await session.execute(text("CREATE INDEX ON tile_features USING gist (geometry)"))
     await session.execute(text("ANALYZE tile_features"))
 

@@ -6,6 +6,9 @@ from typing import NamedTuple
 
 from stoopsweep.core.schemas import Bounds
 
+# Raised whenever the app's map style needs a feature that earlier builds of the tiles lack.
+TILE_SCHEMA_VERSION = 2
+
 
 class TileAddress(NamedTuple):
     zoom: int

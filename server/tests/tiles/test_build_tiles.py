@@ -63,10 +63,24 @@ async def test_tilejson_points_to_bundled_assets(borough, run_command, output_di
     assert tilejson["tiles"] == ["asset://map/tiles/region/{z}/{x}/{y}.pbf"]
 
 
+async def test_tile_with_sea_also_contains_land_of_region(borough, run_command, output_directory):
+    await run_command("build-tiles", "--output", output_directory)
+
+    content = (output_directory / "surroundings/10/301/385.pbf").read_bytes()
+    assert b"sea" in content
+    assert b"coarse_land" in content
+
+
 async def test_tract_borders_are_drawn_without_streets(tracts, run_command, output_directory):
     await run_command("build-tiles", "--output", output_directory)
 
     assert b"tract" in (output_directory / PARK_SLOPE_TILE).read_bytes()
+
+
+async def test_tract_grid_is_drawn_without_streets(tracts, run_command, output_directory):
+    await run_command("build-tiles", "--output", output_directory)
+
+    assert b"tract_grid" in (output_directory / PARK_SLOPE_TILE).read_bytes()
 
 
 async def test_tract_borders_are_omitted_with_streets(tracts, runtime, run_command, output_directory):

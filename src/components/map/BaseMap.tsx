@@ -17,6 +17,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/tokens';
 import { buildBaseStyle } from './baseStyle';
 import { MapCredit, type MapCreditPosition } from './MapCredit';
+import { MapPlaceholder } from './MapPlaceholder';
 import { buildUserPositionOverlay } from './overlays';
 import { PIN_IMAGES } from './pinImages';
 
@@ -39,6 +40,8 @@ interface BaseMapProps extends Pick<
   overlays?: MapOverlay[];
   userPosition?: LatLng | null;
   isInteractive?: boolean;
+  /** Whether streets and places are named. Must not change while mounted. */
+  hasLabels?: boolean;
   creditPosition?: MapCreditPosition;
   style?: StyleProp<ViewStyle>;
 }
@@ -61,6 +64,7 @@ export function BaseMap({
   overlays,
   userPosition = null,
   isInteractive = true,
+  hasLabels = true,
   creditPosition = DEFAULT_CREDIT_POSITION,
   onViewportChange,
   style,
@@ -74,6 +78,7 @@ export function BaseMap({
   const cameraRef = useRef<MapCameraHandle>(null);
   // A theme change remounts the map view, which then starts where the user left the camera.
   const [lastCamera, setLastCamera] = useState<MapCameraTarget | null>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   const paddingRef = useRef(getCenterPadding(initialCamera));
 
   useImperativeHandle(ref, () => ({
@@ -83,13 +88,14 @@ export function BaseMap({
     },
   }));
 
-  const mapStyle = useMemo(() => buildBaseStyle(theme), [theme]);
+  const mapStyle = useMemo(() => buildBaseStyle(theme, { hasLabels }), [theme, hasLabels]);
   const allOverlays = useMemo(
     () => insertBelowPins(overlays ?? [], buildUserPositionOverlay(userPosition, theme)),
     [overlays, userPosition, theme],
   );
 
   function handleViewportChange(viewport: MapViewport): void {
+    setIsLoaded(true);
     if (isInteractive) {
       setLastCamera({ center: viewport.center, zoom: viewport.zoom, padding: paddingRef.current });
     }
@@ -116,6 +122,7 @@ export function BaseMap({
         isInteractive={isInteractive}
         onViewportChange={handleViewportChange}
       />
+      <MapPlaceholder visible={!isLoaded} />
       <MapCredit position={creditPosition} />
     </View>
   );

@@ -35,6 +35,10 @@ function buildFillLayer(kind: string, color: string): FillLayerSpecification {
   };
 }
 
+function buildSurroundingsLayer(kind: string, color: string): FillLayerSpecification {
+  return { ...buildFillLayer(kind, color), source: 'surroundings', 'source-layer': 'surroundings' };
+}
+
 function buildLineLayer(
   kind: string,
   color: string,
@@ -67,6 +71,10 @@ const WIDTH_STOPS = {
     [14, 4],
     [19, 56],
   ],
+  tractGrid: [
+    [14, 1],
+    [19, 10],
+  ],
   path: [
     [13, 0.3],
     [16, 1.2],
@@ -91,13 +99,12 @@ const WIDTH_STOPS = {
 
 function buildGeometryLayers(palette: MapPalette): LayerSpecification[] {
   return [
-    { id: 'sea', type: 'background', paint: { 'background-color': palette.water } },
-    {
-      ...buildFillLayer('surrounding_land', palette.surroundingLand),
-      source: 'surroundings',
-      'source-layer': 'surroundings',
-    },
+    { id: 'background', type: 'background', paint: { 'background-color': palette.land } },
+    buildSurroundingsLayer('sea', palette.water),
+    buildSurroundingsLayer('surrounding_land', palette.surroundingLand),
+    buildSurroundingsLayer('coarse_land', palette.land),
     buildFillLayer('land', palette.land),
+    buildLineLayer('tract_grid', palette.tractGrid, WIDTH_STOPS.tractGrid),
     buildFillLayer('airport', palette.airport),
     buildFillLayer('park', palette.park),
     buildFillLayer('water', palette.water),
@@ -124,6 +131,12 @@ function buildGeometryLayers(palette: MapPalette): LayerSpecification[] {
     },
   ];
 }
+
+const NEIGHBORHOOD_TEXT_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'text-letter-spacing': 0.08,
+  'text-max-width': 10,
+  'text-transform': 'uppercase',
+};
 
 /** Returns the label layers in rising priority: a later label hides an earlier one. */
 function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
@@ -163,7 +176,11 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
   }
 
   return [
-    buildLabelLayer('tract', palette.label, [15, 24], { 'text-padding': 40, 'text-size': 11.5 }),
+    buildLabelLayer('tract', palette.label, [15, 24], {
+      ...NEIGHBORHOOD_TEXT_LAYOUT,
+      'text-padding': 40,
+      'text-size': 11.5,
+    }),
     buildLabelLayer('small_park', palette.parkLabel, [15.5, 24], { 'text-size': 11 }),
     buildStreetLabelLayer('local', 14),
     buildStreetLabelLayer('highway', 13),
@@ -176,11 +193,9 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
     buildLabelLayer('airport', palette.label, [11, 24], { 'text-size': 11.5 }),
     buildLabelLayer('park', palette.parkLabel, [11, 24], { 'text-padding': 8, 'text-size': 11.5 }),
     buildLabelLayer('neighborhood', palette.areaLabel, [11, 16], {
-      'text-letter-spacing': 0.08,
-      'text-max-width': 10,
+      ...NEIGHBORHOOD_TEXT_LAYOUT,
       'text-padding': 10,
       'text-size': ['interpolate', ['linear'], ['zoom'], 11, 9.5, 15, 13],
-      'text-transform': 'uppercase',
     }),
     buildLabelLayer('borough', palette.areaLabel, [0, 11], {
       'text-font': MAP_FONTS.bold,
@@ -189,7 +204,7 @@ function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
   ];
 }
 
-export function buildBaseStyle(theme: Theme): MapStyle {
+export function buildBaseStyle(theme: Theme, { hasLabels = true } = {}): MapStyle {
   const palette = getMapPalette(theme);
   return {
     version: 8,
@@ -198,6 +213,6 @@ export function buildBaseStyle(theme: Theme): MapStyle {
       region: { type: 'vector', url: 'asset://map/tiles/region.json' },
       surroundings: { type: 'vector', url: 'asset://map/tiles/surroundings.json' },
     },
-    layers: [...buildGeometryLayers(palette), ...buildLabelLayers(palette)],
+    layers: [...buildGeometryLayers(palette), ...(hasLabels ? buildLabelLayers(palette) : [])],
   };
 }

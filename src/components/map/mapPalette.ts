@@ -8,6 +8,7 @@ interface MapDetailColors {
   highway: string;
   streetCasing: string;
   path: string;
+  tractGrid: string;
   halo: string;
   areaLabel: string;
   parkLabel: string;
@@ -26,6 +27,7 @@ const DETAIL_COLORS: Record<Theme['scheme'], MapDetailColors> = {
     highway: '#FFF6DC',
     streetCasing: '#DCE2DF',
     path: '#FAFDFA',
+    tractGrid: '#F9FBF9',
     halo: '#FFFFFF',
     areaLabel: '#4C5C61',
     parkLabel: '#356B45',
@@ -40,6 +42,7 @@ const DETAIL_COLORS: Record<Theme['scheme'], MapDetailColors> = {
     highway: '#424C4C',
     streetCasing: '#14181B',
     path: '#2A4039',
+    tractGrid: '#21282C',
     halo: '#14191B',
     areaLabel: '#AAB8BC',
     parkLabel: '#7DB592',

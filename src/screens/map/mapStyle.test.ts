@@ -23,6 +23,12 @@ test.each([lightTheme, darkTheme])('the $scheme style is valid', (theme) => {
   expect(validateStyleMin(buildMapTabStyle(theme) as StyleSpecification)).toEqual([]);
 });
 
+test('a map whose tiles have not loaded has the color of land', () => {
+  const [lowestLayer] = buildBaseStyle(lightTheme).layers;
+
+  expect(lowestLayer?.paint).toEqual({ 'background-color': '#EEF1EE' });
+});
+
 test('every text layer uses a font whose glyphs are bundled', () => {
   const layersWithoutGlyphs = buildMapTabStyle(lightTheme).layers.filter(
     (layer) =>

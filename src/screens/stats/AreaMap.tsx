@@ -89,6 +89,7 @@ export function AreaMap({ kind, areas, selectedAreaId }: AreaMapProps): ReactEle
         initialCamera={camera}
         overlays={overlays}
         isInteractive={false}
+        hasLabels={false}
       />
       <Row aria-hidden gap="none" style={styles.legend}>
         {LEGEND_OPACITIES.map((opacity) => (

@@ -1,7 +1,6 @@
 import type { Feature } from 'geojson';
 
 import type { AreaOutline, RankedArea } from '../../api/generated/endpoints';
-import { FIRST_LABEL_LAYER_ID } from '../../components/map/baseStyle';
 import { buildFeatureCollection } from '../../components/map/mapGeometry';
 import type { MapOverlay } from '../../platform/mapTypes';
 import type { Theme } from '../../styles/theme';
@@ -34,7 +33,6 @@ export function buildShadingOverlay(
   const opacities = new Map(areas.map((area) => [area.id, getShadeOpacity(area, maxBags)]));
   return {
     id: 'area-shading',
-    beforeLayerId: FIRST_LABEL_LAYER_ID,
     data: buildFeatureCollection(
       outlines.map((outline) => buildOutlineFeature(outline, opacities.get(outline.id))),
     ),
@@ -59,7 +57,6 @@ export function buildShadingOverlay(
 export function buildSelectionOverlay(outline: AreaOutline | undefined, theme: Theme): MapOverlay {
   return {
     id: 'area-selection',
-    beforeLayerId: FIRST_LABEL_LAYER_ID,
     data: buildFeatureCollection(outline ? [buildOutlineFeature(outline)] : []),
     layers: [
       {
