@@ -83,7 +83,7 @@ test('a cleanup that is loading or fails to load', async ({ createAccount, openD
   const page = await openDevice({ account: await createAccount('Ada'), path });
   await page.route('**/contributions/*', () => undefined);
   await page.goto(path);
-  await expect(page.getByRole('heading', { name: 'Cleanup' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await captureScreen(page, 'cleanup-loading');
 
   await page.route('**/contributions/*', (route) => route.abort());

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { ReportPage } from '../../src/api/generated/endpoints';
+import { API_URL } from '../support/addresses';
 import { signInAccount } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test, updateControls } from '../support/fixtures';
@@ -70,6 +71,14 @@ test('own claim and its cleanup form', async ({ openDevice }) => {
 
   await page.getByRole('button', { name: 'Submit cleanup' }).click();
   await captureScreen(page, 'report-cleanup-form');
+});
+
+test('loading report', async ({ createAccount, openDevice }) => {
+  const page = await openDevice({ account: await createAccount('Ada'), path: '/settings' });
+  await page.route(`${API_URL}/reports/*`, () => undefined);
+  await page.goto(`/reports/${randomUUID()}`);
+  await expect(page.getByRole('heading', { name: 'Trash report' })).toBeVisible();
+  await captureScreen(page, 'report-loading');
 });
 
 test('failed and removed report', async ({ createAccount, openDevice }) => {

@@ -6,16 +6,18 @@ import { getErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useGetContributionQuery } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { radii, sizes } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { ErrorState } from '../common/ErrorState';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { Skeleton } from '../common/Skeleton';
 import { Stack } from '../common/Stack';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { CleanupFigures } from './CleanupFigures';
+import { CleanupSkeleton } from './CleanupSkeleton';
 import { summarizeContribution } from './cleanupSummary';
 
 interface CleanupPinCardProps {
@@ -41,7 +43,14 @@ export function CleanupPinCard({ contributionId, onNavigate }: CleanupPinCardPro
       />
     );
   }
-  if (!contribution) return <SkeletonRows rowCount={3} />;
+  if (!contribution) {
+    return (
+      <Stack>
+        <CleanupSkeleton />
+        <Skeleton height={sizes.button} radius={radii.full} />
+      </Stack>
+    );
+  }
 
   function openCleanup(): void {
     onNavigate();

@@ -33,7 +33,10 @@ export function ReportPinCard({ reportId, onNavigate }: ReportPinCardProps): Rea
   const hasWidePhoto = useWindowDimensions().height >= MIN_WIDE_PHOTO_WINDOW_HEIGHT;
   const isLargeText = useIsLargeText();
   const { report, ...query } = useReport(reportId);
-  if (!report) return <UnloadedReport {...query} onBack={onNavigate} />;
+  if (!report) {
+    const photoHeight = hasWidePhoto ? PHOTO_HEIGHT : undefined;
+    return <UnloadedReport {...query} photoHeight={photoHeight} onBack={onNavigate} />;
+  }
 
   function openReport(): void {
     onNavigate();

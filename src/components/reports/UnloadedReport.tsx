@@ -2,20 +2,28 @@ import type { ReactElement } from 'react';
 
 import { getErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
-import { radii } from '../../styles/tokens';
+import { radii, sizes } from '../../styles/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
+import { Row } from '../common/Row';
 import { Skeleton } from '../common/Skeleton';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { SkeletonGroup } from '../common/SkeletonGroup';
 import { Stack } from '../common/Stack';
 import type { ReportQuery } from './useReport';
 
 interface UnloadedReportProps extends Omit<ReportQuery, 'report'> {
+  /** Omitted: the skeleton has no photo. */
+  photoHeight?: number;
   onBack: () => void;
 }
 
 /** The loading, failed and removed states of a report. */
-export function UnloadedReport({ error, refetch, onBack }: UnloadedReportProps): ReactElement {
+export function UnloadedReport({
+  error,
+  refetch,
+  photoHeight,
+  onBack,
+}: UnloadedReportProps): ReactElement {
   if (getErrorCode(error) === 'not_found') {
     return (
       <EmptyState
@@ -37,9 +45,18 @@ export function UnloadedReport({ error, refetch, onBack }: UnloadedReportProps):
     );
   }
   return (
-    <Stack>
-      <Skeleton height={168} radius={radii.card} />
-      <SkeletonRows rowCount={3} />
-    </Stack>
+    <SkeletonGroup gap="lg">
+      {photoHeight !== undefined && <Skeleton height={photoHeight} radius={radii.card} />}
+      <Stack gap="sm">
+        <Skeleton width="65%" height={26} />
+        <Skeleton width="80%" height={13} />
+      </Stack>
+      <Skeleton height={5} />
+      <Row>
+        <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.input} />
+        <Skeleton width="55%" />
+      </Row>
+      <Skeleton height={sizes.button} radius={radii.full} />
+    </SkeletonGroup>
   );
 }

@@ -22,10 +22,11 @@ import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
 import { useCleanup } from './useCleanup';
+import { useHeroHeight } from './useHeroHeight';
 
-const ROUTE_HERO_HEIGHT = 280;
-/** Keeps the pin and the route below the points toast. */
-const TOAST_CLEARANCE = 68;
+const ROUTE_EXTRA_HEIGHT = 64;
+/** Keeps the pin and the route below the header and the points toast. */
+const TOAST_CLEARANCE = 116;
 
 export function CleanupDetailScreen({
   navigation,
@@ -33,6 +34,7 @@ export function CleanupDetailScreen({
 }: RootScreenProps<'CleanupDetail'>): ReactElement {
   const { contributionId } = route.params;
   const campaign = useActiveCampaign();
+  const heroHeight = useHeroHeight();
   const cleanup = useCleanup(contributionId);
   const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
   const savedSegments = useRouteSegments(contribution);
@@ -49,7 +51,7 @@ export function CleanupDetailScreen({
     <HeroScreen
       title={summary.title}
       onBack={navigation.goBack}
-      heroHeight={segments && ROUTE_HERO_HEIGHT}
+      heroHeight={segments ? heroHeight + ROUTE_EXTRA_HEIGHT : heroHeight}
       hero={
         <HeroMap
           aria-label="Where this cleanup happened"

@@ -3,24 +3,34 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errorMessages';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
+import { HeroScreen } from '../../components/common/HeroScreen';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
+import { CleanupSkeleton } from '../../components/contributions/CleanupSkeleton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { radii } from '../../styles/tokens';
 import type { UnloadedCleanup } from './useCleanup';
+import { useHeroHeight } from './useHeroHeight';
 
 export function UnloadedCleanupScreen({ cleanup }: { cleanup: UnloadedCleanup }): ReactElement {
   const navigation = useAppNavigation();
+  const heroHeight = useHeroHeight();
+
+  if (cleanup.status === 'loading') {
+    return (
+      <HeroScreen
+        onBack={navigation.goBack}
+        heroHeight={heroHeight}
+        hero={<Skeleton height="100%" radius={0} />}
+      >
+        <CleanupSkeleton />
+        <SkeletonRows rowCount={2} />
+      </HeroScreen>
+    );
+  }
 
   return (
     <Screen title="Cleanup" onBack={navigation.goBack}>
-      {cleanup.status === 'loading' && (
-        <>
-          <Skeleton height={180} radius={radii.card} />
-          <SkeletonRows rowCount={4} />
-        </>
-      )}
       {cleanup.status === 'removed' && (
         <EmptyState
           illustration="search"

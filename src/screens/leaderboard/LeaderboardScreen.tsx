@@ -17,7 +17,7 @@ import { useIsLargeText } from '../../styles/useIsLargeText';
 import { formatAmounts, joinDetails } from '../../utils/formatAmount';
 import { CompetitorRow } from './CompetitorRow';
 import { type LeaderboardFilter, LeaderboardFilters } from './LeaderboardFilters';
-import { Podium, PODIUM_SIZE } from './Podium';
+import { Podium, PODIUM_SIZE, PodiumSkeleton } from './Podium';
 
 const EMPTY_TITLES: Record<Period, string> = {
   week: 'No points yet this week',
@@ -104,6 +104,7 @@ export function LeaderboardScreen({
               filter={filter}
               onChange={(changes) => navigation.setParams(changes)}
             />
+            {!entries && !list.isError && <PodiumSkeleton />}
             {podiumEntries.length > 0 && (
               <Podium entries={podiumEntries} onPressEntry={openEntry} />
             )}

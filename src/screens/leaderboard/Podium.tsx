@@ -8,6 +8,8 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/common/Row';
+import { Skeleton } from '../../components/common/Skeleton';
+import { Stack } from '../../components/common/Stack';
 import { useTheme } from '../../context/ThemeContext';
 import { useMediaUrlResolver } from '../../hooks/useMediaUrl';
 import type { Tone } from '../../styles/theme';
@@ -75,6 +77,24 @@ function EmptyColumn({ rank }: { rank: number }): ReactElement {
     <View style={styles.column}>
       <View style={[styles.step, { height, backgroundColor: colors.surface }]} />
     </View>
+  );
+}
+
+export function PodiumSkeleton(): ReactElement {
+  return (
+    <Row aria-hidden gap="sm" align="flex-end">
+      {COLUMN_ORDER.map((index) => {
+        const { height, avatarSize } = getStepAppearance(index + 1);
+        return (
+          <Stack key={index} grow gap="sm" align="center">
+            <Skeleton width={avatarSize} height={avatarSize} radius={radii.full} />
+            <Skeleton width="70%" />
+            <Skeleton width="50%" height={12} />
+            <Skeleton height={height} radius={radii.card} />
+          </Stack>
+        );
+      })}
+    </Row>
   );
 }
 

@@ -110,7 +110,7 @@ function SavedReport({ reportId }: { reportId: string }): ReactElement {
   if (!report) {
     return (
       <Screen title={SCREEN_TITLE} onBack={navigation.goBack}>
-        <UnloadedReport {...query} onBack={navigation.goBack} />
+        <UnloadedReport {...query} photoHeight={PHOTO_HEIGHT} onBack={navigation.goBack} />
       </Screen>
     );
   }

@@ -24,7 +24,7 @@ import {
   MIN_SHADE_OPACITY,
 } from './areaShading';
 
-const AREA_MAP_HEIGHT = 156;
+export const AREA_MAP_HEIGHT = 156;
 /** Fits a whole city at the map's minimum zoom. */
 const CAMPAIGN_MAP_HEIGHT = 232;
 const AREA_PADDING = { top: spacing.xl, right: spacing.xl, bottom: spacing.xl, left: spacing.xl };
