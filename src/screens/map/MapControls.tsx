@@ -10,11 +10,12 @@ const NARROW_SCREEN_WIDTH = 380;
 
 interface MapControlsProps {
   header: ReactNode;
+  notices: ReactNode;
   buttons: ReactNode;
   card: ReactNode;
-  /** Hides the buttons and the card, which a sheet covers. */
-  isFooterHidden: boolean;
-  /** Reports the distance from the top of the map to the bottom of the header. */
+  /** Hides everything but the header, to leave room for the sheet and the selected pin. */
+  isSheetOpen: boolean;
+  /** Reports the header's height below the status bar. */
   onHeaderHeightChange: (height: number) => void;
   /** Reports the distance from the bottom of the map to the top of the card. */
   onCardOffsetChange: (offset: number) => void;
@@ -23,26 +24,34 @@ interface MapControlsProps {
 /** Lays out what floats over the map. Touches between the controls reach the map. */
 export function MapControls({
   header,
+  notices,
   buttons,
   card,
-  isFooterHidden,
+  isSheetOpen,
   onHeaderHeightChange,
   onCardOffsetChange,
 }: MapControlsProps): ReactElement {
-  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const { top: paddingTop } = useSafeAreaInsets();
   const margin = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? spacing.md : spacing.lg;
 
   return (
     <>
       <StatusBarFade />
-      <View style={[StyleSheet.absoluteFill, styles.controls, { paddingHorizontal: margin }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.controls,
+          { paddingTop, paddingHorizontal: margin },
+        ]}
+      >
         <View
-          style={[styles.header, { paddingTop }]}
+          style={styles.header}
           onLayout={({ nativeEvent }) => onHeaderHeightChange(nativeEvent.layout.height)}
         >
           {header}
+          {!isSheetOpen && notices}
         </View>
-        {!isFooterHidden && (
+        {!isSheetOpen && (
           <View style={styles.footer}>
             <View style={styles.buttons}>{buttons}</View>
             <View
@@ -60,7 +69,7 @@ export function MapControls({
 
 const styles = StyleSheet.create({
   controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  header: { flexShrink: 1, gap: 6, pointerEvents: 'box-none' },
+  header: { flexShrink: 1, gap: 6, paddingTop: spacing.sm, pointerEvents: 'box-none' },
   footer: { gap: spacing.md, pointerEvents: 'box-none' },
   buttons: {
     alignSelf: 'flex-end',

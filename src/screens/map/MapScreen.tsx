@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CampaignEndedNotice } from '../../components/campaigns/CampaignEndedNotice';
 import { Notice } from '../../components/common/Notice';
@@ -48,7 +49,8 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const isOnline = useIsOnline();
   const [filters, setFilters] = useMapFilters();
   const [mapHeight, setMapHeight] = useState(0);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const [headerContentHeight, setHeaderContentHeight] = useState(0);
+  const headerHeight = useSafeAreaInsets().top + headerContentHeight;
   const [preferredSheetHeight, setPreferredSheetHeight] = useState(0);
   const [cardOffset, setCardOffset] = useState(0);
 
@@ -131,13 +133,17 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
         onLongPress={isReadOnly ? undefined : handleMapLongPress}
       />
       <MapControls
-        isFooterHidden={isSheetOpen}
-        onHeaderHeightChange={setHeaderHeight}
+        isSheetOpen={isSheetOpen}
+        onHeaderHeightChange={setHeaderContentHeight}
         onCardOffsetChange={setCardOffset}
         header={
           <>
             <MapHeader isLive={isOnline && !isError && !isReadOnly} />
             <FilterChips filters={filters} onChange={setFilters} />
+          </>
+        }
+        notices={
+          <>
             <SyncBanner />
             <CampaignEndedNotice />
             {isOnline && isError && (

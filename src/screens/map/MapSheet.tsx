@@ -17,9 +17,9 @@ import {
 import { LayerContext } from '../../context/LayerContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/tokens';
-import { computeSheetTopInset } from './sheetLayout';
+import { computeSheetTopInset, LIST_HEIGHT_FRACTION } from './sheetLayout';
 
-const LIST_SNAP_POINTS = ['100%'];
+const LIST_SNAP_POINTS = [`${100 * LIST_HEIGHT_FRACTION}%`];
 const HANDLE_HEIGHT = 24;
 
 interface MapSheetProps {

@@ -13,3 +13,12 @@ test('content taller than the map leaves room for the pin', () => {
 
   expect(padding).toEqual({ top: 182, right: 0, bottom: 372, left: 0 });
 });
+
+test("a list's height does not depend on its content", () => {
+  const padding = computeSelectionPadding(
+    { ...SMALL_PHONE, preferredSheetHeight: 0 },
+    { isList: true },
+  );
+
+  expect(padding.bottom).toBe(335);
+});

@@ -34,11 +34,10 @@ export function useMapSelection(
     moveCamera({
       center: selection.position,
       zoom: isList ? undefined : selection.zoom,
-      padding: computeSelectionPadding({
-        mapHeight,
-        headerHeight,
-        preferredSheetHeight: isList ? mapHeight : preferredSheetHeight,
-      }),
+      padding: computeSelectionPadding(
+        { mapHeight, headerHeight, preferredSheetHeight },
+        { isList },
+      ),
     });
   }, [isSheetOpen, selection, mapHeight, headerHeight, preferredSheetHeight, moveCamera]);
 
