@@ -10,7 +10,6 @@ import { formatCount } from '../../utils/formatNumber';
 import { ListRow } from '../common/ListRow';
 import { Stack } from '../common/Stack';
 import { useGroupRankLabel } from '../leaderboard/useGroupRankLabel';
-import { NextMilestoneRow } from '../milestones/NextMilestoneRow';
 import { AreaWeekRow } from '../stats/AreaWeekRow';
 
 /** Rows for the event, the group and the area that a saved cleanup counts toward. */
@@ -22,7 +21,6 @@ export function CleanupLinks({ contribution }: { contribution: ContributionRead 
 
   return (
     <Stack gap="xs">
-      {contribution.isMine && <NextMilestoneRow contribution={contribution} />}
       {reportId && (
         <ListRow
           icon={TriangleAlert}

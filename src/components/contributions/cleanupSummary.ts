@@ -1,6 +1,6 @@
 import type { ContributionRead, PointsCap } from '../../api/generated/endpoints';
 import type { ContributionItem } from '../../offline/queueItem';
-import { joinDetails } from '../../utils/formatAmount';
+import { joinByline } from '../../utils/joinByline';
 import { formatLocatedTitle } from '../../utils/formatLocatedTitle';
 import { formatRelativeTime } from '../../utils/formatTime';
 import { previewPoints } from '../../utils/points';
@@ -34,7 +34,7 @@ export function summarizeContribution(contribution: ContributionRead): CleanupSu
       locationLabel,
       neighborhoodName: contribution.areaNames.neighborhood,
     }),
-    subtitle: joinDetails([
+    subtitle: joinByline([
       getAuthorName(contribution),
       formatRelativeTime(contribution.loggedAt),
       formatAreas(contribution),

@@ -69,7 +69,7 @@ function AddressResults({ query, onSelect }: AddressResultsProps): ReactElement 
     );
   }
   return (
-    <Stack gap="none">
+    <Stack gap="xs">
       {data.items.map((result) => (
         <ListRow
           key={`${result.kind} ${result.label} ${result.lat} ${result.lng}`}

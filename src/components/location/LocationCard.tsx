@@ -53,6 +53,7 @@ export function LocationCard({
         aria-label="Change location"
         position={position}
         pinKind={pinKind}
+        isOutsideRegion={locationLabel.isOutsideRegion}
         style={styles.map}
       />
       <Stack gap="xs" style={styles.details}>

@@ -14,11 +14,14 @@ import {
 } from './overlays';
 import { PIN_SIZE, type PinKind } from './pinImages';
 
-const PIN_ZOOM = 15.6;
+const STREET_ZOOM = 15.6;
+const CITY_ZOOM = 10.5;
 
 export interface MapPreviewProps {
   position: LatLng;
   pinKind: PinKind;
+  /** Zooms out to the city, because the map may have no streets around `position`. */
+  isOutsideRegion?: boolean;
   /** Radius of a circle around `position`. The camera fits it. */
   radiusM?: number;
   /** Segments of a route, which replace the pin. The camera fits them. Must keep its identity. */
@@ -30,12 +33,17 @@ export interface MapPreviewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function computeCamera(position: LatLng, outline: LatLng[], padding: MapPadding): MapCameraTarget {
+function computeCamera(
+  position: LatLng,
+  zoom: number,
+  outline: LatLng[],
+  padding: MapPadding,
+): MapCameraTarget {
   const { top, right, bottom, left } = padding;
   if (outline.length === 0) {
     // The extra top padding centers the pin's image rather than its tip.
     const pinPadding = { ...padding, top: top + PIN_SIZE.height - spacing.lg };
-    return { center: position, zoom: PIN_ZOOM, padding: pinPadding };
+    return { center: position, zoom, padding: pinPadding };
   }
   return {
     bounds: computeBounds([position, ...outline]),
@@ -52,6 +60,7 @@ function computeCamera(position: LatLng, outline: LatLng[], padding: MapPadding)
 export function MapPreview({
   position: { lat, lng },
   pinKind,
+  isOutsideRegion = false,
   radiusM,
   route,
   padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
@@ -60,17 +69,18 @@ export function MapPreview({
 }: MapPreviewProps): ReactElement {
   const theme = useTheme();
   const cameraRef = useRef<MapCameraHandle>(null);
+  const zoom = isOutsideRegion ? CITY_ZOOM : STREET_ZOOM;
 
   const camera = useMemo(() => {
     const routePoints = route?.flat() ?? [];
     const circleVertices = radiusM ? computeCircleVertices({ lat, lng }, radiusM) : [];
-    return computeCamera({ lat, lng }, [...routePoints, ...circleVertices], {
+    return computeCamera({ lat, lng }, zoom, [...routePoints, ...circleVertices], {
       top,
       right,
       bottom,
       left,
     });
-  }, [lat, lng, radiusM, route, top, right, bottom, left]);
+  }, [lat, lng, zoom, radiusM, route, top, right, bottom, left]);
 
   const overlays = useMemo(
     () => [

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ReportRead } from '../../api/generated/endpoints';
 import { usePassivePosition } from '../../hooks/usePassivePosition';
 import { getDistanceMeters } from '../../utils/distance';
-import { joinDetails } from '../../utils/formatAmount';
+import { joinByline } from '../../utils/joinByline';
 import { formatDistance } from '../../utils/formatDistance';
 import { AppText } from '../common/AppText';
 import { Stack } from '../common/Stack';
@@ -23,7 +23,7 @@ export function ReportHeading({ report }: { report: ReportRead }): ReactElement 
         {formatReportTitle(report)}
       </AppText>
       <AppText variant="caption" color="muted">
-        {joinDetails([
+        {joinByline([
           formatReportByline(report),
           distanceM >= MIN_DISPLAYED_DISTANCE_M && formatDistance(distanceM),
         ])}

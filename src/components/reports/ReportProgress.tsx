@@ -53,5 +53,5 @@ export function ReportProgress({ status }: { status: ReportStatus }): ReactEleme
 
 const styles = StyleSheet.create({
   bar: { height: 5, borderRadius: radii.full },
-  unreachedBar: { opacity: 0.4 },
+  unreachedBar: { opacity: 0.5 },
 });

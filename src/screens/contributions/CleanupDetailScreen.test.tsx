@@ -62,6 +62,12 @@ test('a refused cleanup shows its reason and offers Edit', async () => {
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
+test('the map of a cleanup outside the region zooms out to the city', async () => {
+  await renderQueuedCleanup({ refusalCode: 'outside_region' });
+
+  expect(screen.getByTestId('map-camera')).toHaveAccessibilityValue({ text: /,10\.5$/ });
+});
+
 test('discarding a refused cleanup removes it from the device', async () => {
   await renderQueuedCleanup({ refusalCode: 'outside_region' });
 

@@ -11,6 +11,7 @@ import { CleanupFigures } from '../../components/contributions/CleanupFigures';
 import { CleanupLinks } from '../../components/contributions/CleanupLinks';
 import { DeleteCleanupButton } from '../../components/contributions/DeleteCleanupButton';
 import { HeroMap } from '../../components/map/HeroMap';
+import { NextMilestoneRow } from '../../components/milestones/NextMilestoneRow';
 import { SafetyMenuButton } from '../../components/moderation/SafetyMenuButton';
 import { QueueItemBadge } from '../../components/offline/QueueItemBadge';
 import { QueueItemNotice } from '../../components/offline/QueueItemNotice';
@@ -22,11 +23,9 @@ import { useActiveCampaign } from '../../hooks/useActiveCampaign';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { UnloadedCleanupScreen } from './UnloadedCleanupScreen';
 import { useCleanup } from './useCleanup';
-import { useHeroHeight } from './useHeroHeight';
+import { useHeroLayout } from './useHeroLayout';
 
 const ROUTE_EXTRA_HEIGHT = 64;
-/** Keeps the pin and the route below the header and the points toast. */
-const TOAST_CLEARANCE = 116;
 
 export function CleanupDetailScreen({
   navigation,
@@ -34,7 +33,7 @@ export function CleanupDetailScreen({
 }: RootScreenProps<'CleanupDetail'>): ReactElement {
   const { contributionId } = route.params;
   const campaign = useActiveCampaign();
-  const heroHeight = useHeroHeight();
+  const { heroHeight, topPadding } = useHeroLayout();
   const cleanup = useCleanup(contributionId);
   const contribution = cleanup.status === 'saved' ? cleanup.contribution : null;
   const savedSegments = useRouteSegments(contribution);
@@ -58,7 +57,8 @@ export function CleanupDetailScreen({
           position={summary.position}
           pinKind={item ? 'pending' : 'cleanup'}
           route={segments}
-          topPadding={TOAST_CLEARANCE}
+          isOutsideRegion={item?.refusalCode === 'outside_region'}
+          topPadding={topPadding}
         />
       }
       actions={
@@ -97,6 +97,7 @@ export function CleanupDetailScreen({
       </Row>
       {item && <QueueItemNotice item={item} />}
       <CleanupFigures summary={summary} isQueued={item !== null} />
+      {contribution?.isMine && <NextMilestoneRow contribution={contribution} />}
       {segments && contribution?.isMine !== false && <RoutePrivacyNote />}
       {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
       <PhotoGrid photos={summary.photos} isMine={contribution?.isMine} />

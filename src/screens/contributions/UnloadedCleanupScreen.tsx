@@ -5,23 +5,23 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { CleanupSkeleton } from '../../components/contributions/CleanupSkeleton';
+import { MapPlaceholder } from '../../components/map/MapPlaceholder';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { UnloadedCleanup } from './useCleanup';
-import { useHeroHeight } from './useHeroHeight';
+import { useHeroLayout } from './useHeroLayout';
 
 export function UnloadedCleanupScreen({ cleanup }: { cleanup: UnloadedCleanup }): ReactElement {
   const navigation = useAppNavigation();
-  const heroHeight = useHeroHeight();
+  const { heroHeight } = useHeroLayout();
 
   if (cleanup.status === 'loading') {
     return (
       <HeroScreen
         onBack={navigation.goBack}
         heroHeight={heroHeight}
-        hero={<Skeleton height="100%" radius={0} />}
+        hero={<MapPlaceholder visible />}
       >
         <CleanupSkeleton />
         <SkeletonRows rowCount={2} />

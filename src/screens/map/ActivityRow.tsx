@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { ListRow } from '../../components/common/ListRow';
 import { RouteOutline } from '../../components/routes/RouteOutline';
-import { joinDetails } from '../../utils/formatAmount';
+import { joinByline } from '../../utils/joinByline';
 import {
   type ActivityItem,
   formatItemTitle,
@@ -43,7 +43,7 @@ export const ActivityRow = memo(function ActivityRow({
       {...ITEM_APPEARANCES[item.kind]}
       leading={outline && <RouteOutline outline={outline} />}
       title={formatItemTitle(item)}
-      subtitle={joinDetails(listItemDetails(item, timeLabel))}
+      subtitle={joinByline(listItemDetails(item, timeLabel))}
       onPress={() => onSelect(item)}
     />
   );

@@ -42,6 +42,7 @@ const PIN_KINDS: Partial<Record<ReportStatus, PinKind>> = { open: 'report', clea
 interface ReportMapCardProps {
   position: LatLng;
   pinKind: PinKind;
+  isOutsideRegion?: boolean;
   caption?: string;
 }
 
@@ -98,7 +99,11 @@ function QueuedReport({ item }: { item: ReportItem }): ReactElement {
         </AppText>
       </Stack>
       <QueueItemNotice item={item} />
-      <ReportMapCard position={item.position} pinKind="pending" />
+      <ReportMapCard
+        position={item.position}
+        pinKind="pending"
+        isOutsideRegion={item.refusalCode === 'outside_region'}
+      />
     </Screen>
   );
 }
