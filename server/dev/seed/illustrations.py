@@ -38,7 +38,7 @@ def draw_scene(*, variant: int, is_cleaned: bool) -> bytes:
     if is_cleaned:
         _draw_collected_bags(draw, bag_count=random.randint(2, 4))
     else:
-        draw_pile = PILE_PAINTERS[(cycle_index + backdrop_index) % len(PILE_PAINTERS)]
+        draw_pile = PILE_PAINTERS[(backdrop_index - cycle_index) % len(PILE_PAINTERS)]
         draw_pile(draw, x=WIDTH // 2, bottom=SUBJECT_BOTTOM)
         _draw_scattered_litter(draw, random)
     output = BytesIO()

@@ -48,7 +48,7 @@ function computeCamera(
   return {
     bounds: computeBounds([position, ...outline]),
     padding: {
-      top: top + spacing.md,
+      top: top + spacing.lg,
       right: right + spacing.xxxl,
       bottom: bottom + spacing.xl,
       left: left + spacing.xxxl,

@@ -2,16 +2,19 @@ import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
-import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { selectRecording } from '../../recording/recordingSlice';
 import { getTrackDistanceM, MIN_ROUTE_DISTANCE_M } from '../../recording/track';
 import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../styles/tokens';
 import { formatDistance, formatFeet } from '../../utils/formatDistance';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Stack } from '../common/Stack';
-import { LocationPromptCard } from '../location/LocationPromptCard';
+import { RouteIllustration } from './RouteIllustration';
 
 /** The content of the Log screen's Route mode. */
 export function RouteModeCard(): ReactElement {
@@ -19,15 +22,19 @@ export function RouteModeCard(): ReactElement {
 
   return (
     <>
-      <LocationPromptCard
-        icon={Route}
-        title={recording ? 'You have a route going' : 'Trace your walk'}
-        message={
-          recording
-            ? `${formatDistance(getTrackDistanceM(recording.track))} so far. Save or discard it to start another.`
-            : 'Pick up litter as you go, and put every block you covered on the map.'
-        }
-      />
+      <Card padded={false}>
+        <RouteIllustration />
+        <Stack gap="none" style={styles.caption}>
+          <AppText variant="label">
+            {recording ? 'You have a route going' : 'Trace your walk'}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {recording
+              ? `${formatDistance(getTrackDistanceM(recording.track))} so far. Save or discard it to start another.`
+              : 'Put every block you clean on the map.'}
+          </AppText>
+        </Stack>
+      </Card>
       <Stack gap="xs">
         <ListRow
           icon={Footprints}
@@ -49,3 +56,7 @@ export function RouteModeCard(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

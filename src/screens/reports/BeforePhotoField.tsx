@@ -53,5 +53,5 @@ export function BeforePhotoField({
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  button: { position: 'absolute', right: spacing.sm, top: spacing.sm },
 });

@@ -5,8 +5,8 @@ import { buildFeatureCollection } from '../../components/map/mapGeometry';
 import type { MapOverlay } from '../../platform/mapTypes';
 import type { Theme } from '../../styles/theme';
 
-export const MIN_SHADE_OPACITY = 0.12;
-export const MAX_SHADE_OPACITY = 0.68;
+export const MIN_SHADE_OPACITY = 0.24;
+export const MAX_SHADE_OPACITY = 0.96;
 
 /** The square root keeps the differences among typical areas visible next to an outlier. */
 export function getShadeOpacity({ rank, bags }: RankedArea, maxBags: number): number {
