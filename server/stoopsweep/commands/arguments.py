@@ -10,7 +10,8 @@ from dateutil import parser as date_parser
 
 from stoopsweep.commands.execution import exit_with_error
 from stoopsweep.core.errors import InvalidInputError
-from stoopsweep.core.schemas import Bounds, collapse_whitespace
+from stoopsweep.core.schemas import Bounds
+from stoopsweep.core.typed_text import normalize_typed_text
 
 CampaignArgument = Annotated[str, typer.Argument(metavar="CAMPAIGN", help="Name or id of the campaign.")]
 PartnerArgument = Annotated[str, typer.Argument(metavar="PARTNER", help="Name or id of the partner.")]
@@ -31,7 +32,7 @@ def parse_date_time(
     """
     try:
         return _parse_date_time(
-            collapse_whitespace(text), now.astimezone(ZoneInfo(time_zone)), is_end
+            normalize_typed_text(text), now.astimezone(ZoneInfo(time_zone)), is_end
         ).astimezone(UTC)
     except (ValueError, OverflowError) as error:
         cause = "is not a date" if isinstance(error, date_parser.ParserError | OverflowError) else str(error)
@@ -46,9 +47,7 @@ def _parse_date_time(text: str, local_now: datetime, is_end: bool) -> datetime:
     for word, day_offset in DAY_OFFSETS.items():
         text = re.sub(word, str(local_now.date() + timedelta(day_offset)), text, flags=re.IGNORECASE)
     text = re.sub(r"\b(12 )?noon\b", "12pm", text, flags=re.IGNORECASE)
-    match = re.search(r"(?<![\w/.-])(\d\d?)([/. -])(\d\d?)\2\d", text)
-    if match and int(match[1]) != int(match[3]) and max(int(match[1]), int(match[3])) <= 12:
-        raise ValueError("has an ambiguous order of day and month")
+    _reject_ambiguous_date_time(text)
     # dateutil reads "UTC-5" as POSIX does, as five hours ahead.
     text = re.sub(r"(UTC|GMT) ?(?=[+-])", "", text, flags=re.IGNORECASE)
 
@@ -68,8 +67,19 @@ def _parse_date_time(text: str, local_now: datetime, is_end: bool) -> datetime:
     return value + timedelta(days=1) if is_end and not has_time else value
 
 
+def _reject_ambiguous_date_time(text: str) -> None:
+    match = re.search(r"(?<![\w/.-])(\d\d?)([/. -])(\d\d?)\2\d", text)
+    if match and int(match[1]) != int(match[3]) and max(int(match[1]), int(match[3])) <= 12:
+        raise ValueError("has an ambiguous order of day and month")
+    if re.search(r"(?<![\w/.-])(1[3-9]|[23]\d)([/.-])\d\d?\2\d\d?(?!\d)", text):
+        raise ValueError("has an ambiguous order of day and year")
+    # dateutil reads the end of a range as a UTC offset. No time zone is 13 or more hours behind UTC.
+    if re.search(r"- ?\d\d?(:\d\d)? ?[ap]\.?m|:\d\d ?- ?(1[3-9]|2\d):", text, flags=re.IGNORECASE):
+        raise ValueError("has a range of times")
+
+
 def parse_bounds(text: str) -> Bounds:
-    numbers = re.split(r"[\s,;]+", text.replace("\u2212", "-").strip(" []()"))
+    numbers = re.split(r"[\s,;]+", normalize_typed_text(text).strip(" []()"))
     error = InvalidInputError(
         f"--bounds '{text}' must be WEST,SOUTH,EAST,NORTH in degrees, such as -87.94,41.64,-87.52,42.02",
         field="bounds",
@@ -85,7 +95,7 @@ def parse_bounds(text: str) -> Bounds:
 
 def parse_location(text: str) -> tuple[float, float]:
     """Parse a latitude and a longitude as map applications copy them, signed or with compass letters."""
-    match = LOCATION_PATTERN.fullmatch(text.replace("\u2212", "-").strip(" []()").upper())
+    match = LOCATION_PATTERN.fullmatch(normalize_typed_text(text).strip(" []()").upper())
     if match is None:
         raise InvalidInputError(
             f"--location '{text}' must be LAT,LNG in decimal degrees, such as 40.6727,-73.9833",
@@ -96,6 +106,7 @@ def parse_location(text: str) -> tuple[float, float]:
 
 
 def parse_whole_number(text: str, *, name: str) -> int:
-    if not WHOLE_NUMBER_PATTERN.fullmatch(text.strip()):
+    text = normalize_typed_text(text)
+    if not WHOLE_NUMBER_PATTERN.fullmatch(text):
         exit_with_error(f"{name} '{text}' must be a whole number, such as 50 or 2,500")
     return int(re.sub(r"\D", "", text))

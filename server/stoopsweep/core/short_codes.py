@@ -3,6 +3,8 @@
 import re
 import secrets
 
+from stoopsweep.core.typed_text import normalize_typed_text
+
 # Omits the look-alike characters 0, O, 1, I and L.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
@@ -13,4 +15,4 @@ def generate_short_code(length: int) -> str:
 
 def normalize_short_code(code: str) -> str:
     """Remove whitespace, hyphens and dashes, and convert to upper case."""
-    return re.sub(r"[\s\-\u2010-\u2015]", "", code).upper()
+    return re.sub(r"[ -]", "", normalize_typed_text(code)).upper()

@@ -7,6 +7,7 @@ from email_validator import EmailNotValidError, validate_email
 
 from stoopsweep.core.error_codes import ErrorCode
 from stoopsweep.core.errors import InvalidInputError
+from stoopsweep.core.typed_text import normalize_typed_text
 
 DEFAULT_PHONE_REGION = "US"
 EMAIL_PATTERN = re.compile(r"\S+@\S+\.\w{2,}")
@@ -18,6 +19,7 @@ def is_email(identifier: str) -> bool:
 
 def normalize_identifier(identifier: str) -> str:
     """Return a lower-case e-mail address or an E.164 number."""
+    identifier = re.sub(r"^(mailto|tel):", "", normalize_typed_text(identifier), flags=re.IGNORECASE)
     if is_email(identifier) or any(character.isalpha() for character in identifier):
         return _normalize_email(identifier)
     return _normalize_phone_number(identifier)
@@ -30,7 +32,7 @@ def contains_identifier(text: str) -> bool:
 
 def _normalize_email(email: str) -> str:
     try:
-        return validate_email(email.strip(), check_deliverability=False).normalized.lower()
+        return validate_email(email, check_deliverability=False, allow_display_name=True).normalized.lower()
     except EmailNotValidError as error:
         raise InvalidInputError(str(error), field="identifier", code=ErrorCode.INVALID_EMAIL) from error
 

@@ -15,7 +15,25 @@ async def test_email_is_trimmed_and_lower_cased(anonymous_client, email_sender):
     assert email_sender.messages[0].recipient == "ada@example.org"
 
 
-@pytest.mark.parametrize("phone_number", ["(718) 555-0142", "718.555.0142", "1 718 555 0142", "+17185550142"])
+@pytest.mark.parametrize(
+    "identifier",
+    [
+        "o\u2019neil@example.org",
+        "\uff4f'neil\uff20example.org",
+        "\u202ao'neil@example.org\u202c",
+        "mailto:o'neil@example.org",
+        "Ada O'Neil <o'neil@example.org>",
+    ],
+)
+async def test_pasted_email_is_normalized(anonymous_client, email_sender, identifier):
+    await request_code(anonymous_client, email_sender, identifier)
+
+    assert email_sender.messages[0].recipient == "o'neil@example.org"
+
+
+@pytest.mark.parametrize(
+    "phone_number", ["(718) 555-0142", "718.555.0142", "1 718 555 0142", "+17185550142", "tel:+17185550142"]
+)
 async def test_phone_number_is_normalized_to_e164(anonymous_client, sms_sender, phone_number):
     await request_code(anonymous_client, sms_sender, phone_number)
 

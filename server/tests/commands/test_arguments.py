@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from stoopsweep.campaigns.administration import parse_time_zone
-from stoopsweep.commands.arguments import parse_bounds, parse_date_time
+from stoopsweep.commands.arguments import parse_bounds, parse_date_time, parse_location, parse_whole_number
 from stoopsweep.core.errors import InvalidInputError
 
 # May 31, 22:00 in New York.
@@ -56,6 +56,9 @@ def test_parse_date_time_extends_end_date_across_daylight_saving_change():
     ("text", "expected_cause"),
     [
         ("01/02/2027", "has an ambiguous order of day and month"),
+        ("27-06-15", "has an ambiguous order of day and year"),
+        ("June 1 2027 9am-5pm", "has a range of times"),
+        ("2027-06-01 09:00-17:00", "has a range of times"),
         ("June 1", "lacks a year, month or day"),
         ("2027-02-30", "is not a date"),
         ("2027-13-01", "is not a date"),
@@ -69,7 +72,9 @@ def test_parse_date_time_names_cause_of_refusal(text, expected_cause):
         parse_to_utc_text(text)
 
 
-@pytest.mark.parametrize("text", ["-88,41.5,-87.5,42", "[-88, 41.5, -87.5, 42]", "\u221288 41.5; -87.5 42 "])
+@pytest.mark.parametrize(
+    "text", ["-88,41.5,-87.5,42", "[-88, 41.5, -87.5, 42]", "\u221288 41.5; -87.5 42\r\n"]
+)
 def test_parse_bounds_accepts_common_separators(text):
     assert parse_bounds(text).model_dump() == {"west": -88, "south": 41.5, "east": -87.5, "north": 42}
 
@@ -89,3 +94,15 @@ def test_parse_time_zone_returns_iana_name(text):
 def test_parse_time_zone_refuses_other_names(text):
     with pytest.raises(InvalidInputError, match="must be an IANA name"):
         parse_time_zone(text)
+
+
+@pytest.mark.parametrize(
+    "text", ["40.6727, -73.9833\r\n", "40.6727, \u201373.9833", "40.6727°\u00a0N, 73.9833°\u00a0W"]
+)
+def test_parse_location_accepts_pasted_text(text):
+    assert parse_location(text) == (40.6727, -73.9833)
+
+
+@pytest.mark.parametrize("text", ["2,500\r\n", "2\u00a0500", "2\u202f500"])
+def test_parse_whole_number_accepts_pasted_text(text):
+    assert parse_whole_number(text, name="threshold") == 2500
