@@ -1,7 +1,9 @@
 """Attendance as CSV: one row per check-in, with its volunteer hours."""
 
+import calendar
 import csv
 import io
+import re
 from collections.abc import Iterable, Sequence
 from datetime import datetime, time, timedelta
 from decimal import Decimal
@@ -45,6 +47,9 @@ DELETED_ACCOUNT_NAME = "Deleted account"
 
 # A spreadsheet evaluates a cell that starts with one of these, or with its full-width form.
 FORMULA_PREFIXES = tuple("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
+MONTH_NAMES = "|".join({*calendar.month_name[1:], *calendar.month_abbr[1:], "Sept"})
+# A spreadsheet converts such a cell to a boolean, a number or a date, even in quotes: "007" becomes 7.
+CONVERTIBLE_TEXT_PATTERN = re.compile(rf"true|false|(?=.*\d)([\d .,:/%$()e+-]|{MONTH_NAMES})+", re.IGNORECASE)
 
 
 async def export_event_attendance(context: Context, *, view: EventView) -> bytes:
@@ -74,6 +79,10 @@ def escape_formula(text: str) -> str:
     return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
 
 
+def _escape_text(text: str) -> str:
+    return f"'{text}" if CONVERTIBLE_TEXT_PATTERN.fullmatch(text) else escape_formula(text)
+
+
 async def _export_attendance(
     context: Context, condition: ColumnElement[bool], *, time_zone: ZoneInfo
 ) -> bytes:
@@ -93,7 +102,7 @@ async def _export_attendance(
     return _encode_csv(
         (
             *event_cells[row.event_id],
-            escape_formula(_get_attendee_name(row.User)),
+            _escape_text(_get_attendee_name(row.User)),
             round(events_by_id[row.event_id].duration_hours, 2),
             f"{row.checked_in_at.astimezone(time_zone):%Y-%m-%d %H:%M}",
             METHOD_LABELS[row.check_in_method],
@@ -107,7 +116,7 @@ async def _export_attendance(
 
 def _format_event_cells(event: Event, time_zone: ZoneInfo) -> tuple[str, str, str, str]:
     start, end = event.starts_at.astimezone(time_zone), event.ends_at.astimezone(time_zone)
-    return f"{start:%Y-%m-%d}", escape_formula(event.title), f"{start:%H:%M}", f"{end:%H:%M}"
+    return f"{start:%Y-%m-%d}", _escape_text(event.title), f"{start:%H:%M}", f"{end:%H:%M}"
 
 
 async def _sum_logged_amounts(

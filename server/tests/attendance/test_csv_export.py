@@ -78,6 +78,12 @@ async def test_export_starts_with_byte_order_mark(host_client, live_event):
         ("+Max", "'+Max"),
         ("-Max-", "'-Max-"),
         ("@max", "'@max"),
+        ("007", "'007"),
+        ("1E5", "'1E5"),
+        ("May 5", "'May 5"),
+        ("True", "'True"),
+        ("May", "May"),
+        ("5th Ave Ed", "5th Ave Ed"),
     ],
 )
 async def test_name_stays_text(create_client, host_client, live_event, display_name, expected_cell):

@@ -43,5 +43,29 @@ async def test_calendar_file_marks_cancelled_event(host_client, scheduled_event)
     assert (await fetch_calendar_event(host_client, scheduled_event.id))["status"] == "CANCELLED"
 
 
+async def test_summary_states_cancellation(host_client, scheduled_event):
+    await post_cancellation(host_client, scheduled_event.id)
+
+    component = await fetch_calendar_event(host_client, scheduled_event.id)
+
+    assert component["summary"] == "Cancelled: Washington Park sweep"
+
+
+async def test_backslash_in_title_is_not_a_line_break(host_client, scheduled_event):
+    await put_event(host_client, scheduled_event.id, title="Park\\North")
+
+    component = await fetch_calendar_event(host_client, scheduled_event.id)
+
+    assert component["summary"] == "Park\\\u2060North"
+
+
+async def test_description_has_no_control_characters(host_client, scheduled_event):
+    await put_event(host_client, scheduled_event.id, description="Gloves\vBags\a")
+
+    component = await fetch_calendar_event(host_client, scheduled_event.id)
+
+    assert component["description"].startswith("Gloves\nBags\n\nHosted by")
+
+
 async def test_calendar_location_falls_back_to_coordinates(client, scheduled_event):
     assert (await fetch_calendar_event(client, scheduled_event.id))["location"] == "40.67270, -73.98330"
