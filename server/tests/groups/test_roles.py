@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.contributions.factories import log_contribution
 from tests.groups.steps import answer_request, get_group, join_group, leave_group, remove_member, set_role
 from tests.notifications.steps import list_notification_titles
 from tests.support.database import update_row
@@ -26,6 +27,14 @@ async def test_leaving_twice_lowers_the_member_count_once(member, open_group):
 
     group = await get_group(member, open_group)
     assert (group["myRole"], group["memberCount"]) == (None, 1)
+
+
+async def test_leaving_keeps_the_group_totals(member, campaign, open_group):
+    await log_contribution(member, campaign, bags=3, groupId=open_group.id)
+
+    (await leave_group(member, open_group)).raise_for_status()
+
+    assert (await get_group(member, open_group))["totalBags"] == 3
 
 
 async def test_member_who_left_rejoins_without_approval(member, open_group):
