@@ -31,9 +31,10 @@ export function useNotificationTopics(): NotificationTopics {
     }));
 
   async function setTopicEnabled({ kinds }: NotificationTopic, isEnabled: boolean): Promise<void> {
+    const topicKinds = new Set<string>(kinds);
     const patch = dispatch(
       generatedApi.util.updateQueryData('getNotificationPreferences', undefined, (draft) => {
-        const otherKinds = draft.mutedKinds.filter((kind) => !kinds.includes(kind));
+        const otherKinds = draft.mutedKinds.filter((kind) => !topicKinds.has(kind));
         draft.mutedKinds = isEnabled ? otherKinds : [...otherKinds, ...kinds];
       }),
     );
