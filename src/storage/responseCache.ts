@@ -37,6 +37,7 @@ const PERSISTED_ENDPOINTS: QueryName[] = [
   // Contributions
   'getContribution',
   'listMyContributions',
+  'getDailyPoints',
   // Reports
   'getReport',
   'listMyClaims',

@@ -5,7 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from stoopsweep.auth.dependencies import CurrentUser
-from stoopsweep.contributions import reads, service
+from stoopsweep.campaigns.dependencies import QueriedCampaign
+from stoopsweep.contributions import daily_points, reads, service
 from stoopsweep.contributions.models import Contribution
 from stoopsweep.contributions.routes.schemas import RouteRead
 from stoopsweep.contributions.routes.service import get_route_read
@@ -14,6 +15,7 @@ from stoopsweep.contributions.schemas import (
     ContributionPage,
     ContributionRead,
     ContributionUpdate,
+    DailyPoints,
 )
 from stoopsweep.core.context import RequestContext
 from stoopsweep.core.pagination import PageQuery
@@ -68,3 +70,11 @@ async def list_my_contributions(
     if campaign_id is not None:
         statement = statement.where(Contribution.campaign_id == campaign_id)
     return await reads.fetch_contribution_page(context, statement, page=page)
+
+
+@router.get("/me/daily-points")
+async def get_daily_points(
+    context: RequestContext, user: CurrentUser, campaign: QueriedCampaign
+) -> DailyPoints:
+    """Return what the app needs to apply the daily cap to its points preview."""
+    return await daily_points.get_daily_points(context, user_id=user.id, campaign=campaign)

@@ -118,3 +118,11 @@ class ContributionRead(LocatedRead):
 
 class ContributionPage(Page[ContributionRead]):
     pass
+
+
+class DailyPoints(ApiModel):
+    """The current day, and the user's contributions that count against its cap."""
+
+    starts_at: datetime
+    ends_at: datetime
+    points_by_contribution_id: dict[UUID, int]

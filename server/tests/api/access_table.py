@@ -106,6 +106,7 @@ ACCESS_TABLE = {
     "GET /me/checkin": allow_users(200),
     "GET /me/claims": allow_users(200),
     "GET /me/contributions": allow_users(200),
+    "GET /me/daily-points": allow_users(200),
     "GET /me/events": allow_users(200),
     "GET /me/groups": allow_users(200),
     "GET /me/points": allow_users(200),

@@ -1024,6 +1024,18 @@ const injectedRtkApi = api
         }),
         providesTags: ["contributions"],
       }),
+      getDailyPoints: build.query<
+        GetDailyPointsApiResponse,
+        GetDailyPointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/daily-points`,
+          params: {
+            campaignId: queryArg.campaignId,
+          },
+        }),
+        providesTags: ["contributions"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1582,6 +1594,11 @@ export type ListMyContributionsApiArg = {
   campaignId?: string | null;
   cursor?: string | null;
   limit?: number;
+};
+export type GetDailyPointsApiResponse =
+  /** status 200 Successful Response */ DailyPoints;
+export type GetDailyPointsApiArg = {
+  campaignId: string;
 };
 export type LocationShare = "off" | "logging" | "nearby";
 export type UserRead = {
@@ -2557,6 +2574,13 @@ export type RouteRead = {
   /** Whether both ends are cut off, as for everyone but the author. */
   isTrimmed: boolean;
 };
+export type DailyPoints = {
+  startsAt: string;
+  endsAt: string;
+  pointsByContributionId: {
+    [key: string]: number;
+  };
+};
 export const {
   useGetMeQuery,
   useLazyGetMeQuery,
@@ -2712,4 +2736,6 @@ export const {
   useLazyGetRouteQuery,
   useListMyContributionsQuery,
   useLazyListMyContributionsQuery,
+  useGetDailyPointsQuery,
+  useLazyGetDailyPointsQuery,
 } = injectedRtkApi;

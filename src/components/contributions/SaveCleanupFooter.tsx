@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { usePointsToday } from '../../hooks/usePointsToday';
+import { sumOtherPoints } from '../../utils/dailyPoints';
 import { formatCount } from '../../utils/formatNumber';
 import { previewPoints } from '../../utils/points';
 import { SaveFooter } from '../offline/SaveFooter';
@@ -14,8 +16,8 @@ import { describePointsCap } from './pointsText';
 interface SaveCleanupFooterProps {
   values: CleanupValues;
   origin?: CleanupOrigin;
-  /** Shows the points as the cleanup's new total, not as a gain. */
-  isAlreadyAwarded?: boolean;
+  /** Set when editing an awarded cleanup, whose points are then a new total, not a gain. */
+  contributionId?: string;
   /** A rejection is shown above the button. */
   onSave: (input: CleanupInput) => Promise<void>;
 }
@@ -24,12 +26,13 @@ interface SaveCleanupFooterProps {
 export function SaveCleanupFooter({
   values,
   origin = {},
-  isAlreadyAwarded = false,
+  contributionId,
   onSave,
 }: SaveCleanupFooterProps): ReactElement {
   const { input, error } = validateCleanup(values, origin);
-  const preview = input && previewPoints({ ...origin, ...input });
-  const sign = isAlreadyAwarded ? '' : '+';
+  const pointsEarnedToday = sumOtherPoints(usePointsToday(), contributionId);
+  const preview = input && previewPoints({ ...origin, ...input, pointsEarnedToday });
+  const sign = contributionId ? '' : '+';
 
   return (
     <SaveFooter

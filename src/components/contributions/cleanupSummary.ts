@@ -1,8 +1,9 @@
 import type { ContributionRead, PointsCap } from '../../api/generated/endpoints';
 import type { ContributionItem } from '../../offline/queueItem';
-import { joinByline } from '../../utils/joinByline';
+import { sumOtherPoints, type PointsById } from '../../utils/dailyPoints';
 import { formatLocatedTitle } from '../../utils/formatLocatedTitle';
 import { formatRelativeTime } from '../../utils/formatTime';
+import { joinByline } from '../../utils/joinByline';
 import { previewPoints } from '../../utils/points';
 import type { CleanupInput, CleanupOrigin } from './cleanupValues';
 
@@ -52,9 +53,13 @@ export function summarizeContribution(contribution: ContributionRead): CleanupSu
   };
 }
 
-export function summarizeQueueItem(item: ContributionItem): CleanupSummary {
+export function summarizeQueueItem(
+  item: ContributionItem,
+  pointsToday: PointsById,
+): CleanupSummary {
   const isReportCleanup = item.reportId !== undefined;
-  const { points, cap } = previewPoints({ ...item, isReportCleanup });
+  const pointsEarnedToday = sumOtherPoints(pointsToday, item.id);
+  const { points, cap } = previewPoints({ ...item, isReportCleanup, pointsEarnedToday });
   return {
     ...item,
     isReportCleanup,

@@ -64,7 +64,7 @@ function EditCleanupForm({ cleanup }: { cleanup: LoadedCleanup }): ReactElement 
         <SaveCleanupFooter
           values={values}
           origin={summary}
-          isAlreadyAwarded={contribution !== null}
+          contributionId={contribution?.id}
           onSave={saveCleanup}
         />
       }

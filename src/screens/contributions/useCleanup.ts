@@ -8,6 +8,7 @@ import {
   type CleanupSummary,
 } from '../../components/contributions/cleanupSummary';
 import { useLiveMessages } from '../../hooks/useLiveMessages';
+import { usePointsToday } from '../../hooks/usePointsToday';
 import type { ContributionItem } from '../../offline/queueItem';
 import { selectQueueItem } from '../../offline/queueSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -22,6 +23,7 @@ export type UnloadedCleanup =
 /** Reads a cleanup from the queue until the server has acknowledged it, and then from the API. */
 export function useCleanup(contributionId: string): LoadedCleanup | UnloadedCleanup {
   const item = useAppSelector((state) => selectQueueItem(state, contributionId));
+  const pointsToday = usePointsToday();
   const {
     currentData: contribution,
     error,
@@ -34,7 +36,7 @@ export function useCleanup(contributionId: string): LoadedCleanup | UnloadedClea
   });
 
   if (item?.kind === 'contribution') {
-    return { status: 'queued', summary: summarizeQueueItem(item), item };
+    return { status: 'queued', summary: summarizeQueueItem(item, pointsToday), item };
   }
   if (getErrorCode(error) === 'not_found') return { status: 'removed' };
   if (contribution) {

@@ -11,11 +11,13 @@ import { FigureRow } from '../../components/common/FigureRow';
 import { Row } from '../../components/common/Row';
 import { parsePounds, type AmountValues } from '../../components/contributions/amountValues';
 import { useNow } from '../../hooks/useNow';
+import { usePointsToday } from '../../hooks/usePointsToday';
 import { getElapsedMs, type Recording } from '../../recording/recording';
 import { getTrackDistanceM, isTrackFull } from '../../recording/track';
 import { useRecordingControls } from '../../recording/useRecordingControls';
 import { radii, spacing } from '../../styles/tokens';
 import { useIsLargeText } from '../../styles/useIsLargeText';
+import { sumOtherPoints } from '../../utils/dailyPoints';
 import { formatMiles } from '../../utils/formatDistance';
 import { formatNumber, pluralizeNoun } from '../../utils/formatNumber';
 import { formatTimer } from '../../utils/formatTime';
@@ -39,7 +41,9 @@ export function RecordingCard({
   const toggleIcon = isRecording ? Pause : Play;
   const distanceM = getTrackDistanceM(track);
   const miles = formatMiles(distanceM);
-  const { points } = previewPoints({ bags, pounds: parsePounds(poundsText).pounds, distanceM });
+  const { pounds } = parsePounds(poundsText);
+  const pointsEarnedToday = sumOtherPoints(usePointsToday());
+  const { points } = previewPoints({ bags, pounds, distanceM, pointsEarnedToday });
   const figures = [
     { value: formatTimer(elapsedMs / 1000), label: 'time' },
     { value: formatNumber(bags), label: pluralizeNoun(bags, 'bag') },
