@@ -11,9 +11,13 @@
   --text: #111827;
   --muted: #5a6769;
   --accent: #007474;
-  --sky: #c9f4ee;
   --surface: #f4f7f7;
   --error: #c2203c;
+  --sky: #c9f4ee;
+  --sun: #ffd666;
+  --cloud: #ffffff;
+  --window: #fff8e7;
+  --pavement: #e6edec;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -22,9 +26,13 @@
     --text: #f5f8f8;
     --muted: #a3b0b3;
     --accent: #5fe8da;
-    --sky: #123634;
     --surface: #1a2023;
     --error: #ff8a9b;
+    --sky: #0e2c33;
+    --sun: #f6edc9;
+    --cloud: #1d4c54;
+    --window: #1b3339;
+    --pavement: #222c30;
   }
 }
 
