@@ -68,7 +68,7 @@ export const darkTheme: Theme = {
     elevated: '#232A2E',
     text: '#F5F8F8',
     muted: '#A3B0B3',
-    border: '#2B3337',
+    border: '#343E42',
     skeleton: '#384348',
     accent: '#1FC4B8',
     scrim: 'rgba(0, 0, 0, 0.65)',

@@ -37,9 +37,13 @@ div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
-/* react-native-web ignores `textBreakStrategy`, which `AppText` sets on these. */
-[role='heading'],
-[dir='auto'][style*='text-align: center']:not(input) {
+/* react-native-web ignores the line break strategies that `AppText` sets. */
+div[dir='auto'] {
+  text-wrap-style: pretty;
+}
+
+[dir='auto'][role='heading'],
+div[dir='auto']:is([style*='text-align: center'], [style*='text-align: right']) {
   text-wrap-style: balance;
 }
 

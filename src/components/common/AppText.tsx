@@ -11,12 +11,7 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** Keeps a single word from ending up alone on the last line. */
-const BALANCED_LINE_BREAKS: TextProps = {
-  textBreakStrategy: 'balanced',
-  lineBreakStrategyIOS: 'push-out',
-};
-
+/** The line break strategies avoid a single word on the last line. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -25,16 +20,17 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
-  const isBalanced = textProps.role === 'heading' || align === 'center';
+  const isBalanced = textProps.role === 'heading' || align === 'center' || align === 'right';
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales[variant]}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isBalanced ? 'balanced' : 'highQuality'}
       style={[
         styles[variant],
         { color: getForegroundColor(theme, color), textAlign: align },
         style,
       ]}
-      {...(isBalanced && BALANCED_LINE_BREAKS)}
       {...textProps}
     />
   );

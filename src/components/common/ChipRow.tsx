@@ -31,7 +31,7 @@ export function ChipRow<Value extends OptionValue>({
       aria-label={ariaLabel}
       gap={compact ? 'xs' : 'sm'}
       wrap={wrap}
-      style={wrap ? styles.wrapped : styles.scrolled}
+      style={[wrap ? styles.wrapped : styles.scrolled, justified && styles.justified]}
     >
       {options.map((option) => (
         <Chip
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
   scrollContent: { flexGrow: 1 },
   scrolled: { flexGrow: 1, paddingHorizontal: spacing.screen },
+  justified: { gap: 6 },
   wrapped: { flexShrink: 1, rowGap: 0 },
 });

@@ -25,14 +25,14 @@ interface FigureRowProps {
 export function FigureRow({ figures, plain }: FigureRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const row = (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       {figures.map(({ value, label }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={[styles.figure, isLargeText && styles.wideFigure]}
+          style={isLargeText ? styles.inlineFigure : styles.figure}
         >
           <AppText variant="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -44,11 +44,18 @@ export function FigureRow({ figures, plain }: FigureRowProps): ReactElement {
       ))}
     </View>
   );
-  return plain ? row : <Card>{row}</Card>;
+  return plain ? row : <Card style={!isLargeText && styles.card}>{row}</Card>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  card: { paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.xs },
   figure: { flexGrow: 1, flexBasis: 0 },
-  wideFigure: { flexBasis: '50%' },
+  inlineFigure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
 });

@@ -22,6 +22,7 @@ interface OptionCardProps {
 
 function OptionCard({ option, isSelected, isTile, onPress }: OptionCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const fieldStyle = useFieldStyle({ isFocused: isSelected, isInvalid: false });
   const iconColor = isSelected ? 'contribution' : 'muted';
   const align = isTile ? 'center' : undefined;
@@ -40,7 +41,7 @@ function OptionCard({ option, isSelected, isTile, onPress }: OptionCardProps): R
         option.disabled && styles.disabled,
       ]}
     >
-      {option.icon && <Icon icon={option.icon} size={22} color={iconColor} />}
+      {option.icon && !isLargeText && <Icon icon={option.icon} size={22} color={iconColor} />}
       <Stack gap="none" grow={!isTile} style={isTile && styles.tileText}>
         <AppText variant="label" align={align}>
           {option.label}

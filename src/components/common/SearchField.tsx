@@ -34,6 +34,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       placeholder={label}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.5}
       enterKeyHint="search"
       trailing={value !== '' && clearButton}
       {...props}

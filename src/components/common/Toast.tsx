@@ -26,14 +26,10 @@ export interface ToastContent {
   variant?: keyof typeof ICONS;
 }
 
-/**
- * Appears below the header, and lets touches pass through. The `points` variant follows a save and
- * stays at the top, clear of the pin on the cleanup's map.
- */
+/** Appears below the screen's header, and lets touches pass through. */
 export function Toast({ title, message, variant = 'plain' }: ToastContent): ReactElement {
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
-  const top = topInset + (variant === 'points' ? spacing.xs : sizes.header);
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -46,7 +42,7 @@ export function Toast({ title, message, variant = 'plain' }: ToastContent): Reac
   }, [progress]);
 
   const toast = (
-    <View style={[styles.container, { top }]}>
+    <View style={[styles.container, { top: topInset + sizes.header }]}>
       <Animated.View style={entranceStyle}>
         <Row role="status" style={styles.toast}>
           <View style={[styles.icon, styles[variant]]}>

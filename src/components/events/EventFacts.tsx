@@ -36,7 +36,7 @@ export function EventFacts({ event, now }: { event: EventRead; now: number }): R
   const { isDownloading, shareCalendarFile } = useEventFiles();
   const hasActions = !isFinished(getEventPhase(event, now));
   const repeatLabel =
-    event.repeatRule && `Repeats ${event.repeatRule === 'weekly' ? 'weekly' : 'monthly'}`;
+    event.repeatRule && `Repeats\u00A0${event.repeatRule === 'weekly' ? 'weekly' : 'monthly'}`;
   const distanceLabel =
     hasActions && position && describeDistance(getDistanceMeters(position, event));
 

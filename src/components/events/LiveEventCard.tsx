@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import type { EventListItem } from '../../utils/eventList';
 import { formatTimeOfDay } from '../../utils/eventTime';
 import { joinDetails } from '../../utils/formatAmount';
@@ -22,6 +23,7 @@ import { UserAvatarStack } from './UserAvatars';
 
 export function LiveEventCard({ event, phase, distanceM }: EventListItem): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { event: details } = useEvent(event.id);
   const [isCheckInVisible, setIsCheckInVisible] = useState(false);
   const currentEvent = details ?? event;
@@ -44,7 +46,7 @@ export function LiveEventCard({ event, phase, distanceM }: EventListItem): React
         style={styles.map}
       />
       <AppPressable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
-        <View style={styles.badges}>
+        <View style={[styles.badges, isLargeText ? styles.badgesBelowMap : styles.badgesOverMap]}>
           <PhaseBadge phase={phase} />
           <RsvpBadge compact event={currentEvent} phase={phase} />
         </View>
@@ -87,14 +89,9 @@ const MAP_HEIGHT = 108;
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', top: 0, left: 0, right: 0, height: MAP_HEIGHT },
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    height: MAP_HEIGHT,
-    padding: spacing.md,
-  },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
+  badgesOverMap: { justifyContent: 'space-between', height: MAP_HEIGHT, padding: spacing.sm },
+  badgesBelowMap: { paddingTop: MAP_HEIGHT + spacing.md, paddingHorizontal: spacing.lg },
   text: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   title: { fontSize: 17 },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },

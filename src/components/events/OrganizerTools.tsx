@@ -9,6 +9,7 @@ import type { EventRead } from '../../api/generated/endpoints';
 import { useEventFiles } from '../../hooks/events/useEventFiles';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { type EventPhase, isFinished } from '../../utils/eventTime';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -22,8 +23,9 @@ interface ToolButtonProps {
 }
 
 function ToolButton({ label, icon, onPress }: ToolButtonProps): ReactElement {
+  const style = useIsLargeText() ? styles.fullWidthButton : styles.tileButton;
   return (
-    <Card tone="event" aria-label={label} onPress={onPress} style={styles.button}>
+    <Card tone="event" aria-label={label} onPress={onPress} style={style}>
       <Icon icon={icon} color="event" />
       <AppText variant="captionStrong" color="event" align="center">
         {label}
@@ -44,7 +46,7 @@ export function OrganizerTools({
   const params = { eventId: event.id };
 
   return (
-    <Row role="toolbar" aria-label="Organizer tools" gap="sm" align="stretch">
+    <Row role="toolbar" aria-label="Organizer tools" gap="sm" align="stretch" wrap>
       {!isFinished(phase) && (
         <ToolButton
           label="Join code"
@@ -72,5 +74,12 @@ export function OrganizerTools({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', gap: 2, padding: spacing.sm, paddingTop: 10 },
+  fullWidthButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '100%',
+    paddingVertical: spacing.sm,
+  },
+  tileButton: { flex: 1, alignItems: 'center', gap: 2, padding: spacing.sm, paddingTop: 10 },
 });

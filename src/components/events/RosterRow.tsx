@@ -44,7 +44,7 @@ export const RosterRow = memo(function RosterRow({
   const { user, guestCount, checkedInAt } = entry;
   const action = checkedInAt ? (
     <IconButton
-      variant="primary"
+      variant="tinted"
       icon={Check}
       aria-label={`Undo check-in of ${user.displayName}`}
       onPress={() => onUndo(entry)}

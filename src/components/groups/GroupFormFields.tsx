@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import type { GroupRead, GroupType } from '../../api/generated/endpoints';
 import { zGroupType } from '../../api/generated/zod';
 import { radii } from '../../styles/tokens';
-import { useIsNarrowScreen } from '../../styles/useIsNarrowScreen';
 import { AreaPickerSheet } from '../areas/AreaPickerSheet';
 import { ChipRow } from '../common/ChipRow';
 import { FieldRow } from '../common/FieldRow';
@@ -48,7 +47,6 @@ interface GroupFormFieldsProps {
 }
 
 export function GroupFormFields({ control, group }: GroupFormFieldsProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
   const [isAreaPickerVisible, setIsAreaPickerVisible] = useState(false);
   const [hasChosenAccess, setHasChosenAccess] = useState(group !== undefined);
   const {
@@ -78,7 +76,7 @@ export function GroupFormFields({ control, group }: GroupFormFieldsProps): React
     <>
       <GroupBanner type={type.value} style={styles.banner} />
       <ChipRow
-        compact={isNarrowScreen}
+        justified
         aria-label="Type of group"
         options={TYPE_OPTIONS}
         value={type.value}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { GroupSummary } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import { joinDetails } from '../../utils/formatAmount';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
@@ -13,11 +14,12 @@ import { MembershipBadge } from './MembershipBadge';
 
 export function GroupRow({ group }: { group: GroupSummary }): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { label, icon, tone } = GROUP_TYPES[group.type];
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} size={54} />}
+      leading={!isLargeText && <IconTile icon={icon} tone={tone} size={54} />}
       title={group.name}
       subtitle={joinDetails([label, group.homeArea.name])}
       subtitleLines={1}

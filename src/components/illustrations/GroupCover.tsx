@@ -6,8 +6,6 @@ import { useIllustrationPalette } from './palette';
 import { Scene } from './Scene';
 import { Broom, Person, TrashBag, Tree } from './shapes';
 
-/** Between the group page's back button and its actions. */
-const SUN_X = 166;
 const SCHOOL_WINDOW_OFFSETS = [84, 112, 140, 244, 272, 300];
 
 function Block(): ReactElement {
@@ -35,8 +33,8 @@ function School(): ReactElement {
           <ArchedWindow key={`${x},${y}`} x={x} y={y} hue="brick" />
         )),
       )}
-      <Path d="M200-128V-160" stroke={palette.trunk} strokeWidth={2} />
-      <Path d="M201-160 224-152 201-144z" fill={palette.violet.base} />
+      <Path d="M200-128V-152" stroke={palette.trunk} strokeWidth={2} />
+      <Path d="M201-152 221-145 201-138z" fill={palette.violet.base} />
       <Path d="M166 0V-104L200-128 234-104V0z" fill={palette.sand.base} />
       <Path
         d="M162-101 200-128 238-101"
@@ -116,7 +114,7 @@ const SUBJECTS = { block: Block, school: School, org: Storefront, other: Park };
 export function GroupCover({ type }: { type: keyof typeof SUBJECTS }): ReactElement {
   const Subject = SUBJECTS[type];
   return (
-    <Scene ground={type === 'other' ? 'grass' : 'pavement'} sunHeight={150} sunX={SUN_X}>
+    <Scene ground={type === 'other' ? 'grass' : 'pavement'} sunHeight={126} skyLayout="inset">
       <Subject />
     </Scene>
   );

@@ -10,11 +10,17 @@ const SCENE_WIDTH = 400;
 const SKY_HEIGHT = 400;
 const GROUND_HEIGHT = 44;
 
+const SKY_LAYOUTS = {
+  wide: { sunX: 292, highCloudX: 112, highCloudOffset: -8, lowCloudX: 326 },
+  /** Leaves both top corners free for a screen's toolbar buttons. */
+  inset: { sunX: 134, highCloudX: 246, highCloudOffset: 8, lowCloudX: 170 },
+};
+
 interface SceneProps {
   ground?: 'pavement' | 'grass';
   /** The height of the sun above the ground line. Clouds and stars are placed relative to it. */
   sunHeight: number;
-  sunX?: number;
+  skyLayout?: keyof typeof SKY_LAYOUTS;
   children: ReactNode;
 }
 
@@ -25,11 +31,12 @@ interface SceneProps {
 export function Scene({
   ground = 'pavement',
   sunHeight,
-  sunX = 292,
+  skyLayout = 'wide',
   children,
 }: SceneProps): ReactElement {
   const palette = useIllustrationPalette();
   const isNight = useTheme().scheme === 'dark';
+  const { sunX, highCloudX, highCloudOffset, lowCloudX } = SKY_LAYOUTS[skyLayout];
 
   return (
     <View aria-hidden style={styles.scene}>
@@ -43,8 +50,8 @@ export function Scene({
         <Rect y={-SKY_HEIGHT} width={SCENE_WIDTH} height={SKY_HEIGHT + 1} fill={palette.sky} />
         <Circle cx={sunX} cy={-sunHeight} r={25} fill={palette.sun} />
         {isNight && <Circle cx={sunX + 12} cy={-sunHeight - 8} r={21} fill={palette.sky} />}
-        <Cloud x={112} y={-sunHeight - 8} />
-        <Cloud x={326} y={-sunHeight + 24} scale={0.8} />
+        <Cloud x={highCloudX} y={-sunHeight + highCloudOffset} />
+        <Cloud x={lowCloudX} y={-sunHeight + 24} scale={0.8} />
         <Sparkle x={226} y={-sunHeight - 32} scale={0.8} fill={palette.paper} />
         <Sparkle x={36} y={-sunHeight + 14} fill={palette.paper} />
         <Path

@@ -24,12 +24,17 @@ const KEYBOARD_CLEARANCE = sizes.button + 72;
 const SKYLINE_RATIO = 0.7;
 const TALL_SCREEN_RATIO = 2.1;
 
+const SESSION_NOTICES: Partial<Record<ReturnType<typeof selectSessionStatus>, string>> = {
+  accountDeleted: 'Your account was deleted. Sign in to start a new one.',
+  expired: 'You were signed out. Sign in again, and anything unsent will be sent.',
+};
+
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const sessionStatus = useAppSelector(selectSessionStatus);
+  const sessionNotice = SESSION_NOTICES[useAppSelector(selectSessionStatus)];
 
   return (
     <KeyboardAwareScrollView
@@ -47,14 +52,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       <Stack gap="lg" style={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}>
         <Stack gap="none">
           <Wordmark />
-          <AppText color="muted">Clean your block. Put it on the map.</AppText>
+          {!sessionNotice && <AppText color="muted">Clean your block. Put it on the map.</AppText>}
         </Stack>
-        {sessionStatus === 'accountDeleted' && (
-          <Notice message="Your account was deleted. Sign in to start a new one." />
-        )}
-        {sessionStatus === 'expired' && (
-          <Notice message="You were signed out. Sign in again, and anything unsent will be sent." />
-        )}
+        {sessionNotice ? <Notice message={sessionNotice} /> : null}
         <IdentifierForm
           onCodeSent={(identifier) => navigation.navigate('VerifyCode', { identifier })}
         />

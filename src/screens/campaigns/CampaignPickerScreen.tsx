@@ -91,7 +91,7 @@ export function CampaignPickerScreen({
         actions: (
           <Button
             label="Sign out"
-            variant="text"
+            variant="neutral"
             size="small"
             onPress={() => dispatch(signOut())}
           />

@@ -90,7 +90,7 @@ export function AttendanceExportScreen({
         message="A spreadsheet with one row per person and event, for the dates you choose."
       />
       <ChipRow
-        wrap
+        justified
         aria-label="Period"
         options={MONTH_COUNT_OPTIONS}
         value={monthCount}

@@ -29,7 +29,7 @@ export function GroupsScreen({ navigation }: RootScreenProps<'Groups'>): ReactEl
     >
       <ListSearchField
         label="Search groups"
-        placeholder="Search by name or neighborhood"
+        placeholder="Name or neighborhood"
         value={searchText}
         onChangeText={setSearchText}
       />

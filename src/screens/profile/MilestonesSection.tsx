@@ -14,6 +14,7 @@ import { MilestoneProgressSkeleton } from '../../components/milestones/Milestone
 import { useMilestoneLadders } from '../../hooks/useMilestoneLadders';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 
 const ICON_SIZE = 40;
 
@@ -33,6 +34,7 @@ function ProgressRowsSkeleton(): ReactElement {
 /** Renders nothing after a failed load, or in a campaign without milestones. */
 export function MilestonesSection(): ReactElement | null {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { ladders, isError } = useMilestoneLadders();
   if (ladders ? ladders.length === 0 : isError) return null;
 
@@ -50,7 +52,7 @@ export function MilestonesSection(): ReactElement | null {
               const { icon, tone } = MILESTONE_METRICS[progress.milestone.metric];
               return (
                 <Row key={progress.milestone.id}>
-                  <IconTile icon={icon} tone={tone} size={ICON_SIZE} round />
+                  {!isLargeText && <IconTile icon={icon} tone={tone} size={ICON_SIZE} round />}
                   <MilestoneProgressBar progress={progress} />
                 </Row>
               );
