@@ -8,6 +8,8 @@ import { getMap, waitForMapIdle } from './map';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 /** Time for layout and sheets to come to rest after a change of size or color scheme. */
 const LAYOUT_DELAY_MS = 500;
+/** The simulated phone's banner is not part of the screen, and would cover its header. */
+const HIDE_NOTIFICATION_BANNER = '.notification-banner { visibility: hidden; }';
 
 const VARIANTS = [
   { name: 'light-390', colorScheme: 'light', width: 390, height: 844 },
@@ -44,7 +46,10 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   for (const variant of selectedVariants) {
     await applyVariant(page, variant);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${screenName}.png`) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, variant.name, `${screenName}.png`),
+      style: HIDE_NOTIFICATION_BANNER,
+    });
     expect
       .soft(await listAccessibilityViolations(page), `${screenName} ${variant.name}`)
       .toEqual([]);

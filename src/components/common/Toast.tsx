@@ -81,6 +81,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    // Separates the toast from an inverse card under it.
+    borderWidth: 1,
+    borderColor: colors.accent,
     borderRadius: radii.sheet,
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,

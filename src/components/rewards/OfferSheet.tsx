@@ -118,7 +118,7 @@ export function OfferSheet({ offer, redemptionId }: OfferSheetProps): ReactEleme
         />
       )}
       <Button
-        variant="text"
+        variant="neutral"
         label={isAvailable ? 'Not now' : 'Back to offers'}
         disabled={isLoading}
         onPress={() => setIsVisible(false)}

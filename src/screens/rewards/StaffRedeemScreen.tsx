@@ -75,7 +75,12 @@ export function StaffRedeemScreen({ navigation }: RootScreenProps<'StaffRedeem'>
       <Stack gap="xs">
         {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         <Button label="Mark as used" icon={Check} loading={isLoading} onPress={markCodeUsed} />
-        <Button label="Cancel" variant="text" disabled={isLoading} onPress={() => changeCode('')} />
+        <Button
+          label="Cancel"
+          variant="neutral"
+          disabled={isLoading}
+          onPress={() => changeCode('')}
+        />
       </Stack>
     );
   }

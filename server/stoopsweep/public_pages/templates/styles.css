@@ -42,6 +42,7 @@ body {
   color: var(--text);
   font: 1rem/1.5 system-ui, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 main {
@@ -153,8 +154,8 @@ button {
 }
 
 .button.danger {
-  background: var(--error);
-  color: var(--background);
+  background: #c2203c;
+  color: #ffffff;
 }
 
 .button.neutral {
