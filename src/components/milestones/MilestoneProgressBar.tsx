@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
@@ -42,11 +43,11 @@ export function MilestoneProgressBar(props: MilestoneProgressBarProps): ReactEle
 
   return (
     <Stack grow gap="xs">
-      <Row gap="sm" justify="space-between" wrap style={styles.labels}>
-        <AppText variant="label" style={styles.text}>
+      <Row gap="none" justify="space-between" wrap>
+        <AppText variant="label" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color="muted" style={styles.text}>
+        <AppText variant="caption" color="muted" style={styles.detail}>
           {detail}
         </AppText>
       </Row>
@@ -55,4 +56,7 @@ export function MilestoneProgressBar(props: MilestoneProgressBarProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ labels: { rowGap: 0 }, text: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, marginRight: spacing.sm },
+  detail: { flexShrink: 1 },
+});

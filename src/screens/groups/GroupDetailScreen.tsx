@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 
 import { useGetGroupQuery, type GroupRead } from '../../api/generated/endpoints';
 import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
+import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
+import { Stack } from '../../components/common/Stack';
 import { GroupEventsSection } from '../../components/events/GroupEventsSection';
 import { GroupLoadError, isGroupMissing } from '../../components/groups/GroupLoadError';
 import { GroupMenu } from '../../components/groups/GroupMenu';
@@ -26,7 +29,6 @@ import { useShareLink } from '../../hooks/useShareLink';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { radii } from '../../styles/tokens';
 
 const COVER_HEIGHT = 200;
 const REFRESHED_TAGS = ['groups', 'events', 'leaderboards'] as const;
@@ -139,7 +141,16 @@ export function GroupDetailScreen({
     <HeroScreen hero={null} heroHeight={COVER_HEIGHT} onBack={navigation.goBack}>
       <Skeleton width="70%" height={32} />
       <Skeleton width="45%" height={16} />
-      <Skeleton height={80} radius={radii.card} />
+      <Card>
+        <Row>
+          {Array.from({ length: 3 }, (_, index) => (
+            <Stack key={index} grow gap="sm" align="center">
+              <Skeleton width="60%" height={24} />
+              <Skeleton width="40%" height={12} />
+            </Stack>
+          ))}
+        </Row>
+      </Card>
       <SkeletonRows rowCount={3} />
     </HeroScreen>
   );
