@@ -1,9 +1,9 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement, ReactNode } from 'react';
 
 import { type EventPeriod, useListGroupEventsQuery } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
@@ -46,7 +46,16 @@ function PeriodPreview({
         <SkeletonRows rowCount={2} />
       );
     }
-    if (page.items.length === 0) return <AppText color="muted">{emptyMessage}</AppText>;
+    if (page.items.length === 0) {
+      return (
+        <ListRow
+          icon={CalendarDays}
+          tone="event"
+          title="Nothing planned yet"
+          subtitle={emptyMessage}
+        />
+      );
+    }
     return page.items.map((event) => <EventRow key={event.id} hidesHost event={event} />);
   }
 
@@ -76,8 +85,8 @@ export function GroupEventsSection({
 }: GroupEventsSectionProps): ReactElement {
   const navigation = useAppNavigation();
   const nextStep = isOrganizer
-    ? 'Host an event to get everyone outside.'
-    : 'Members hear about new events first.';
+    ? 'Host an event to get everyone outside'
+    : 'Members hear about new events first';
 
   return (
     <>
@@ -85,7 +94,7 @@ export function GroupEventsSection({
         groupId={groupId}
         period="upcoming"
         title="Upcoming events"
-        emptyMessage={`Nothing planned yet. ${nextStep}`}
+        emptyMessage={nextStep}
         hasScreenError={hasScreenError}
       />
       <PeriodPreview groupId={groupId} period="past" title="Past events" />

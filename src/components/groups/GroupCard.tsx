@@ -47,5 +47,5 @@ export function GroupCard({ group, width }: GroupCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, overflow: 'hidden' },
   text: { gap: 2, padding: spacing.md },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -10,10 +10,17 @@ const SCENE_WIDTH = 400;
 const SKY_HEIGHT = 400;
 const GROUND_HEIGHT = 44;
 
+/** A cloud's `y` is relative to the sun. */
 const SKY_LAYOUTS = {
-  wide: { sunX: 292, highCloudX: 112, highCloudOffset: -8, lowCloudX: 326 },
+  wide: {
+    sunX: 292,
+    clouds: [
+      { x: 112, y: -8, scale: 1 },
+      { x: 326, y: 24, scale: 0.8 },
+    ],
+  },
   /** Leaves both top corners free for a screen's toolbar buttons. */
-  inset: { sunX: 134, highCloudX: 246, highCloudOffset: 8, lowCloudX: 170 },
+  inset: { sunX: 134, clouds: [{ x: 254, y: -4, scale: 0.7 }] },
 };
 
 interface SceneProps {
@@ -36,7 +43,7 @@ export function Scene({
 }: SceneProps): ReactElement {
   const palette = useIllustrationPalette();
   const isNight = useTheme().scheme === 'dark';
-  const { sunX, highCloudX, highCloudOffset, lowCloudX } = SKY_LAYOUTS[skyLayout];
+  const { sunX, clouds } = SKY_LAYOUTS[skyLayout];
 
   return (
     <View aria-hidden style={styles.scene}>
@@ -50,8 +57,9 @@ export function Scene({
         <Rect y={-SKY_HEIGHT} width={SCENE_WIDTH} height={SKY_HEIGHT + 1} fill={palette.sky} />
         <Circle cx={sunX} cy={-sunHeight} r={25} fill={palette.sun} />
         {isNight && <Circle cx={sunX + 12} cy={-sunHeight - 8} r={21} fill={palette.sky} />}
-        <Cloud x={highCloudX} y={-sunHeight + highCloudOffset} />
-        <Cloud x={lowCloudX} y={-sunHeight + 24} scale={0.8} />
+        {clouds.map((cloud) => (
+          <Cloud key={cloud.x} {...cloud} y={cloud.y - sunHeight} />
+        ))}
         <Sparkle x={226} y={-sunHeight - 32} scale={0.8} fill={palette.paper} />
         <Sparkle x={36} y={-sunHeight + 14} fill={palette.paper} />
         <Path
