@@ -13,6 +13,8 @@ import {
 } from './support/map';
 import { PARK_SLOPE } from './support/positions';
 
+test.use({ hasMapTiles: true });
+
 test('the bundled tiles draw land and neighborhood names', async ({
   createAccount,
   openDevice,

@@ -15,6 +15,11 @@ interface DeviceOptions {
   path?: string;
 }
 
+export interface TestOptions {
+  /** False leaves only pins and routes on the map. Without a GPU, tiles take half of a test's CPU time. */
+  hasMapTiles: boolean;
+}
+
 interface Fixtures {
   /** An empty Brooklyn campaign with rewards, used by this test alone. */
   campaign: CampaignRead;
@@ -24,7 +29,9 @@ interface Fixtures {
   openDevice(options?: DeviceOptions): Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<TestOptions & Fixtures>({
+  hasMapTiles: [true, { option: true }],
+
   campaign: async ({}, provide) => {
     const campaign = await callApi<CampaignRead>('POST /dev/campaigns', {
       body: {
@@ -47,12 +54,15 @@ export const test = baseTest.extend<Fixtures>({
     });
   },
 
-  openDevice: async ({ browser }, provide) => {
+  openDevice: async ({ browser, hasMapTiles }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     await provide(async ({ account, controls, path = '/' } = {}) => {
       const context = await browser.newContext();
       contexts.push(context);
+      if (!hasMapTiles) {
+        await context.route('**/map/tiles/**/*.pbf', (route) => route.fulfill({ status: 204 }));
+      }
       await context.addInitScript(
         (config) => {
           window.stoopsweepPreviewConfig = config;
