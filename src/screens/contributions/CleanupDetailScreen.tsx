@@ -96,10 +96,10 @@ export function CleanupDetailScreen({
         {item && <QueueItemBadge item={item} />}
       </Row>
       {item && <QueueItemNotice item={item} />}
+      {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
       <CleanupFigures summary={summary} isQueued={item !== null} />
       {contribution?.isMine && <NextMilestoneRow contribution={contribution} />}
       {segments && contribution?.isMine !== false && <RoutePrivacyNote />}
-      {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
       <PhotoGrid photos={summary.photos} isMine={contribution?.isMine} />
       {contribution && <CleanupLinks contribution={contribution} />}
       {isReadOnly && <CampaignEndedNotice />}
