@@ -38,8 +38,8 @@ async def delete_account(context: Context, *, user_id: UUID) -> None:
     if user.deletion_requested_at is not None:
         return
     user.deletion_requested_at = context.now
-    await erase_personal_records(context, user=user)
     await context.session.execute(delete(SignInCode).where(SignInCode.identifier == user.identifier))
+    await erase_personal_records(context, user=user)
     # Last, because updating a unique column blocks every insert that references the user until the commit.
     user.identifier = None
     context.session.add(PendingErasure(user_id=user_id, due_at=context.now + FINAL_ERASURE_DELAY))
@@ -69,6 +69,7 @@ async def erase_personal_records(context: Context, *, user: User) -> None:
     await delete_user_notifications(context, user_id=user.id)
     await delete_user_media(context, user_id=user.id)
     await erase_user_totals(context, user=user)
+    # Last, because a rename blocks every insert that references the user until the commit.
     _erase_profile(user)
     context.enqueue_job(purge_media)
 

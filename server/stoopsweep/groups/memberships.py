@@ -69,9 +69,15 @@ async def find_membership(context: Context, *, group: Group, user_id: UUID) -> M
 
 
 async def delete_membership(context: Context, *, group: Group, membership: Membership) -> None:
+    await _lock_member_name(context, membership)
     await context.session.delete(membership)
     group.member_count -= 1
     await context.session.flush()
+
+
+async def update_membership_role(context: Context, *, membership: Membership, role: MembershipRole) -> None:
+    await _lock_member_name(context, membership)
+    membership.role = role
 
 
 async def is_last_organizer(context: Context, *, membership: Membership) -> bool:
@@ -115,11 +121,18 @@ async def set_member_role(
     if membership.role is role:
         return
     await _require_revocable_role(context, group=group, membership=membership, actor_id=organizer_id)
-    membership.role = role
+    await update_membership_role(context, membership=membership, role=role)
     if role is MembershipRole.ORGANIZER:
         await notify_organizer_assigned(context, group=group, user_id=user_id)
     elif user_id != organizer_id:
         await notify_organizer_demoted(context, group=group, user_id=user_id)
+
+
+async def _lock_member_name(context: Context, membership: Membership) -> None:
+    """A rename locks the user and then the memberships, so notifying the member could otherwise deadlock."""
+    await context.session.execute(
+        select(User.id).where(User.id == membership.user_id).with_for_update(read=True, key_share=True)
+    )
 
 
 async def _require_revocable_role(

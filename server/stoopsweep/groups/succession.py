@@ -12,6 +12,7 @@ from stoopsweep.groups.memberships import (
     find_membership,
     is_last_organizer,
     select_user_group_ids,
+    update_membership_role,
 )
 from stoopsweep.groups.models import Group, JoinRequest, Membership, MembershipRole
 from stoopsweep.groups.notifications import notify_organizer_assigned
@@ -54,5 +55,5 @@ async def _promote_longest_standing_member(context: Context, *, group: Group) ->
         .limit(1)
     )
     successor = result.one()
-    successor.role = MembershipRole.ORGANIZER
+    await update_membership_role(context, membership=successor, role=MembershipRole.ORGANIZER)
     await notify_organizer_assigned(context, group=group, user_id=successor.user_id)

@@ -38,10 +38,11 @@ async def reinstate_user(context: Context, *, user_id: UUID) -> None:
 async def reset_profile(context: Context, *, user_id: UUID) -> None:
     """Replace the display name with the default, and delete the avatar."""
     user = await _lock_existing_user(context, user_id)
-    user.display_name = DEFAULT_DISPLAY_NAME
     await set_avatar(context, user=user, photo_url=None)
     await context.session.execute(delete(Notification).where(Notification.mentioned_user_id == user_id))
     await close_flags(context, target=Target(TargetKind.USER, user_id))
+    # Last, because a rename blocks every insert that references the user until the commit.
+    user.display_name = DEFAULT_DISPLAY_NAME
 
 
 async def _lock_existing_user(context: Context, user_id: UUID) -> User:
