@@ -49,7 +49,10 @@ DELETED_ACCOUNT_NAME = "Deleted account"
 FORMULA_PREFIXES = tuple("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
 MONTH_NAMES = "|".join({*calendar.month_name[1:], *calendar.month_abbr[1:], "Sept"})
 # A spreadsheet converts such a cell to a boolean, a number or a date, even in quotes: "007" becomes 7.
-CONVERTIBLE_TEXT_PATTERN = re.compile(rf"true|false|(?=.*\d)([\d .,:/%$()e+-]|{MONTH_NAMES})+", re.IGNORECASE)
+# An "e" must follow a number. Otherwise "June" matches in two ways, and backtracking is exponential.
+CONVERTIBLE_TEXT_PATTERN = re.compile(
+    rf"true|false|(?=.*\d)([\d .,:/%$()+-]|(?<=[\d.])e|{MONTH_NAMES})+", re.IGNORECASE
+)
 
 
 async def export_event_attendance(context: Context, *, view: EventView) -> bytes:

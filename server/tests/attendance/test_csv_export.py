@@ -81,8 +81,10 @@ async def test_export_starts_with_byte_order_mark(host_client, live_event):
         ("007", "'007"),
         ("1E5", "'1E5"),
         ("May 5", "'May 5"),
+        ("June 5", "'June 5"),
         ("True", "'True"),
         ("May", "May"),
+        ("E5", "E5"),
         ("5th Ave Ed", "5th Ave Ed"),
     ],
 )
