@@ -21,7 +21,21 @@ MAX_CHECK_IN_AGE = timedelta(days=2)
 
 INSTANT = bindparam("instant", type_=DateTime(timezone=True))
 USER_ID = bindparam("user_id", type_=Uuid())
-CHOSEN_GROUP_ID = bindparam("chosen_group_id", type_=Uuid())
+CHOSEN_GROUP_ID = bindparam("chosen_group_id", None, type_=Uuid())
+CURRENT_EVENT_ID = bindparam("current_event_id", None, type_=Uuid())
+
+# An organizer's later check-in would move the contribution out of the group that keeps it anonymous.
+REVEALS_AUTHOR = and_(
+    Rsvp.check_in_method == CheckInMethod.ORGANIZER,
+    Rsvp.checked_in_at > INSTANT,
+    Event.group_id != CHOSEN_GROUP_ID,
+    APPROVAL_GROUP_IDS.where(Group.id == CHOSEN_GROUP_ID).exists(),
+)
+
+# A former member's contributions stay with a members-only event, but no new one joins them.
+ACCEPTS_CONTRIBUTION = or_(
+    ~build_restricted_group_filter(Event.group_id, viewer_id=USER_ID), Event.id == CURRENT_EVENT_ID
+)
 
 SELECT_CHECKED_IN_EVENT = (
     select(Event)
@@ -34,23 +48,11 @@ SELECT_CHECKED_IN_EVENT = (
         Event.ends_at >= INSTANT,
         or_(Event.cancelled_at.is_(None), Event.cancelled_at > INSTANT),
         IS_EVENT_NOT_HIDDEN,
+        ACCEPTS_CONTRIBUTION,
+        ~REVEALS_AUTHOR,
     )
     .order_by(Rsvp.checked_in_at.desc(), Event.id)
     .limit(1)
-)
-
-# An organizer's later check-in would move the contribution out of the group that keeps it anonymous.
-REVEALS_AUTHOR = and_(
-    Rsvp.check_in_method == CheckInMethod.ORGANIZER,
-    Rsvp.checked_in_at > INSTANT,
-    Event.group_id != CHOSEN_GROUP_ID,
-    APPROVAL_GROUP_IDS.where(Group.id == CHOSEN_GROUP_ID).exists(),
-)
-
-SELECT_CONTRIBUTION_EVENT = SELECT_CHECKED_IN_EVENT.where(
-    ~REVEALS_AUTHOR,
-    # A former member's contributions stay with a members-only event, but no new one joins them.
-    or_(~build_restricted_group_filter(Event.group_id, viewer_id=USER_ID), Event.id == bindparam("event_id")),
 )
 
 SELECT_VALID_GROUP_ID = (
@@ -122,13 +124,13 @@ async def attribute_contributions_to_event(context: Context, *, user_id: UUID, e
 
 async def _assign_event_and_group(context: Context, contribution: Contribution) -> None:
     event = await context.session.scalar(
-        SELECT_CONTRIBUTION_EVENT,
+        SELECT_CHECKED_IN_EVENT,
         {
             "user_id": contribution.user_id,
             "campaign_id": contribution.campaign_id,
             "instant": contribution.logged_at,
             "chosen_group_id": contribution.chosen_group_id,
-            "event_id": contribution.event_id,
+            "current_event_id": contribution.event_id,
         },
     )
     contribution.event_id = event.id if event else None

@@ -16,3 +16,7 @@ async def put_roster_check_in(client, event_id, user):
 
 async def delete_roster_check_in(client, event_id, user):
     return await client.delete(f"/events/{event_id}/roster/{user.id}/checkin")
+
+
+async def fetch_current_event(client, campaign):
+    return (await client.get("/me/checkin", params={"campaignId": str(campaign.id)})).json()["event"]

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.attendance.steps import delete_roster_check_in, put_roster_check_in
+from tests.attendance.steps import delete_roster_check_in, fetch_current_event, put_roster_check_in
 from tests.contributions.factories import get_contribution_path, log_contribution
 from tests.events.steps import post_cancellation, post_code_check_in
 from tests.groups.factories import add_member
@@ -153,3 +153,15 @@ async def test_roster_check_in_leaves_contribution_of_removed_member_with_its_sc
 
     response = await student.get(get_contribution_path(contribution))
     assert response.json()["eventTitle"] == "After-school litter walk"
+
+
+async def test_current_check_in_of_removed_member_is_the_earlier_open_event(
+    student, host_client, campaign, clock, members_only_group, members_only_event, live_event
+):
+    await post_code_check_in(student, live_event.id)
+    clock.advance_time(minutes=10)
+    await post_code_check_in(student, members_only_event.id)
+
+    await remove_member(host_client, members_only_group, student.user)
+
+    assert (await fetch_current_event(student, campaign))["title"] == "Washington Park sweep"

@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from tests.attendance.steps import post_gps_check_in
+from tests.attendance.steps import fetch_current_event, post_gps_check_in
 from tests.contributions.factories import get_contribution_path, log_contribution
 from tests.events.factories import create_event
 from tests.events.steps import delete_rsvp, post_cancellation, post_code_check_in, post_rsvp
@@ -11,10 +11,6 @@ from tests.support.database import update_row
 from tests.support.responses import get_status_and_code
 
 for_both_methods = pytest.mark.parametrize("post_check_in", [post_gps_check_in, post_code_check_in])
-
-
-async def fetch_current_event(client, campaign):
-    return (await client.get("/me/checkin", params={"campaignId": str(campaign.id)})).json()["event"]
 
 
 async def post_incorrect_codes(client, event, attempt_count):
