@@ -14,6 +14,8 @@ def run_migrations(connection: Connection) -> None:
         target_metadata=load_metadata(),
         include_object=alembic_helpers.include_object,
         render_item=alembic_helpers.render_item,
+        # The previous release keeps running, so a migration must not hold the table locks of an earlier one.
+        transaction_per_migration=True,
     )
     with context.begin_transaction():
         context.run_migrations()
