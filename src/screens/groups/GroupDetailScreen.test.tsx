@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCampaign } from '../../../test/factories/campaigns';
 import { buildGroup, GROUP_ID } from '../../../test/factories/groups';
@@ -8,7 +8,7 @@ import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
-import type { GroupRead } from '../../api/generated/endpoints';
+import { generatedApi, type GroupRead } from '../../api/generated/endpoints';
 
 const APPROVAL_ONLY = { requiresApproval: true, joinRequiresApproval: true, canViewContent: false };
 
@@ -29,6 +29,15 @@ async function renderGroup(overrides: Partial<GroupRead>, platform = createFakeP
   });
   const result = await renderScreen('GroupDetail', { groupId: GROUP_ID }, { api, platform });
   await screen.findByRole('heading', { name: '3rd Street Block Club' });
+  return result;
+}
+
+async function renderGroupWithEventsError() {
+  const api = createFakeApi();
+  api.on('GET /groups/:id', buildGroup());
+  api.onNetworkError('GET /groups/:id/events');
+  const result = await renderScreen('GroupDetail', { groupId: GROUP_ID }, { api });
+  await screen.findByText("Couldn't load events.");
   return result;
 }
 
@@ -150,4 +159,28 @@ test('a failed load can be retried', async () => {
   await pressButton('Try again');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Join group' })).toBeEnabled());
+});
+
+test('events that failed to load have their own retry', async () => {
+  const { api } = await renderGroupWithEventsError();
+  api.on('GET /groups/:id/events', buildPage([]));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/^Nothing planned/)).toBeOnTheScreen();
+});
+
+test('a failed refresh shows one error, whose retry also loads the events', async () => {
+  const { api, store } = await renderGroupWithEventsError();
+  api.onNetworkError('GET /groups/:id');
+  await act(async () => store.dispatch(generatedApi.util.invalidateTags(['groups'])));
+  await screen.findByText("Couldn't refresh this group.");
+  expect(screen.getAllByText(/^Couldn't/)).toHaveLength(1);
+  api.on('GET /groups/:id', buildGroup());
+  api.on('GET /groups/:id/events', buildPage([]));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/^Nothing planned/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Couldn't/)).toBeNull();
 });
