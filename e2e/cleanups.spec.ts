@@ -75,9 +75,10 @@ test('a refused cleanup is accepted once its pin is moved', async ({
   await dropPin(page, PROSPECT_HEIGHTS);
   await tapButton(page, 'Save · +20 points');
 
-  await expect
-    .poll(() => listCleanups(account))
-    .toMatchObject([{ bags: 2, areaNames: { neighborhood: 'Prospect Heights' } }]);
+  await expect(page.getByRole('button', { name: 'Delete cleanup' })).toBeVisible();
+  expect(await listCleanups(account)).toMatchObject([
+    { bags: 2, areaNames: { neighborhood: 'Prospect Heights' } },
+  ]);
 });
 
 test('acceptance 10: with location denied the Log screen works by a manual pin only', async ({

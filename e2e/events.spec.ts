@@ -127,7 +127,8 @@ for (const { permission, order, expectedTitles } of [
   });
 }
 
-test('a user without a group starts one on the way to the event form', async ({
+test('a user without a group starts one and creates its first event', async ({
+  campaign,
   volunteer,
   openDevice,
 }) => {
@@ -136,9 +137,15 @@ test('a user without a group starts one on the way to the event form', async ({
   await tapButton(page, 'Host an event');
 
   await startGroup(page, { name: 'Tree Pit Crew', homeAreaName: 'Gowanus' });
+  await page.getByLabel('Event name').fill('Tree pit tidy-up');
+  await tapTab(page, 'GPS');
+  await expect(page.getByText('Within 25 ft')).toBeVisible();
+  await tapButton(page, 'Create event');
 
-  await expect(page.getByLabel('Event name')).toBeVisible();
-  await expect(page.getByText('Tree Pit Crew')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Tree pit tidy-up' })).toBeVisible();
+  expect(await volunteer.callApi(`GET /events?campaignId=${campaign.id}`)).toMatchObject({
+    items: [{ groupName: 'Tree Pit Crew' }],
+  });
 });
 
 test('an organizer creates a weekly event', async ({

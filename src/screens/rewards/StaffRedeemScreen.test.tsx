@@ -66,3 +66,13 @@ test('a retry after a lost response repeats the request id', async () => {
   const [firstRequest, secondRequest] = api.getRequests(USE_ROUTE);
   expect(secondRequest!.body).toEqual(firstRequest!.body);
 });
+
+test('Next code empties the field after a code is used', async () => {
+  api.on(USE_ROUTE, buildRedemption({ status: 'used' }));
+  await enterCode();
+  await pressButton('Mark as used');
+
+  await pressButton('Next code');
+
+  expect(screen.getByLabelText("Customer's code")).toHaveDisplayValue('');
+});
