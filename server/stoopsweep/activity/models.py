@@ -65,6 +65,7 @@ Index(
     func.greatest(Report.expires_at, Report.claim_expires_at),
     Report.lat,
     Report.lng,
+    postgresql_include=["id", "reporter_id", "created_at", "expires_at", "claim_expires_at"],
     postgresql_where=text("hidden_at IS NULL AND cleaned_at IS NULL"),
 )
 Index(

@@ -20,6 +20,10 @@ async def list_active_campaigns(context: Context) -> list[Campaign]:
 async def get_campaign(context: Context, *, campaign_id: UUID) -> Campaign:
     """Return an active or ended campaign, for reading."""
     campaign = await context.session.get(Campaign, campaign_id)
+    return require_visible_campaign(context, campaign=campaign, campaign_id=campaign_id)
+
+
+def require_visible_campaign(context: Context, *, campaign: Campaign | None, campaign_id: UUID) -> Campaign:
     if campaign is None or campaign.get_status(context.now) is CampaignStatus.DRAFT:
         raise NotFoundError(f"Campaign {campaign_id} does not exist")
     return campaign

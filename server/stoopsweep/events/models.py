@@ -47,7 +47,15 @@ class Event(LocatedMixin, Base):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", name="start_before_end"),
-        Index("ix_events_upcoming", "ends_at", "campaign_id", "starts_at", "lat", "lng"),
+        Index(
+            "ix_events_upcoming",
+            "ends_at",
+            "campaign_id",
+            "starts_at",
+            "lat",
+            "lng",
+            postgresql_include=["id", "group_id", "creator_id", "cancelled_at", "hidden_at"],
+        ),
         Index(None, "group_id", "starts_at", "ends_at"),
         Index("ix_events_unannounced", "created_at", postgresql_where=text("is_announcement_pending")),
         UniqueConstraint("series_id", "series_index"),
