@@ -67,7 +67,7 @@ export type PhotoErrorCode = 'permission_denied' | 'camera_unavailable' | 'unrea
 export interface PhotosAdapter {
   /** Resolves with temporary URIs, or with none on cancel. Rejects with a `PhotoError`. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
-  /** Stores an upright JPEG of at most 1,600 px a side. Rejects with a `PhotoError`. */
+  /** Replaces a picked photo by an upright JPEG of at most 1,600 px. Rejects with a `PhotoError`. */
   storePhoto(sourceUri: string, fileName: string): Promise<void>;
   /** Returns a URI for `Image`. It is valid for this run only and must not be persisted. */
   getPhotoUri(fileName: string): string;
@@ -139,10 +139,12 @@ export interface SharedFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
-/** Both methods open the system share sheet, and also resolve when the user dismisses it. */
+/** Sharing opens the system share sheet, and also resolves when the user dismisses it. */
 export interface SharingAdapter {
   shareText(text: SharedText): Promise<void>;
+  /** The file stays on the device, because the receiving app can read it after the sheet closes. */
   shareFile(file: SharedFile): Promise<void>;
+  deleteSharedFiles(): Promise<void>;
 }
 
 /** The device capabilities that an entry point injects into the app. */

@@ -43,6 +43,15 @@ test('deletion leaves no key, photo or token on the device', async () => {
   expect(await platform.tokenStorage.loadToken()).toBeNull();
 });
 
+test('deletion removes the files that were shared', async () => {
+  const { api, platform, store } = await createDevice();
+  api.on('DELETE /me');
+
+  await store.dispatch(deleteAccount());
+
+  expect(platform.sharing.deleteSharedFiles).toHaveBeenCalled();
+});
+
 test("deletion keeps another account's queue and photo", async () => {
   const { api, platform, store } = await createDevice();
   api.on('DELETE /me');

@@ -49,6 +49,7 @@ export function persistState(startListening: StartAppListening): void {
       dispatch(baseApi.util.resetApiState());
       await Promise.all([
         extra.platform.tokenStorage.clearToken(),
+        extra.platform.sharing.deleteSharedFiles(),
         clearUser(),
         user && clearAccountSection(user.id, 'responses'),
       ]);

@@ -52,6 +52,7 @@ export function createFakePlatform() {
     sharing: {
       shareText: jest.fn(async (_text: SharedText) => {}),
       shareFile: jest.fn(async (_file: SharedFile) => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
     },
   } satisfies Platform;
 }

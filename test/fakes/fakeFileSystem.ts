@@ -5,7 +5,7 @@ type PathSegment = string | { uri: string };
 /** Contents by URI. A directory's content is null. */
 export const entries = new Map<string, string | Uint8Array | null>();
 
-export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+export const Paths = { document: 'file:///documents', cache: { uri: 'file:///cache' } };
 
 class Entry {
   readonly uri: string;
@@ -49,5 +49,10 @@ export class Directory extends Entry {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     const childUris = [...entries.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
     return childUris.map((uri) => new File(uri));
+  }
+
+  delete() {
+    this.list().forEach((file) => file.delete());
+    entries.delete(this.uri);
   }
 }

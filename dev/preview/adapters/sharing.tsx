@@ -19,4 +19,7 @@ export const browserSharing: SharingAdapter = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  // A download belongs to the user, and the preview keeps no copy.
+  deleteSharedFiles: () => Promise.resolve(),
 };

@@ -1,4 +1,5 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { entries, Paths } from '../../../test/fakes/fakeFileSystem';
@@ -77,6 +78,20 @@ test('stores a JPEG in the document directory', async () => {
 
   expect(entries.get('file:///documents/photos/a.jpg')).toBe('jpeg');
   expect(await nativePhotos.listPhotoFileNames()).toEqual(['a.jpg']);
+});
+
+test.each([
+  ['ios', 'file:///tmp/picked.jpg', false],
+  ['android', 'file:///cache/picked.jpg', false],
+  ['android', 'file:///storage/DCIM/original.jpg', true],
+] as const)('after storing on %s, the source %s exists: %s', async (system, uri, expected) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  mockManipulator();
+  entries.set(uri, 'original');
+
+  await nativePhotos.storePhoto(uri, 'a.jpg');
+
+  expect(entries.has(uri)).toBe(expected);
 });
 
 test('reports a photo that cannot be decoded as unreadable', async () => {

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type ErrorCode } from 'react-native-image-picker';
 
 import { PhotoError } from '../errors';
@@ -41,6 +42,14 @@ async function encodeJpeg(sourceUri: string): Promise<string> {
   }
 }
 
+/** The picker's copy keeps the photo's metadata, such as its position. */
+function deletePickerCopy(uri: string): void {
+  // An Android file manager can return the user's own file instead of a copy.
+  if (Platform.OS === 'android' && !uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 export const nativePhotos: PhotosAdapter = {
   async pickPhotos(source, maxCount) {
     const {
@@ -62,6 +71,8 @@ export const nativePhotos: PhotosAdapter = {
       await cachedFile.move(getPhotoFile(fileName));
     } catch (error) {
       throw new PhotoError('unreadable', { cause: error });
+    } finally {
+      deletePickerCopy(sourceUri);
     }
   },
 

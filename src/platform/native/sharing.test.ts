@@ -18,8 +18,10 @@ test('shares a link as part of the message', async () => {
 test('shares generated content as a file', async () => {
   await nativeSharing.shareFile({ fileName: 'hours.csv', mimeType: 'text/csv', content: 'Zoë,2' });
 
-  expect(entries.get('file:///cache/hours.csv')).toBe('Zoë,2');
-  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/hours.csv', { mimeType: 'text/csv' });
+  expect(entries.get('file:///cache/shared/hours.csv')).toBe('Zoë,2');
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/shared/hours.csv', {
+    mimeType: 'text/csv',
+  });
 });
 
 test('replaces path characters in the file name', async () => {
@@ -29,5 +31,14 @@ test('replaces path characters in the file name', async () => {
     content: '',
   });
 
-  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toBe('file:///cache/Sweep 3-14 -2.csv');
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toBe('file:///cache/shared/Sweep 3-14 -2.csv');
+});
+
+test('deletes the shared files, idempotently', async () => {
+  await nativeSharing.shareFile({ fileName: 'hours.csv', mimeType: 'text/csv', content: 'Zoë,2' });
+
+  await nativeSharing.deleteSharedFiles();
+  await nativeSharing.deleteSharedFiles();
+
+  expect(entries.size).toBe(0);
 });
