@@ -6,9 +6,9 @@ import { buildPage } from '../../../test/factories/pages';
 import { createFakeApi } from '../../../test/fakes/createFakeApi';
 import { renderComponent, renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/userActions';
-import { CleanupLinks } from '../contributions/CleanupLinks';
 import { MilestoneCelebration } from './MilestoneCelebration';
 import { findClosestProgress } from './milestoneProgress';
+import { NextMilestoneRow } from './NextMilestoneRow';
 
 const CLAIM_ROUTE = 'POST /milestones/celebrations';
 const CELEBRATION_NAME = 'Milestone reached: Stoop Sweeper. Dismiss';
@@ -41,7 +41,9 @@ test('a saved cleanup shows what remains to the next milestone', async () => {
   const api = createFakeApi();
   api.on('GET /milestones', buildPage(buildLadders({ pounds: 24.9 })));
 
-  await renderComponent(<CleanupLinks contribution={buildContribution({ pounds: 2 })} />, { api });
+  await renderComponent(<NextMilestoneRow contribution={buildContribution({ pounds: 2 })} />, {
+    api,
+  });
 
   expect(await screen.findByText('0.1 lb to Warmed Up')).toBeOnTheScreen();
 });
