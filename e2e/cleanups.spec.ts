@@ -47,7 +47,7 @@ test('acceptance 3: 0 bags and 0 pounds disable Save with a message', async ({
 
   await page.getByLabel('Weight in pounds').fill('0');
 
-  await expect(page.getByText(/^Within \d+ ft$/)).toBeVisible();
+  await expect(page.getByText(/^Within \d+\sft$/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeDisabled();
   await expect(page.getByText('Add at least one bag or a weight.')).toBeVisible();
 });

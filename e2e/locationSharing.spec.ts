@@ -58,7 +58,7 @@ async function visitLocatedScreens(page: Page) {
     await page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
   }
   await openLogFromMap(page);
-  await expect(page.getByText(/^Within \d+ ft$/)).toBeVisible();
+  await expect(page.getByText(/^Within \d+\sft$/)).toBeVisible();
   await tapTab(page, 'Address');
   const searchResponse = page.waitForResponse(/\/geocode\?/);
   await page.getByLabel('Address or place').fill('Park Slope');

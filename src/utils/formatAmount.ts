@@ -13,7 +13,7 @@ export function joinDetails(details: readonly (string | false | null | undefined
 }
 
 export function formatPounds(pounds: number): string {
-  return `${formatNumber(pounds)} lb`;
+  return `${formatNumber(pounds)}\u00a0lb`;
 }
 
 /** Formats the non-zero amounts of a contribution: "0.8 mi walk · 3 bags · 12.4 lb". */

@@ -14,12 +14,12 @@ export function formatMiles(meters: number): string {
 
 /** Rounds to a multiple of 5 ft, which is finer than the accuracy of a phone's GPS. */
 export function formatFeet(meters: number): string {
-  return `${formatNumber(Math.round(meters / METERS_PER_FOOT / 5) * 5)} ft`;
+  return `${formatNumber(Math.round(meters / METERS_PER_FOOT / 5) * 5)}\u00a0ft`;
 }
 
 /** Formats feet below 0.1 mi, tenths of a mile below 10 mi, and whole miles above. */
 export function formatDistance(meters: number): string {
   const miles = convertMetersToMiles(meters);
   if (miles < 0.1) return formatFeet(meters);
-  return `${formatNumber(miles < 10 ? miles : Math.round(miles))} mi`;
+  return `${formatNumber(miles < 10 ? miles : Math.round(miles))}\u00a0mi`;
 }

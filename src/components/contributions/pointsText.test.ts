@@ -7,7 +7,7 @@ test.each([
     'no points',
     { bags: 0, pounds: 0.4, points: 0 },
     'Cleanup saved',
-    'Park Slope is 0.4 lb lighter',
+    'Park Slope is 0.4\u00a0lb lighter',
   ],
   [
     'the cap per cleanup',
