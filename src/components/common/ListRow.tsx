@@ -25,6 +25,8 @@ interface ListRowProps {
   value?: string;
   /** Non-interactive content that replaces the chevron. */
   trailing?: ReactNode;
+  /** Replaces the chevron, and moves under the subtitle when the text is large. */
+  badge?: ReactElement;
   /** A control rendered beside the pressable area, so that controls are never nested. */
   action?: ReactNode;
   onPress?: () => void;
@@ -45,6 +47,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  badge,
   action,
   onPress,
   disabled,
@@ -54,7 +57,7 @@ export function ListRow({
   // Large text takes the width of the decorative icon, and twice the lines.
   const isLargeText = useIsLargeText();
   const lineMultiplier = isLargeText ? 2 : 1;
-  const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  const hasChevron = onPress !== undefined && trailing === undefined && !badge && !action;
   const content = (
     <>
       {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
@@ -71,6 +74,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {badge && isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
         {children}
       </View>
       {value ? (
@@ -79,6 +83,7 @@ export function ListRow({
         </AppText>
       ) : null}
       {trailing ? <View>{trailing}</View> : null}
+      {!isLargeText && badge}
       {hasChevron && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
@@ -112,6 +117,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1, gap: 1 },
+  stackedBadge: { marginTop: spacing.xs },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.5 },
 });

@@ -21,7 +21,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactElement {
     <ListRow
       {...appearance}
       title={title}
-      trailing={<QueueItemBadge item={item} />}
+      badge={<QueueItemBadge item={item} />}
       onPress={() => openQueueItem(item)}
     />
   );

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { ReportSummary } from '../../api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes } from '../../styles/tokens';
-import { joinDetails } from '../../utils/formatAmount';
 import { formatRelativeTime } from '../../utils/formatTime';
+import { joinByline } from '../../utils/joinByline';
 import { ListRow } from '../common/ListRow';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { ReportStatusBadge } from './ReportStatusBadge';
@@ -35,12 +35,11 @@ export const ReportRow = memo(function ReportRow({
         ) : null
       }
       title={PILE_LABELS[size]}
-      subtitleLines={1}
-      subtitle={joinDetails([
+      subtitle={joinByline([
         timeLabel ?? formatRelativeTime(createdAt),
         locationLabel ?? areaNames.neighborhood ?? 'Area pending',
       ])}
-      trailing={<ReportStatusBadge report={report} compact />}
+      badge={<ReportStatusBadge report={report} compact />}
       onPress={() => navigation.push('ReportDetail', { reportId: id })}
     />
   );

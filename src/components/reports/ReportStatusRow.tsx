@@ -40,7 +40,7 @@ export function ReportStatusRow({ report }: { report: ReportRead }): ReactElemen
         icon={TrashBagIcon}
         title="Your cleanup"
         subtitle="Saved on this phone"
-        trailing={<QueueItemBadge item={queuedCleanup} />}
+        badge={<QueueItemBadge item={queuedCleanup} />}
       />
     );
   }
