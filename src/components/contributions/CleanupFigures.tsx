@@ -7,13 +7,15 @@ import { FigureRow } from '../common/FigureRow';
 import type { CleanupSummary } from './cleanupSummary';
 import { describePointsCap } from './pointsText';
 
+const POINTS_LABEL_SUFFIXES = { saved: '', queued: ' to come', refused: ' if accepted' };
+
 interface CleanupFiguresProps {
   summary: CleanupSummary;
-  /** The points are a preview until the server has answered. */
-  isQueued: boolean;
+  /** The points are a preview until the server has saved the cleanup. */
+  status: keyof typeof POINTS_LABEL_SUFFIXES;
 }
 
-export function CleanupFigures({ summary, isQueued }: CleanupFiguresProps): ReactElement {
+export function CleanupFigures({ summary, status }: CleanupFiguresProps): ReactElement {
   const { bags, pounds, distanceM, points, pointsCap } = summary;
   const figures = [
     distanceM ? { value: formatMiles(distanceM), label: 'miles' } : null,
@@ -21,7 +23,7 @@ export function CleanupFigures({ summary, isQueued }: CleanupFiguresProps): Reac
     pounds > 0 ? { value: formatNumber(pounds), label: pluralizeNoun(pounds, 'pound') } : null,
     {
       value: formatNumber(points),
-      label: `${pluralizeNoun(points, 'point')}${isQueued ? ' to come' : ''}`,
+      label: `${pluralizeNoun(points, 'point')}${POINTS_LABEL_SUFFIXES[status]}`,
     },
   ];
 

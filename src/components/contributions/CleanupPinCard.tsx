@@ -81,7 +81,7 @@ export function CleanupPinCard({ contributionId, onNavigate }: CleanupPinCardPro
         )}
       </Row>
       {summary.note ? <AppText numberOfLines={2}>{summary.note}</AppText> : null}
-      <CleanupFigures summary={summary} isQueued={false} />
+      <CleanupFigures summary={summary} status="saved" />
       <Button label="View cleanup" onPress={openCleanup} />
     </Stack>
   );

@@ -76,7 +76,7 @@ test('offers the library after the camera prompt is declined', async () => {
   await chooseSource('Take a photo');
 
   expect(platform.photos.pickPhotos).not.toHaveBeenCalled();
-  expect(screen.getByText('Camera access is off. Open Settings')).toBeOnTheScreen();
+  expect(screen.getByText('Camera access is off. Allow it in Settings.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose from library' })).toBeEnabled();
 });
 

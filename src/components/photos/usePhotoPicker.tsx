@@ -49,7 +49,7 @@ export function usePhotoPicker(options: PhotoImportOptions): PhotoPicker {
         tone: 'neutral',
         description: isUnavailable
           ? 'Not available on this phone'
-          : `${text.deniedTitle}. Open Settings`,
+          : `${text.deniedTitle}. Allow it in Settings.`,
         disabled: isUnavailable,
         onPress: openSettings,
       };

@@ -62,6 +62,12 @@ test('a refused cleanup shows its reason and offers Edit', async () => {
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
+test('a refused cleanup labels its points as conditional', async () => {
+  await renderQueuedCleanup({ refusalCode: 'outside_region' });
+
+  expect(screen.getByText('points if accepted')).toBeOnTheScreen();
+});
+
 test('the map of a cleanup outside the region zooms out to the city', async () => {
   await renderQueuedCleanup({ refusalCode: 'outside_region' });
 

@@ -97,7 +97,7 @@ export function CleanupDetailScreen({
       </Row>
       {item && <QueueItemNotice item={item} />}
       {summary.note ? <AppText selectable>{summary.note}</AppText> : null}
-      <CleanupFigures summary={summary} isQueued={item !== null} />
+      <CleanupFigures summary={summary} status={item?.refusalCode ? 'refused' : cleanup.status} />
       {contribution?.isMine && <NextMilestoneRow contribution={contribution} />}
       {segments && contribution?.isMine !== false && <RoutePrivacyNote />}
       <PhotoGrid photos={summary.photos} isMine={contribution?.isMine} />

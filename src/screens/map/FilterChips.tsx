@@ -8,7 +8,7 @@ import { useIsLargeText } from '../../styles/useIsLargeText';
 import { ITEM_APPEARANCES } from './activityItems';
 import type { MapFilters } from './mapFilters';
 
-const PERIOD_CHIP_LABELS = { '24h': '24 hrs', '7d': '7 days', all: 'All' };
+const PERIOD_CHIP_LABELS = { '24h': '24 hrs', '7d': '7 days', all: 'All time' };
 
 const PERIOD_OPTIONS = [
   { value: '24h', label: 'Last 24 hours' },
