@@ -101,6 +101,26 @@ test('recap and export', async ({ openDevice }) => {
   await captureScreen(page, 'event-recap');
 });
 
+test('loading and failed lists of a recap', async ({ openDevice }) => {
+  const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
+  let releaseRequests = (): void => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(`${API_URL}/events/*/{photos,contributions}*`, (route) =>
+    release.then(() => route.abort()),
+  );
+  await tapButton(page, /Washington Park sweep/);
+  await tapButton(page, /^3rd Street Block Club/);
+  await tapButton(page, 'See all: Upcoming events');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await expect(page.getByText('Attended').filter({ visible: true }).first()).toBeVisible();
+  await page.getByRole('button', { name: 'monthly sweep' }).last().click();
+  await tapButton(page, 'See the recap');
+  await captureWithText(page, /^\d+ photos$/, 'event-recap-lists-loading');
+
+  releaseRequests();
+  await captureWithText(page, "Couldn't load the cleanups", 'event-recap-lists-failed');
+});
+
 test('event form', async ({ openDevice }) => {
   const page = await openEventsTab(openDevice({ account: await signInAccount(ORGANIZER) }));
   await tapButton(page, 'Host an event');

@@ -61,6 +61,23 @@ test('group page and members', async ({ openDevice, page: browserTab }) => {
   await captureScreen(browserTab, 'group-invite-page');
 });
 
+test('failed refresh of a group page', async ({ openDevice }) => {
+  const account = await signInAccount('volunteer@example.org');
+  const path = await findGroupPath(account, '3rd Street Block Club');
+  const page = await openDevice({ account, path: '/groups' });
+  await page.route(`${API_URL}${path}/events*`, (route) => route.abort());
+  await tapButton(page, /^3rd Street Block Club/);
+  await expect(page.getByText("Couldn't load events.")).toBeVisible();
+  await captureScreen(page, 'group-events-failed');
+
+  // Reconnecting refetches the group.
+  await page.route(`${API_URL}${path}`, (route) => route.abort());
+  await updateControls(page, { isOnline: false });
+  await updateControls(page, { isOnline: true });
+  await expect(page.getByText("Couldn't refresh this group.")).toBeVisible();
+  await captureScreen(page, 'group-refresh-failed');
+});
+
 test('a first group', async ({ createAccount, openDevice }) => {
   const page = await openDevice({ account: await createAccount('Sam'), path: '/groups' });
   await expect(page.getByText('New groups to join')).toBeVisible();

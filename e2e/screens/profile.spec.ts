@@ -47,6 +47,11 @@ test('profile states', async ({ createAccount, openDevice }) => {
   await tapButton(page, 'Log a cleanup');
   await saveBags(page, 2);
   await tapButton(page, 'Done');
+  await page
+    .getByText('1 cleanup will send later')
+    .filter({ visible: true })
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-offline');
 
   await tapButton(page, 'Settings');
