@@ -35,6 +35,10 @@ export function moveCamera(map: MapLibreMap, target: MapCameraTarget, durationMs
     if (Object.values(map.getPadding()).some(Boolean)) {
       map.setPadding(NO_MAP_PADDING);
     }
+    // maplibre-gl observes its container asynchronously, so it would fit to the previous height.
+    if (map.getCanvas().clientHeight !== map.getContainer().clientHeight) {
+      map.resize();
+    }
     map.fitBounds([west, south, east, north], { padding, duration: durationMs, linear: true });
   } else {
     const zoom = target.zoom ?? map.getZoom();
