@@ -109,12 +109,23 @@ function Park(): ReactElement {
   );
 }
 
-const SUBJECTS = { block: Block, school: School, org: Storefront, other: Park };
+/** `sunX` is where the subject covers the least of the sky. */
+const COVERS = {
+  block: { Subject: Block, sunX: 167 },
+  school: { Subject: School, sunX: 134 },
+  org: { Subject: Storefront, sunX: 134 },
+  other: { Subject: Park, sunX: 190 },
+};
 
-export function GroupCover({ type }: { type: keyof typeof SUBJECTS }): ReactElement {
-  const Subject = SUBJECTS[type];
+export function GroupCover({ type }: { type: keyof typeof COVERS }): ReactElement {
+  const { Subject, sunX } = COVERS[type];
   return (
-    <Scene ground={type === 'other' ? 'grass' : 'pavement'} sunHeight={126} skyLayout="inset">
+    <Scene
+      ground={type === 'other' ? 'grass' : 'pavement'}
+      sunHeight={126}
+      sunX={sunX}
+      skyLayout="inset"
+    >
       <Subject />
     </Scene>
   );

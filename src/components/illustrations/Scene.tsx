@@ -10,23 +10,27 @@ const SCENE_WIDTH = 400;
 const SKY_HEIGHT = 400;
 const GROUND_HEIGHT = 44;
 
-/** A cloud's `y` is relative to the sun. */
+/** Each `y` is relative to the sun. */
 const SKY_LAYOUTS = {
   wide: {
-    sunX: 292,
     clouds: [
       { x: 112, y: -8, scale: 1 },
       { x: 326, y: 24, scale: 0.8 },
     ],
+    stars: [
+      { x: 226, y: -32, scale: 0.8 },
+      { x: 36, y: 14, scale: 1 },
+    ],
   },
   /** Leaves both top corners free for a screen's toolbar buttons. */
-  inset: { sunX: 134, clouds: [{ x: 254, y: -4, scale: 0.7 }] },
+  inset: { clouds: [{ x: 254, y: -4, scale: 0.7 }], stars: [] },
 };
 
 interface SceneProps {
   ground?: 'pavement' | 'grass';
   /** The height of the sun above the ground line. Clouds and stars are placed relative to it. */
   sunHeight: number;
+  sunX: number;
   skyLayout?: keyof typeof SKY_LAYOUTS;
   children: ReactNode;
 }
@@ -38,12 +42,13 @@ interface SceneProps {
 export function Scene({
   ground = 'pavement',
   sunHeight,
+  sunX,
   skyLayout = 'wide',
   children,
 }: SceneProps): ReactElement {
   const palette = useIllustrationPalette();
   const isNight = useTheme().scheme === 'dark';
-  const { sunX, clouds } = SKY_LAYOUTS[skyLayout];
+  const { clouds, stars } = SKY_LAYOUTS[skyLayout];
 
   return (
     <View aria-hidden style={styles.scene}>
@@ -60,10 +65,11 @@ export function Scene({
         {clouds.map((cloud) => (
           <Cloud key={cloud.x} {...cloud} y={cloud.y - sunHeight} />
         ))}
-        <Sparkle x={226} y={-sunHeight - 32} scale={0.8} fill={palette.paper} />
-        <Sparkle x={36} y={-sunHeight + 14} fill={palette.paper} />
+        {stars.map((star) => (
+          <Sparkle key={star.x} {...star} y={star.y - sunHeight} fill={palette.paper} />
+        ))}
         <Path
-          d="M0 0V-62H28V-78H58V-56H84V-70H118V-60H150V-84H158V-96H164V-112H167V-96H173V-84H181V-66H214V-80H246V-58H282V-68H330V-54H352V-76H384V-64H400V0z"
+          d="M0 0V-62H28V-78H58V-56H84V-70H118V-60H150V-78H181V-66H214V-84H222V-96H228V-112H231V-96H237V-84H245V-58H282V-68H330V-54H352V-76H384V-64H400V0z"
           transform={`scale(1 ${sunHeight / 105})`}
           fill={palette.skyline}
         />

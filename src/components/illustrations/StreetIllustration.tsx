@@ -11,7 +11,7 @@ export function StreetIllustration({ isCompact }: { isCompact: boolean }): React
   const palette = useIllustrationPalette();
   const floorCount = isCompact ? 1 : 2;
   return (
-    <Scene sunHeight={isCompact ? 194 : 256}>
+    <Scene sunHeight={isCompact ? 194 : 256} sunX={isCompact ? 200 : 292}>
       <Brownstone x={-36} hue="peach" upperFloorCount={floorCount} />
       <Brownstone x={156} hue="sand" upperFloorCount={floorCount} />
       <Brownstone x={348} hue="violet" upperFloorCount={floorCount} />
