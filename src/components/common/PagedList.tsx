@@ -25,6 +25,7 @@ interface PagedListProps<Item> extends Pick<
   onLoadMore?: () => unknown;
   header?: ReactNode;
   empty?: ReactNode;
+  skeleton?: ReactNode;
   gap?: Spacing;
 }
 
@@ -38,6 +39,7 @@ export function PagedList<Item>({
   onLoadMore,
   header,
   empty,
+  skeleton = <SkeletonRows />,
   gap = 'xs',
   ...listProps
 }: PagedListProps<Item>): ReactElement {
@@ -47,7 +49,7 @@ export function PagedList<Item>({
 
   function renderPlaceholder(): ReactNode {
     if (items) return empty;
-    return isError ? <ErrorState title={errorTitle} onRetry={onRefresh} /> : <SkeletonRows />;
+    return isError ? <ErrorState title={errorTitle} onRetry={onRefresh} /> : skeleton;
   }
 
   function renderFooter(): ReactNode {

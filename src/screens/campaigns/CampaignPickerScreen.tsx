@@ -11,7 +11,7 @@ import { ErrorState } from '../../components/common/ErrorState';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { SkeletonRows } from '../../components/common/SkeletonRows';
+import { SkeletonCards } from '../../components/common/SkeletonCards';
 import { TextField } from '../../components/common/TextField';
 import { ActiveCampaignContext } from '../../context/ActiveCampaignContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -48,7 +48,7 @@ export function CampaignPickerScreen({
       return isError ? (
         <ErrorState title="Couldn't load campaigns" onRetry={refetch} card />
       ) : (
-        <SkeletonRows rowCount={3} />
+        <SkeletonCards />
       );
     }
     const endedCampaigns = currentCampaign?.status === 'ended' ? [currentCampaign] : [];

@@ -7,6 +7,7 @@ import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { SkeletonCards } from '../../components/common/SkeletonCards';
 import { BalanceCard } from '../../components/rewards/BalanceCard';
 import { OfferCard } from '../../components/rewards/OfferCard';
 import { OfferSheet } from '../../components/rewards/OfferSheet';
@@ -91,6 +92,7 @@ export function RewardsScreen({ navigation }: RootScreenProps<'Rewards'>): React
         gap="md"
         header={header}
         empty={<OffersEmptyState />}
+        skeleton={<SkeletonCards />}
         isError={isError && (isOnline || !offers)}
         errorTitle="Couldn't load offers"
         onRefresh={refreshQueries}
