@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -26,9 +27,12 @@ interface CodeBoxProps {
 }
 
 function CodeBox({ character, isFocused, isInvalid, hasLeadingSpace }: CodeBoxProps): ReactElement {
+  const { colors } = useTheme();
   const fieldStyle = useFieldStyle({ isFocused, isInvalid });
+  // An empty box has no placeholder, so its border identifies it as a field.
+  const idleStyle = !isFocused && !isInvalid && { borderColor: colors.border };
   return (
-    <View style={[fieldStyle, styles.box, hasLeadingSpace && styles.spacedBox]}>
+    <View style={[fieldStyle, idleStyle, styles.box, hasLeadingSpace && styles.spacedBox]}>
       <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.character}>
         {character}
       </AppText>

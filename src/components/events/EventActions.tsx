@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 
@@ -9,6 +8,7 @@ import { hasResponded } from '../../utils/rsvp';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { TrashBagIcon } from '../common/TrashBagIcon';
 import { useShareEvent } from './useShareEvent';
 
 interface EventActionsProps {
@@ -52,7 +52,7 @@ export function EventActions({
         secondary={<Button variant="tinted" label="Totals" onPress={openRecap} />}
         primary={
           <Button
-            icon={Plus}
+            icon={TrashBagIcon}
             label="Log a cleanup"
             onPress={() => navigation.navigate('LogCleanup')}
           />

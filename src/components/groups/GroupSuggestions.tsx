@@ -9,6 +9,7 @@ import { AreaPickerSheet } from '../areas/AreaPickerSheet';
 import { CampaignEndedNotice } from '../campaigns/CampaignEndedNotice';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { ListRow } from '../common/ListRow';
 import { PagedList } from '../common/PagedList';
 import { Row } from '../common/Row';
 import { GroupRow } from './GroupRow';
@@ -57,7 +58,13 @@ export function GroupSuggestions({ onStartGroup }: GroupSuggestionsProps): React
             </Row>
           </>
         }
-        empty={<AppText color="muted">New groups to join will appear here.</AppText>}
+        empty={
+          <ListRow
+            icon={MapPin}
+            title="No suggestions yet"
+            subtitle="New groups to join will appear here"
+          />
+        }
       />
       <AreaPickerSheet
         visible={isPickerVisible}

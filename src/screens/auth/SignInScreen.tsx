@@ -21,7 +21,7 @@ import { useIsLargeText } from '../../styles/useIsLargeText';
 const KEYBOARD_CLEARANCE = sizes.button + 72;
 
 /** The compact illustration's height divided by its width. The status bar stays above it. */
-const SKYLINE_RATIO = 0.7;
+const SKYLINE_RATIO = 0.68;
 const TALL_SCREEN_RATIO = 2.1;
 
 const SESSION_NOTICES: Partial<Record<ReturnType<typeof selectSessionStatus>, string>> = {
@@ -37,38 +37,41 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const sessionNotice = SESSION_NOTICES[useAppSelector(selectSessionStatus)];
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.screen}
-      contentContainerStyle={styles.scrollContent}
-    >
-      <View style={[styles.hero, { minHeight: topInset + width * SKYLINE_RATIO }]}>
-        <View style={StyleSheet.absoluteFill}>
-          <StreetIllustration isCompact={isLargeText || height / width < TALL_SCREEN_RATIO} />
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.hero, { minHeight: topInset + width * SKYLINE_RATIO }]}>
+          <View style={StyleSheet.absoluteFill}>
+            <StreetIllustration isCompact={isLargeText || height / width < TALL_SCREEN_RATIO} />
+          </View>
         </View>
-      </View>
-      <Stack gap="lg" style={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}>
-        <Stack gap="none">
-          <Wordmark />
-          {!sessionNotice && <AppText color="muted">Clean your block. Put it on the map.</AppText>}
-        </Stack>
-        {sessionNotice ? <Notice message={sessionNotice} /> : null}
-        <IdentifierForm
-          onCodeSent={(identifier) => navigation.navigate('VerifyCode', { identifier })}
-        />
-        <AppPressable onPress={() => navigation.navigate('CommunityRules')} style={styles.terms}>
-          <AppText variant="caption" color="muted" align="center">
-            No password. We send a 6-digit code.{'\n'}By continuing you accept the{' '}
-            <AppText variant="caption" color="muted" style={styles.link}>
-              community rules
+        <Stack gap="lg" style={styles.content}>
+          <Stack gap="none">
+            <Wordmark />
+            {!sessionNotice && (
+              <AppText color="muted">Clean your block. Put it on the map.</AppText>
+            )}
+          </Stack>
+          {sessionNotice ? <Notice message={sessionNotice} /> : null}
+          <IdentifierForm
+            onCodeSent={(identifier) => navigation.navigate('VerifyCode', { identifier })}
+          />
+          <AppPressable onPress={() => navigation.navigate('CommunityRules')} style={styles.terms}>
+            <AppText variant="caption" color="muted" align="center">
+              No password. We send a 6-digit code.{'\n'}By continuing you accept the{' '}
+              <AppText variant="caption" color="muted" style={styles.link}>
+                community rules
+              </AppText>
+              .
             </AppText>
-            .
-          </AppText>
-        </AppPressable>
-      </Stack>
-    </KeyboardAwareScrollView>
+          </AppPressable>
+        </Stack>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
@@ -76,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
   hero: { flexGrow: 1, overflow: 'hidden' },
-  content: { paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
+  content: { paddingTop: spacing.xl, paddingBottom: spacing.sm, paddingHorizontal: spacing.xxl },
   terms: { justifyContent: 'center', minHeight: sizes.touchTarget },
   link: { textDecorationLine: 'underline' },
 }));

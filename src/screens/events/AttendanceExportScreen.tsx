@@ -17,7 +17,7 @@ import { serializeDate } from '../../utils/eventTime';
 const MAX_RANGE_DAYS = 731;
 const DEFAULT_MONTH_COUNT = 3;
 const MONTH_COUNT_OPTIONS = [
-  { value: 1, label: 'Past month' },
+  { value: 1, label: '1 month' },
   { value: 3, label: '3 months' },
   { value: 12, label: '12 months' },
 ];

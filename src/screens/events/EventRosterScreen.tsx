@@ -90,7 +90,7 @@ export function EventRosterScreen({
               figures={[
                 { value: formatNumber(event.attendeeCount), label: 'checked in' },
                 { value: formatNumber(event.goingCount), label: 'going' },
-                { value: formatNumber(event.waitlistCount), label: 'waiting' },
+                { value: formatNumber(event.waitlistCount), label: 'on waitlist' },
               ]}
             />
             {phaseNotice && <Notice tone="neutral" message={phaseNotice} />}

@@ -23,7 +23,7 @@ import { joinDetails } from '../../utils/formatAmount';
 
 /** The header does not scroll, so its text must leave room for the content. */
 const MAX_FONT_SCALE = 1.4;
-/** Longer names use a smaller variant. */
+/** Longer names use a smaller variant, and limit the details to one line. */
 const MAX_HEADING_LENGTH = 16;
 
 /** Adds the year once the month alone would be ambiguous. */
@@ -39,6 +39,7 @@ export function ProfileHeader(): ReactElement {
   const campaign = useActiveCampaign();
   const resolveMediaUrl = useMediaUrlResolver();
   const name = user.displayName ?? DEFAULT_DISPLAY_NAME;
+  const isLongName = name.length > MAX_HEADING_LENGTH;
   const details = joinDetails([campaign.name, `since ${formatJoinMonth(user.createdAt)}`]);
 
   return (
@@ -56,7 +57,7 @@ export function ProfileHeader(): ReactElement {
         </View>
         <Stack grow gap="none">
           <AppText
-            variant={name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+            variant={isLongName ? 'subheading' : 'heading'}
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
@@ -65,7 +66,7 @@ export function ProfileHeader(): ReactElement {
           <AppText
             variant="caption"
             color="muted"
-            numberOfLines={1}
+            numberOfLines={isLongName ? 1 : 2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {details}

@@ -144,6 +144,11 @@ input:focus {
   outline-offset: -1px;
 }
 
+input[aria-invalid] {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
+
 button {
   border: 0;
   cursor: pointer;
