@@ -72,7 +72,7 @@ export function StaffRedeemScreen({ navigation }: RootScreenProps<'StaffRedeem'>
     if (result.outcome !== 'issued')
       return <Button label="Next code" onPress={() => changeCode('')} />;
     return (
-      <Stack gap="xs">
+      <Stack>
         {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         <Button label="Mark as used" icon={Check} loading={isLoading} onPress={markCodeUsed} />
         <Button
