@@ -94,6 +94,7 @@ export function WeeklyChartCard({
             />
           ))}
         </Stack>
+        <Button variant="neutral" label="Done" onPress={() => setIsListVisible(false)} />
       </Sheet>
     </Card>
   );
