@@ -109,6 +109,7 @@ export function ReportTrashScreen({
         onChange={(location) => updateValues({ location })}
       />
       {values.location.position && <NearbyReportCard position={values.location.position} />}
+      <PhotoField required value={values.photos} onChange={(photos) => updateValues({ photos })} />
       <OptionCards
         aria-label="Size"
         horizontal
@@ -116,7 +117,6 @@ export function ReportTrashScreen({
         value={values.size}
         onChange={(size) => updateValues({ size })}
       />
-      <PhotoField required value={values.photos} onChange={(photos) => updateValues({ photos })} />
       {discardSheet}
     </Screen>
   );
