@@ -103,6 +103,7 @@ async def test_scanner_finds_a_visible_cleanup(scenario, host_client):
             "/feed",
             "/map/items",
             "/me/contributions",
+            "/me/daily-points",
             "/me/points",
         }
     }
